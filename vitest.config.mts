@@ -1,9 +1,20 @@
 import { defineConfig } from 'vitest/config';
 
+const timeouts = { testTimeout: 30_000, hookTimeout: 60_000 };
+
 export default defineConfig({
   test: {
-    include: ['{core,routing,backend,dev}/test/**/*.test.ts'],
-    testTimeout: 30_000,
-    hookTimeout: 60_000,
+    projects: [
+      { test: { ...timeouts, name: 'unit', include: ['{core,routing}/test/**/*.test.ts'], isolate: false } },
+      {
+        test: {
+          ...timeouts,
+          name: 'integration',
+          include: ['{backend,dev}/test/**/*.test.ts'],
+          globalSetup: 'backend/test/support/globalSetup.ts',
+          isolate: false,
+        },
+      },
+    ],
   },
 });

@@ -1,0 +1,51 @@
+CREATE TABLE structures (
+  id uuid PRIMARY KEY,
+  type text NOT NULL CHECK (type IN ('bridge', 'tunnel', 'underpass', 'other')),
+  subtype text,
+  name text,
+  road_name text,
+  location geometry(Point, 4326) NOT NULL,
+  max_height_m double precision,
+  max_width_m double precision,
+  max_length_m double precision,
+  max_weight_t double precision,
+  max_axle_load_t double precision,
+  is_below_signing_height boolean NOT NULL DEFAULT false,
+  lane_heights_m jsonb,
+  exemption text,
+  source text NOT NULL CHECK (source IN ('public', 'community')),
+  sources jsonb NOT NULL DEFAULT '[]',
+  prescription_ids text[] NOT NULL DEFAULT '{}',
+  -- A structure that leaves its source is deactivated, not deleted, so that its reports and passages remain.
+  is_active boolean NOT NULL DEFAULT true,
+  updated_at timestamptz NOT NULL DEFAULT now()
+);
+CREATE INDEX ON structures USING gist (location) WHERE is_active;
+
+CREATE TABLE prescriptions (
+  id text PRIMARY KEY,
+  kind text NOT NULL CHECK (kind IN ('general', 'particular')),
+  authority text,
+  text text NOT NULL,
+  max_height_m double precision,
+  max_width_m double precision,
+  valid_from date,
+  valid_until date
+);
+
+CREATE TABLE te_sections (
+  id text PRIMARY KEY,
+  category text NOT NULL CHECK (category IN ('1TE', '2TE48', 'TE72', 'TE94', 'TE120')),
+  road_name text,
+  geometry geometry(LineString, 4326) NOT NULL,
+  prescription_ids text[] NOT NULL DEFAULT '{}',
+  source_updated_at date
+);
+CREATE INDEX ON te_sections USING gist (geometry);
+
+CREATE TABLE datasets (
+  provider text PRIMARY KEY CHECK (provider IN ('osm', 'ignTe', 'ignBdTopo')),
+  label text,
+  source_updated_at date,
+  imported_at timestamptz NOT NULL DEFAULT now()
+);

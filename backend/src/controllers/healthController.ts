@@ -1,0 +1,22 @@
+import { z } from 'zod';
+import type { Dependencies } from '../dependencies';
+import { ApiError } from '../http/ApiError';
+import { defineEndpoint, type Endpoint } from '../http/endpoint';
+
+export function createHealthEndpoints({ database }: Dependencies): Endpoint[] {
+  return [
+    defineEndpoint({
+      method: 'get',
+      path: '/health',
+      summary: 'Report whether this instance can serve requests',
+      access: 'public',
+      response: z.object({ status: z.literal('ok') }),
+      handleRequest: async () => {
+        await database.query('SELECT 1').catch(() => {
+          throw new ApiError('SERVICE_UNAVAILABLE', 'The database is unreachable');
+        });
+        return { status: 'ok' as const };
+      },
+    }),
+  ];
+}

@@ -1,0 +1,15 @@
+import { ERROR_STATUSES, type ErrorCode } from '@gabarit/core/schemas/error';
+
+/** A refusal that the error middleware sends as `{ error: { code, message, ...details } }`. */
+export class ApiError extends Error {
+  readonly status: number;
+
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    readonly details: Record<string, unknown> = {},
+  ) {
+    super(message);
+    this.status = ERROR_STATUSES[code];
+  }
+}

@@ -1,0 +1,63 @@
+import type { User } from '@gabarit/core/schemas/user';
+import type { Request, RequestHandler, Response } from 'express';
+import type { z } from 'zod';
+import { parseInput } from './parseInput';
+
+/** `session` needs a valid token, `user` also the accepted disclaimer, and `moderator` also that role. */
+export type AccessLevel = 'public' | 'session' | 'user' | 'moderator';
+
+/** What mounts a path, and what documents it in OpenAPI. */
+export interface Endpoint {
+  method: 'get' | 'post' | 'put' | 'patch' | 'delete';
+  path: string;
+  summary: string;
+  access: AccessLevel;
+  params?: z.ZodType;
+  query?: z.ZodType;
+  body?: z.ZodType;
+  response?: z.ZodType;
+  /** The status of a JSON response; 200 by default. */
+  successStatus?: number;
+  maxBodyBytes?: number;
+  /** Runs after the access check, such as a multipart parser. */
+  middlewares?: RequestHandler[];
+  requestHandler: RequestHandler;
+}
+
+interface EndpointDefinition<Access, Params, Query, Body, Result> extends Omit<Endpoint, 'requestHandler'> {
+  access: Access & AccessLevel;
+  params?: z.ZodType<Params>;
+  query?: z.ZodType<Query>;
+  body?: z.ZodType<Body>;
+  response?: z.ZodType<Result>;
+  /** Returns the JSON body. Without one the status is 204, unless the handler sent the response itself. */
+  handleRequest(context: {
+    params: Params;
+    query: Query;
+    body: Body;
+    user: Access extends 'public' ? undefined : User;
+    request: Request;
+    response: Response;
+  }): Promise<NoInfer<Result>>;
+}
+
+export function defineEndpoint<Access extends AccessLevel, Params, Query, Body, Result = void>(
+  definition: EndpointDefinition<Access, Params, Query, Body, Result>,
+): Endpoint {
+  const { params, query, body, successStatus = 200 } = definition;
+  return {
+    ...definition,
+    requestHandler: async (request, response) => {
+      const result = await definition.handleRequest({
+        params: (params && parseInput(params, request.params, 'path')) as Params,
+        query: (query && parseInput(query, request.query, 'query')) as Query,
+        body: (body && parseInput(body, request.body, 'body')) as Body,
+        user: response.locals.user,
+        request,
+        response,
+      });
+      if (result !== undefined) response.status(successStatus).json(result);
+      else if (!response.headersSent) response.status(204).end();
+    },
+  };
+}

@@ -1,0 +1,39 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import type { Dependencies } from './dependencies';
+import { scheduleJobs, type Job } from './jobs/scheduler';
+
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+const JOBS: Job[] = [];
+
+export interface RunningServer {
+  port: number;
+  /** Finishes the requests in flight, then releases the dependencies. */
+  stopServer(): Promise<void>;
+}
+
+export async function startServer(
+  app: RequestListener,
+  dependencies: Dependencies,
+  port: number,
+): Promise<RunningServer> {
+  const httpServer = createServer(app).listen(port);
+  await once(httpServer, 'listening');
+  const cancelJobs = scheduleJobs(dependencies, JOBS);
+
+  return {
+    port: (httpServer.address() as AddressInfo).port,
+    async stopServer() {
+      cancelJobs();
+      const timeout = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+      await once(httpServer.close(), 'close');
+      clearTimeout(timeout);
+      await dependencies.database.end();
+    },
+  };
+}
+
+export function stopServerOnSignal(server: RunningServer): void {
+  void Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]).then(() => server.stopServer());
+}
