@@ -3,7 +3,7 @@ import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/ApiError';
 import { defineEndpoint, type Endpoint } from '../http/endpoint';
 
-export function createHealthEndpoints({ database }: Dependencies): Endpoint[] {
+export function createHealthEndpoints({ database, routingEngine }: Dependencies): Endpoint[] {
   return [
     defineEndpoint({
       method: 'get',
@@ -15,6 +15,9 @@ export function createHealthEndpoints({ database }: Dependencies): Endpoint[] {
         await database.query('SELECT 1').catch(() => {
           throw new ApiError('SERVICE_UNAVAILABLE', 'The database is unreachable');
         });
+        if (!routingEngine.isReady()) {
+          throw new ApiError('SERVICE_UNAVAILABLE', 'No road graph is loaded. Run "npm run import:roads".');
+        }
         return { status: 'ok' as const };
       },
     }),

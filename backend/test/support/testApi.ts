@@ -6,11 +6,13 @@ import { Writable } from 'node:stream';
 import supertest from 'supertest';
 import { afterAll, inject } from 'vitest';
 import winston from 'winston';
+import { createDiskPhotoStorage } from '../../src/adapters/diskPhotoStorage';
 import { createApp } from '../../src/app';
 import { createLogger } from '../../src/config/logger';
 import { createDatabase } from '../../src/database/database';
 import { insertSession } from '../../src/repositories/sessionRepository';
 import { findOrInsertUser, updateUser } from '../../src/repositories/userRepository';
+import { createRoutingEngine } from '../../src/routing/routingEngine';
 import { startServer } from '../../src/startServer';
 import { createTestDatabase } from './testDatabase';
 
@@ -48,6 +50,9 @@ export async function startTestApi({ storage, ...dependencyOverrides } = {}) {
   const dependencies = {
     database,
     logger,
+    routingEngine: await createRoutingEngine({ dataDirectory: storage.dataDirectory, logger, workerCount: 1 }),
+    photoStorage: createDiskPhotoStorage(storage.dataDirectory),
+    receiptVerifier: { verifyReceipt: async () => null },
     codeDelivery: {
       async deliverCode(message) {
         deliveredCodes.push(message);
