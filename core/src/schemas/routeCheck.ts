@@ -51,6 +51,8 @@ export const routeStructureSchema = assessedStructureSchema.extend({
   /** The start of each underpass and tunnel inside a height limit. */
   overheadDistancesAlongM: z.array(z.number()).default([]),
   direction: z.enum(TRAVEL_DIRECTIONS).default('unknown'),
+  /** The route enters the structure on a motorway or trunk road. */
+  isOnMotorway: z.boolean().default(false),
 });
 export type RouteStructure = z.infer<typeof routeStructureSchema>;
 
