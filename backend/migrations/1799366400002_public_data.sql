@@ -18,6 +18,8 @@ CREATE TABLE structures (
   prescription_ids text[] NOT NULL DEFAULT '{}',
   -- A structure that leaves its source is deactivated, not deleted, so that its reports and passages remain.
   is_active boolean NOT NULL DEFAULT true,
+  -- The active structure that absorbed this one. A phone can still hold the old ID.
+  merged_into_id uuid REFERENCES structures,
   updated_at timestamptz NOT NULL DEFAULT now()
 );
 CREATE INDEX ON structures USING gist (location) WHERE is_active;
@@ -42,6 +44,30 @@ CREATE TABLE te_sections (
   source_updated_at date
 );
 CREATE INDEX ON te_sections USING gist (geometry);
+
+-- IGN's records as downloaded. Every import merges them with the road graph's structures into `structures`.
+CREATE TABLE ign_te_structures (
+  id text PRIMARY KEY,
+  type text NOT NULL,
+  subtype text,
+  name text,
+  road_name text,
+  location geometry(Point, 4326) NOT NULL,
+  limits jsonb NOT NULL,
+  prescription_ids text[] NOT NULL,
+  source_updated_at date
+);
+
+CREATE TABLE ign_road_limits (
+  id text PRIMARY KEY,
+  road_number text,
+  road_name text,
+  level integer NOT NULL,
+  is_one_way boolean NOT NULL,
+  geometry geometry(LineString, 4326) NOT NULL,
+  limits jsonb NOT NULL,
+  source_updated_at date
+);
 
 CREATE TABLE datasets (
   provider text PRIMARY KEY CHECK (provider IN ('osm', 'ignTe', 'ignBdTopo')),
