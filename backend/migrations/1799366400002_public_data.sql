@@ -23,6 +23,7 @@ CREATE TABLE structures (
   updated_at timestamptz NOT NULL DEFAULT now()
 );
 CREATE INDEX ON structures USING gist (location) WHERE is_active;
+CREATE INDEX ON structures USING gist (location) WHERE is_active AND source = 'community';
 
 CREATE TABLE prescriptions (
   id text PRIMARY KEY,
@@ -34,6 +35,11 @@ CREATE TABLE prescriptions (
   valid_from date,
   valid_until date
 );
+
+CREATE VIEW prescriptions_in_force AS
+SELECT * FROM prescriptions
+WHERE (now() AT TIME ZONE 'Europe/Paris')::date
+  BETWEEN coalesce(valid_from, '-infinity') AND coalesce(valid_until, 'infinity');
 
 CREATE TABLE te_sections (
   id text PRIMARY KEY,

@@ -2,6 +2,7 @@ import { getEligibleNetworks } from '../regulation/networks';
 import type { Convoy } from '../schemas/convoy';
 import type { RouteCheck, RouteTeSection } from '../schemas/routeCheck';
 import { assessStructure } from './severity';
+import { selectWarnings } from './warnings';
 
 /** The length of a route that follows no TE network admitting `convoy`. `teSections` is in route order. */
 export function getOffNetworkDistanceM(teSections: RouteTeSection[], convoy: Convoy, routeDistanceM: number): number {
@@ -16,12 +17,13 @@ export function getOffNetworkDistanceM(teSections: RouteTeSection[], convoy: Con
   return Math.max(0, Math.round(routeDistanceM - coveredDistanceM));
 }
 
-/** Recomputes a check's severities and off-network distance for another convoy, without the road graph. */
+/** Recomputes a check's severities, warnings and off-network distance for another convoy, without the road graph. */
 export function reassessCheck(check: RouteCheck, convoy: Convoy | null, routeDistanceM: number): RouteCheck {
   return {
     ...check,
     convoy,
     structures: check.structures.map((structure) => ({ ...structure, ...assessStructure(structure, convoy) })),
+    warnings: selectWarnings(check, convoy),
     offNetworkDistanceM: convoy && getOffNetworkDistanceM(check.teSections, convoy, routeDistanceM),
   };
 }

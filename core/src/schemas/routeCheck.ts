@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { measureLine } from '../geometry/measuredLine';
 import { convoySchema } from './convoy';
 import { datasetSchema } from './dataSource';
 import { lineStringSchema } from './geometry';
@@ -89,7 +90,19 @@ export const routeWarningSchema = z.object({
 });
 export type RouteWarning = z.infer<typeof routeWarningSchema>;
 
-export const routeCheckRequestSchema = z.object({ geometry: lineStringSchema, convoy: convoySchema.nullable() });
+/** Bounds the time that map matching can take. */
+export const MAX_CHECKED_LENGTH_KM = 10_000;
+
+export const routeCheckRequestSchema = z.object({
+  geometry: lineStringSchema.refine(
+    ({ coordinates }) => measureLine(coordinates).lengthM <= MAX_CHECKED_LENGTH_KM * 1_000,
+    {
+      error: `Expected a length of at most ${MAX_CHECKED_LENGTH_KM} km`,
+      when: ({ issues }) => issues.length === 0,
+    },
+  ),
+  convoy: convoySchema.nullable(),
+});
 export type RouteCheckRequest = z.infer<typeof routeCheckRequestSchema>;
 
 /** Every list with a `distanceAlongM` is in route order. */
@@ -105,6 +118,8 @@ export const routeCheckSchema = z.object({
   offNetworkDistanceM: z.number().nullable().default(null),
   reports: z.array(routeReportSchema),
   warnings: z.array(routeWarningSchema),
+  /** Every toll plaza on the route. `warnings` repeats them when the convoy is too wide for a toll lane. */
+  tollPlazas: z.array(routeWarningSchema).optional(),
   datasets: z.array(datasetSchema).default([]),
   checkedAt: timestampSchema.nullable().default(null),
 });

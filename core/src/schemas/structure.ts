@@ -51,6 +51,8 @@ export const structureSchema = limitsSchema.extend({
   laneHeightsM: z.array(z.number().positive().nullable()).optional(),
   /** The traffic that a traffic order exempts. */
   exemption: z.enum(['destination', 'delivery']).optional(),
+  /** The IDs of the TE prescriptions attached to the structure. */
+  prescriptionIds: z.array(z.string()).optional(),
   source: z.enum(['public', 'community']),
   sources: z.array(structureSourceSchema).default([]),
   /** The latest community measurement of each dimension. */

@@ -1,0 +1,35 @@
+import { buildCheckData, type CheckData } from '../check/checkData';
+import type { BaseGraph, Overlay } from '../snapshot/snapshot';
+import { groupRoadLimits } from './groupRoadLimits';
+import type { IgnData } from './ignData';
+import { buildEdgeNetworkMasks, matchTeSections } from './matchTeSections';
+import { createMergedStructure, type MergedStructure } from './mergedStructure';
+import { mergeRoadLimits } from './mergeRoadLimits';
+import { listTePoints, mergeTeStructures } from './mergeTeStructures';
+import { placeRoadLimit } from './placeRoadLimit';
+
+export interface MergedOverlay extends Overlay<CheckData> {
+  structures: MergedStructure[];
+}
+
+/** Matches IGN's data onto the OSM graph. It depends on nothing else, so the order of the two imports plays no part. */
+export function buildOverlay({ graph, osmStructures }: BaseGraph, ignData: IgnData): MergedOverlay {
+  const roadStructures = mergeRoadLimits(
+    graph,
+    osmStructures.map(({ structure, spans }) => createMergedStructure(structure, spans)),
+    groupRoadLimits(ignData.roadLimits).map((group) => placeRoadLimit(graph, group)),
+  );
+  const structures = mergeTeStructures(graph, roadStructures, listTePoints(ignData.teStructures));
+  const teSpans = matchTeSections(graph, ignData.teSections);
+  return {
+    structures,
+    edgeNetworkMasks: buildEdgeNetworkMasks(graph, ignData.teSections, teSpans),
+    extension: buildCheckData(graph, structures, ignData.teSections, teSpans),
+  };
+}
+
+/** IGN's structures before any road import, under the IDs that `buildOverlay` gives them or lists as absorbed. */
+export function listUnplacedStructures(ignData: IgnData): MergedStructure[] {
+  const roadLimits = groupRoadLimits(ignData.roadLimits).map(({ structure }) => createMergedStructure(structure, []));
+  return [...roadLimits, ...listTePoints(ignData.teStructures)];
+}

@@ -1,0 +1,92 @@
+import type { MeasuredLine } from '@gabarit/core/geometry/measuredLine';
+import type { ArcRange } from '../graph/placedStructure';
+import { getArcLengthM, type RoadNetwork } from '../graph/roadGraph';
+import { mergeIntervals, type Interval } from './interval';
+import { MAX_DETOUR_M, selectPlausibleCandidates, type MatchedSample } from './plausiblePaths';
+import { sampleLine, type Candidate, type SamplingOptions } from './sampleLine';
+
+/** A part of an arc, and the stretch of a line that runs on it. */
+export interface MatchedRange extends ArcRange {
+  lineStartM: number;
+  lineEndM: number;
+}
+
+export interface LineMatch {
+  /** Where the line could be on either of two roads, it has a range on both. */
+  ranges: MatchedRange[];
+  /** The stretches of the line that follow no road of the graph. */
+  gaps: Interval[];
+}
+
+export interface MatchOptions extends SamplingOptions {
+  /** Other evidence against a candidate, as meters of further offset. Infinity rules it out. */
+  getPenaltyM?: (candidate: Candidate) => number;
+}
+
+/** Converts a distance along the range's arc into a distance along the line, clamped to the range. */
+export function getLineDistanceM(range: MatchedRange, distanceAlongArcM: number): number {
+  const ratio = (distanceAlongArcM - range.startM) / (range.endM - range.startM || 1);
+  return range.lineStartM + Math.max(0, Math.min(1, ratio)) * (range.lineEndM - range.lineStartM);
+}
+
+function createCandidateRange(graph: RoadNetwork, sample: Interval, candidate: Candidate): MatchedRange {
+  const lineShiftM = (sample.startM + sample.endM) / 2 - candidate.distanceAlongArcM;
+  const startM = Math.max(0, sample.startM - lineShiftM);
+  const endM = Math.min(getArcLengthM(graph, candidate.arc), sample.endM - lineShiftM);
+  return { arc: candidate.arc, startM, endM, lineStartM: startM + lineShiftM, lineEndM: endM + lineShiftM };
+}
+
+function listRanges(graph: RoadNetwork, samples: MatchedSample[]): MatchedRange[] {
+  const ranges: MatchedRange[] = [];
+  const lastRangesByArc = new Map<number, MatchedRange>();
+  const addRange = (range: MatchedRange): void => {
+    const lastRange = lastRangesByArc.get(range.arc);
+    if (lastRange && range.lineStartM - lastRange.lineEndM <= MAX_DETOUR_M) {
+      lastRange.startM = Math.min(lastRange.startM, range.startM);
+      lastRange.endM = Math.max(lastRange.endM, range.endM);
+      lastRange.lineEndM = Math.max(lastRange.lineEndM, range.lineEndM);
+    } else {
+      ranges.push(range);
+      lastRangesByArc.set(range.arc, range);
+    }
+  };
+  for (const sample of samples) {
+    for (const arc of sample.connectingArcs ?? []) {
+      addRange({ arc, startM: 0, endM: getArcLengthM(graph, arc), lineStartM: sample.startM, lineEndM: sample.startM });
+    }
+    for (const candidate of sample.candidates) addRange(createCandidateRange(graph, sample, candidate));
+  }
+  return ranges;
+}
+
+/** A line that cuts a corner skips the last meters of an arc, where a barrier may stand. */
+function extendToArcEnds(graph: RoadNetwork, range: MatchedRange, stretch: Interval): void {
+  const arcLengthM = getArcLengthM(graph, range.arc);
+  if (range.lineStartM > stretch.startM + 1 && range.startM <= MAX_DETOUR_M) range.startM = 0;
+  if (range.lineEndM < stretch.endM - 1 && arcLengthM - range.endM <= MAX_DETOUR_M) range.endM = arcLengthM;
+}
+
+function applyPenalties(candidates: Candidate[], getPenaltyM: (candidate: Candidate) => number): Candidate[] {
+  for (const candidate of candidates) candidate.offsetM += getPenaltyM(candidate);
+  return candidates.filter(({ offsetM }) => offsetM < Infinity);
+}
+
+/** Finds the arcs under a line that comes from another map, or from an older edition of this one. */
+export function matchLine(
+  graph: RoadNetwork,
+  line: MeasuredLine,
+  options: MatchOptions,
+  stretch: Interval = { startM: 0, endM: line.lengthM },
+): LineMatch {
+  const samples = sampleLine(graph, line, stretch, options);
+  if (options.getPenaltyM) {
+    for (const sample of samples) sample.candidates = applyPenalties(sample.candidates, options.getPenaltyM);
+  }
+  const matchedSamples = selectPlausibleCandidates(graph, samples);
+  const ranges = listRanges(graph, matchedSamples);
+  for (const range of ranges) extendToArcEnds(graph, range, stretch);
+  const gaps = matchedSamples
+    .filter(({ candidates, connectingArcs }) => candidates.length === 0 || connectingArcs === null)
+    .map(({ startM, endM }) => ({ startM, endM }));
+  return { ranges, gaps: mergeIntervals(gaps, 0) };
+}

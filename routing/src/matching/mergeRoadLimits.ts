@@ -1,0 +1,132 @@
+// Merges BD TOPO's limits with the OSM structures on the same arcs. Invariant: every stretch of road keeps a limit at
+// least as strict as each source gives it, and a stricter limit spreads over at most MAX_SPREAD_M of further road.
+import { isOverheadStructure } from '@gabarit/core/conflicts/severity';
+import type { GraphStructure, StructureSpan } from '../graph/placedStructure';
+import { getArcTail, getOppositeArc, isForwardArc, type RoadNetwork } from '../graph/roadGraph';
+import { getTotalLengthM } from './interval';
+import {
+  addSourceFigures,
+  hasHeightLimit,
+  hasLimit,
+  indexStructuresByArc,
+  LIMIT_FIELD_NAMES,
+  listOverlappingStructures,
+  lowersLimits,
+  uniteSpans,
+  type MergedStructure,
+} from './mergedStructure';
+
+/** OSM tags the way under a bridge, and BD TOPO the road from junction to junction: their extents differ by this much. */
+export const MAX_SPREAD_M = 300;
+const POSITION_TOLERANCE_M = 15;
+
+/** The length of road under `spans`, with a two-way road counted once. */
+export function getRoadLengthM(spans: StructureSpan[]): number {
+  const arcs = new Set(spans.map(({ arc }) => arc));
+  return getTotalLengthM(spans.filter(({ arc }) => isForwardArc(arc) || !arcs.has(getOppositeArc(arc))));
+}
+
+/** The length by which `addedSpans` extend `spans`. */
+function getExtensionM(spans: StructureSpan[], addedSpans: StructureSpan[]): number {
+  return getRoadLengthM(uniteSpans([...spans, ...addedSpans])) - getRoadLengthM(spans);
+}
+
+function shareDimension(left: GraphStructure, right: GraphStructure): boolean {
+  if (hasHeightLimit(left) && hasHeightLimit(right)) return true;
+  return LIMIT_FIELD_NAMES.some((field) => left[field] !== null && right[field] !== null);
+}
+
+/** Two limits that merely meet end to end are two structures. */
+function isSameStructure(roadLimit: MergedStructure, target: MergedStructure): boolean {
+  if (!shareDimension(roadLimit.structure, target.structure)) return false;
+  const targetLengthM = getRoadLengthM(target.spans);
+  const spreadM = getExtensionM(roadLimit.spans, target.spans);
+  const shorterLengthM = Math.min(targetLengthM, getRoadLengthM(roadLimit.spans));
+  if (targetLengthM - spreadM < shorterLengthM / 2) return false;
+  return spreadM <= MAX_SPREAD_M || !lowersLimits(roadLimit.structure, target.structure);
+}
+
+/** The members of `spans` that overlap `target` or lead to or from it, in the directions that it governs. */
+function listContinuingSpans(graph: RoadNetwork, spans: Set<StructureSpan>, target: MergedStructure): StructureSpan[] {
+  const arcs = new Set(target.spans.map(({ arc }) => arc));
+  for (const arc of arcs) {
+    for (const span of spans) {
+      const isConsecutive =
+        getArcTail(graph, span.arc) === graph.arcHeads[arc] || graph.arcHeads[span.arc] === getArcTail(graph, arc);
+      const oppositeArc = getOppositeArc(span.arc);
+      if (isConsecutive && oppositeArc !== arc && !target.spans.some((other) => other.arc === oppositeArc)) {
+        arcs.add(span.arc);
+      }
+    }
+  }
+  return [...spans].filter(({ arc }) => arcs.has(arc));
+}
+
+/** Adds the figures of `roadLimit` to each target. Returns whether they also took over all of its road. */
+function mergeIntoTargets(graph: RoadNetwork, roadLimit: MergedStructure, targets: MergedStructure[]): boolean {
+  if (targets.length === 0) return false;
+  const remainingSpans = new Set(roadLimit.spans);
+  const extensions = targets.map((target) => {
+    addSourceFigures(target, roadLimit.structure);
+    const spans = listContinuingSpans(graph, remainingSpans, target);
+    for (const span of spans) remainingSpans.delete(span);
+    return { target, spans };
+  });
+  const spreadsTooFar = extensions.some(
+    ({ target, spans }) =>
+      lowersLimits(target.structure, roadLimit.structure) && getExtensionM(target.spans, spans) > MAX_SPREAD_M,
+  );
+  if (spreadsTooFar || remainingSpans.size > 0) return false;
+
+  for (const { target, spans } of extensions) target.spans = uniteSpans([...target.spans, ...spans]);
+  targets[0].absorbedIds.push(roadLimit.structure.id);
+  targets[0].offGraphLines.push(...roadLimit.offGraphLines);
+  return true;
+}
+
+function findEnclosingSpan(spans: StructureSpan[], { arc, startM, endM }: StructureSpan): StructureSpan | undefined {
+  return spans.find(
+    (span) =>
+      span.arc === arc && span.startM <= startM + POSITION_TOLERANCE_M && span.endM >= endM - POSITION_TOLERANCE_M,
+  );
+}
+
+function isEnclosedUnknownClearance({ structure, spans }: MergedStructure, heightLimit: MergedStructure): boolean {
+  const isUnknownClearance = isOverheadStructure(structure) && !hasLimit(structure);
+  return isUnknownClearance && spans.every((span) => findEnclosingSpan(heightLimit.spans, span));
+}
+
+/** An underpass or tunnel inside a height limit is what the limit protects: it stays as a place to alert at. */
+function absorbOverhead(heightLimit: MergedStructure, overhead: MergedStructure): void {
+  const overheadSpans = overhead.spans.map((span) => ({ ...span, overheadDistancesM: [span.startM] }));
+  const isOnlyBdTopo = heightLimit.structure.sources.length === 1;
+  // The first OSM structure gives its ID, type and place, which say more than a road section does.
+  const [keptStructure, absorbedStructure] = isOnlyBdTopo
+    ? [overhead.structure, heightLimit.structure]
+    : [heightLimit.structure, overhead.structure];
+  heightLimit.structure = keptStructure;
+  addSourceFigures(heightLimit, absorbedStructure);
+  heightLimit.absorbedIds.push(absorbedStructure.id);
+  heightLimit.spans = uniteSpans([...overheadSpans, ...heightLimit.spans]);
+}
+
+export function mergeRoadLimits(
+  graph: RoadNetwork,
+  osmStructures: MergedStructure[],
+  roadLimits: MergedStructure[],
+): MergedStructure[] {
+  const osmStructuresByArc = indexStructuresByArc(osmStructures);
+  const structures = new Set(osmStructures);
+  for (const roadLimit of roadLimits) {
+    const neighbors = listOverlappingStructures(osmStructuresByArc, roadLimit.spans, POSITION_TOLERANCE_M);
+    const targets = neighbors.filter((neighbor) => isSameStructure(roadLimit, neighbor));
+    const owners = mergeIntoTargets(graph, roadLimit, targets) ? targets : [roadLimit];
+    for (const owner of owners) structures.add(owner);
+    if (roadLimit.structure.maxHeightM === null) continue;
+    for (const neighbor of neighbors) {
+      const owner = owners.find((candidate) => isEnclosedUnknownClearance(neighbor, candidate));
+      if (owner && structures.delete(neighbor)) absorbOverhead(owner, neighbor);
+    }
+  }
+  return [...structures];
+}
