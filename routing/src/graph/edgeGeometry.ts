@@ -64,3 +64,11 @@ export function findNearbyEdges(graph: RoadNetwork, position: Position, radiusM:
     .filter((projection) => projection.offsetM <= radiusM)
     .sort((left, right) => left.offsetM - right.offsetM);
 }
+
+/** Rounds a computed position to the precision of the stored vertices. */
+export function roundPosition([lng, lat]: Position): Position {
+  return [
+    Math.round(lng * COORDINATE_UNITS_PER_DEGREE) / COORDINATE_UNITS_PER_DEGREE,
+    Math.round(lat * COORDINATE_UNITS_PER_DEGREE) / COORDINATE_UNITS_PER_DEGREE,
+  ];
+}

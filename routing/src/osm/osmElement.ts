@@ -24,3 +24,6 @@ export interface OsmRelation {
 }
 
 export type OsmElement = OsmNode | OsmWay | OsmRelation;
+
+/** Along the order of a way's nodes, or against it. */
+export type WayDirection = 'forward' | 'backward';

@@ -1,0 +1,29 @@
+import type { OsmTags } from '../osmElement';
+
+const MAX_LAYER = 9;
+const ABSENT_WAY_VALUES = ['proposed', 'razed', 'dismantled'];
+
+export function isBridge(tags: OsmTags): boolean {
+  return tags.bridge !== undefined && tags.bridge !== 'no';
+}
+
+/** What a way runs inside: a tunnel, or a building or roof, which counts as an underpass. */
+export function parseCover(tags: OsmTags): 'tunnel' | 'underpass' | undefined {
+  if (tags.tunnel === 'building_passage') return 'underpass';
+  if (tags.tunnel !== undefined && tags.tunnel !== 'no') return 'tunnel';
+  return tags.covered !== undefined && tags.covered !== 'no' ? 'underpass' : undefined;
+}
+
+export function parseLayer(tags: OsmTags): number {
+  const layer = Number.parseInt(tags.layer ?? '', 10);
+  if (Math.abs(layer) <= MAX_LAYER) return layer;
+  if (isBridge(tags)) return 1;
+  return parseCover(tags) === 'tunnel' ? -1 : 0;
+}
+
+/** A standing bridge that carries a road, a path, a railway, a canal or a pipeline. */
+export function isBridgeDeck(tags: OsmTags): boolean {
+  const pipeline = tags.man_made === 'pipeline' ? tags.man_made : undefined;
+  const carriedWay = tags.highway ?? tags.railway ?? tags.waterway ?? tags.aeroway ?? pipeline;
+  return isBridge(tags) && carriedWay !== undefined && !ABSENT_WAY_VALUES.includes(carriedWay);
+}
