@@ -1,0 +1,26 @@
+import type { errors as englishMessages } from '../en/errors';
+
+export const errors: typeof englishMessages = {
+  NETWORK_ERROR: 'Der Server antwortet nicht. Prüfen Sie die Verbindung und versuchen Sie es erneut.',
+  INVALID_INPUT: 'Einige Angaben sind ungültig. Bitte prüfen und erneut versuchen.',
+  UNAUTHENTICATED: 'Ihre Sitzung ist abgelaufen. Bitte melden Sie sich neu an.',
+  INVALID_CREDENTIALS: 'Code oder Passwort falsch',
+  FORBIDDEN: 'Ihr Konto ist dazu nicht berechtigt.',
+  DISCLAIMER_REQUIRED: 'Akzeptieren Sie den Haftungshinweis, um fortzufahren.',
+  NOT_FOUND: 'Dieser Eintrag existiert nicht mehr.',
+  SHARE_CODE_INVALID: 'Code ungültig oder abgelaufen',
+  ID_CONFLICT: 'Dieser Eintrag gehört zu einem anderen Konto.',
+  STALE_REVISION: 'Diese Route wurde auf einem anderen Gerät geändert.',
+  REPORT_INACTIVE: 'Diese Meldung ist nicht mehr aktiv.',
+  PHOTO_LIMIT_REACHED: 'Eine Meldung enthält höchstens 5 Fotos.',
+  RECEIPT_ALREADY_USED: 'Dieser Kauf gehört zu einem anderen Gabarit-Konto.',
+  ROUTE_DELETED: 'Diese Route wurde gelöscht.',
+  PAYLOAD_TOO_LARGE: 'Die Daten sind zu groß zum Senden.',
+  INVALID_IMAGE: 'Diese Datei ist kein lesbares Foto.',
+  POINT_OFF_ROAD: 'Ein Punkt liegt zu weit von einer Straße entfernt. Verschieben Sie ihn.',
+  NO_ROUTE: 'Keine Straße verbindet diese Punkte. Verschieben Sie einen davon.',
+  INVALID_RECEIPT: 'Der Kauf konnte nicht bestätigt werden.',
+  RATE_LIMITED: 'Zu viele Versuche. Bitte warten Sie kurz.',
+  INTERNAL_ERROR: 'Etwas ist schiefgelaufen. Bitte erneut versuchen.',
+  SERVICE_UNAVAILABLE: 'Der Dienst ist nicht verfügbar. Versuchen Sie es gleich erneut.',
+};

@@ -1,0 +1,3 @@
+import type { guidance as englishMessages } from '../en/guidance';
+
+export const guidance: typeof englishMessages = {};

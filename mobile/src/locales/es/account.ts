@@ -1,0 +1,3 @@
+import type { account as englishMessages } from '../en/account';
+
+export const account: typeof englishMessages = {};

@@ -1,0 +1,3 @@
+import type { convoy as englishMessages } from '../en/convoy';
+
+export const convoy: typeof englishMessages = {};

@@ -1,0 +1,26 @@
+import type { errors as englishMessages } from '../en/errors';
+
+export const errors: typeof englishMessages = {
+  NETWORK_ERROR: 'El servidor no responde. Compruebe la conexión y reinténtelo.',
+  INVALID_INPUT: 'Algunos datos no son válidos. Revíselos y reinténtelo.',
+  UNAUTHENTICATED: 'Su sesión ha caducado. Vuelva a iniciar sesión.',
+  INVALID_CREDENTIALS: 'Código o contraseña incorrectos',
+  FORBIDDEN: 'Su cuenta no permite esta acción.',
+  DISCLAIMER_REQUIRED: 'Acepte el aviso legal para continuar.',
+  NOT_FOUND: 'Este elemento ya no existe.',
+  SHARE_CODE_INVALID: 'Código no válido o caducado',
+  ID_CONFLICT: 'Este elemento pertenece a otra cuenta.',
+  STALE_REVISION: 'Esta ruta se ha modificado en otro dispositivo.',
+  REPORT_INACTIVE: 'Este aviso ya no está activo.',
+  PHOTO_LIMIT_REACHED: 'Un aviso admite como máximo 5 fotos.',
+  RECEIPT_ALREADY_USED: 'Esta compra pertenece a otra cuenta de Gabarit.',
+  ROUTE_DELETED: 'Esta ruta se ha eliminado.',
+  PAYLOAD_TOO_LARGE: 'Es demasiado grande para enviarlo.',
+  INVALID_IMAGE: 'Este archivo no es una foto legible.',
+  POINT_OFF_ROAD: 'Un punto está demasiado lejos de una carretera. Acérquelo.',
+  NO_ROUTE: 'Ninguna carretera une estos puntos. Mueva uno de ellos.',
+  INVALID_RECEIPT: 'No se ha podido verificar la compra.',
+  RATE_LIMITED: 'Demasiados intentos. Espere un momento y reinténtelo.',
+  INTERNAL_ERROR: 'Se ha producido un error. Reinténtelo.',
+  SERVICE_UNAVAILABLE: 'El servicio no está disponible. Reinténtelo en un momento.',
+};

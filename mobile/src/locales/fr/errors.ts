@@ -1,0 +1,26 @@
+import type { errors as englishMessages } from '../en/errors';
+
+export const errors: typeof englishMessages = {
+  NETWORK_ERROR: 'Le serveur ne répond pas. Vérifiez votre connexion et réessayez.',
+  INVALID_INPUT: 'Certaines informations sont invalides. Vérifiez-les et réessayez.',
+  UNAUTHENTICATED: 'Votre session a expiré. Reconnectez-vous.',
+  INVALID_CREDENTIALS: 'Code ou mot de passe incorrect',
+  FORBIDDEN: 'Votre compte ne permet pas cette action.',
+  DISCLAIMER_REQUIRED: 'Acceptez l’avertissement pour continuer.',
+  NOT_FOUND: 'Cet élément n’existe plus.',
+  SHARE_CODE_INVALID: 'Code invalide ou expiré',
+  ID_CONFLICT: 'Cet élément appartient à un autre compte.',
+  STALE_REVISION: 'Cet itinéraire a été modifié sur un autre appareil.',
+  REPORT_INACTIVE: 'Ce signalement n’est plus actif.',
+  PHOTO_LIMIT_REACHED: 'Un signalement contient 5 photos au plus.',
+  RECEIPT_ALREADY_USED: 'Cet achat est lié à un autre compte Gabarit.',
+  ROUTE_DELETED: 'Cet itinéraire a été supprimé.',
+  PAYLOAD_TOO_LARGE: 'Ce contenu est trop volumineux pour être envoyé.',
+  INVALID_IMAGE: 'Ce fichier n’est pas une photo lisible.',
+  POINT_OFF_ROAD: 'Un point est trop loin d’une route. Rapprochez-le.',
+  NO_ROUTE: 'Aucune route ne relie ces points. Déplacez-en un.',
+  INVALID_RECEIPT: 'L’achat n’a pas pu être vérifié.',
+  RATE_LIMITED: 'Trop de tentatives. Patientez un instant et réessayez.',
+  INTERNAL_ERROR: 'Une erreur est survenue. Réessayez.',
+  SERVICE_UNAVAILABLE: 'Le service est indisponible. Réessayez dans un instant.',
+};

@@ -1,0 +1,26 @@
+import type { errors as englishMessages } from '../en/errors';
+
+export const errors: typeof englishMessages = {
+  NETWORK_ERROR: 'Il server non risponde. Controlla la connessione e riprova.',
+  INVALID_INPUT: 'Alcuni dati non sono validi. Controllali e riprova.',
+  UNAUTHENTICATED: 'La sessione è scaduta. Accedi di nuovo.',
+  INVALID_CREDENTIALS: 'Codice o password errati',
+  FORBIDDEN: 'Il tuo account non consente questa azione.',
+  DISCLAIMER_REQUIRED: 'Accetta l’avvertenza per continuare.',
+  NOT_FOUND: 'Questo elemento non esiste più.',
+  SHARE_CODE_INVALID: 'Codice non valido o scaduto',
+  ID_CONFLICT: 'Questo elemento appartiene a un altro account.',
+  STALE_REVISION: 'Questo percorso è stato modificato su un altro dispositivo.',
+  REPORT_INACTIVE: 'Questa segnalazione non è più attiva.',
+  PHOTO_LIMIT_REACHED: 'Una segnalazione può avere al massimo 5 foto.',
+  RECEIPT_ALREADY_USED: 'Questo acquisto appartiene a un altro account Gabarit.',
+  ROUTE_DELETED: 'Questo percorso è stato eliminato.',
+  PAYLOAD_TOO_LARGE: 'Il contenuto è troppo grande per l’invio.',
+  INVALID_IMAGE: 'Questo file non è una foto leggibile.',
+  POINT_OFF_ROAD: 'Un punto è troppo lontano da una strada. Avvicinalo.',
+  NO_ROUTE: 'Nessuna strada collega questi punti. Spostane uno.',
+  INVALID_RECEIPT: 'Impossibile verificare l’acquisto.',
+  RATE_LIMITED: 'Troppi tentativi. Attendi un momento e riprova.',
+  INTERNAL_ERROR: 'Si è verificato un errore. Riprova.',
+  SERVICE_UNAVAILABLE: 'Il servizio non è disponibile. Riprova tra poco.',
+};

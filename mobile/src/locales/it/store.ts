@@ -1,0 +1,3 @@
+import type { store as englishMessages } from '../en/store';
+
+export const store: typeof englishMessages = {};

@@ -1,0 +1,26 @@
+import type { errors as englishMessages } from '../en/errors';
+
+export const errors: typeof englishMessages = {
+  NETWORK_ERROR: 'De server antwoordt niet. Controleer uw verbinding en probeer het opnieuw.',
+  INVALID_INPUT: 'Sommige gegevens zijn ongeldig. Controleer ze en probeer het opnieuw.',
+  UNAUTHENTICATED: 'Uw sessie is verlopen. Log opnieuw in.',
+  INVALID_CREDENTIALS: 'Code of wachtwoord onjuist',
+  FORBIDDEN: 'Uw account heeft hiervoor geen rechten.',
+  DISCLAIMER_REQUIRED: 'Accepteer de disclaimer om door te gaan.',
+  NOT_FOUND: 'Dit item bestaat niet meer.',
+  SHARE_CODE_INVALID: 'Code ongeldig of verlopen',
+  ID_CONFLICT: 'Dit item hoort bij een ander account.',
+  STALE_REVISION: 'Deze route is op een ander apparaat gewijzigd.',
+  REPORT_INACTIVE: 'Deze melding is niet meer actief.',
+  PHOTO_LIMIT_REACHED: 'Een melding bevat maximaal 5 foto’s.',
+  RECEIPT_ALREADY_USED: 'Deze aankoop hoort bij een ander Gabarit-account.',
+  ROUTE_DELETED: 'Deze route is verwijderd.',
+  PAYLOAD_TOO_LARGE: 'Dit is te groot om te verzenden.',
+  INVALID_IMAGE: 'Dit bestand is geen leesbare foto.',
+  POINT_OFF_ROAD: 'Een punt ligt te ver van een weg. Verplaats het.',
+  NO_ROUTE: 'Geen weg verbindt deze punten. Verplaats er een.',
+  INVALID_RECEIPT: 'De aankoop kon niet worden geverifieerd.',
+  RATE_LIMITED: 'Te veel pogingen. Wacht even en probeer het opnieuw.',
+  INTERNAL_ERROR: 'Er ging iets mis. Probeer het opnieuw.',
+  SERVICE_UNAVAILABLE: 'De dienst is niet beschikbaar. Probeer het zo opnieuw.',
+};

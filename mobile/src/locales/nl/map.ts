@@ -1,0 +1,3 @@
+import type { map as englishMessages } from '../en/map';
+
+export const map: typeof englishMessages = {};

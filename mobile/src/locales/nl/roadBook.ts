@@ -1,0 +1,3 @@
+import type { roadBook as englishMessages } from '../en/roadBook';
+
+export const roadBook: typeof englishMessages = {};

@@ -1,0 +1,5 @@
+import type { CodeScanner } from '../codeScanner';
+
+export function createExpoCodeScanner(): CodeScanner {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { DeviceControls } from '../deviceControls';
+
+export function createExpoDeviceControls(): DeviceControls {
+  return {};
+}

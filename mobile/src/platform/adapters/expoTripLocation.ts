@@ -1,0 +1,5 @@
+import type { TripLocation } from '../tripLocation';
+
+export function createExpoTripLocation(): TripLocation {
+  return {};
+}

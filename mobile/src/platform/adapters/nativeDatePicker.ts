@@ -1,0 +1,5 @@
+import type { DatePicker } from '../datePicker';
+
+export function createNativeDatePicker(): DatePicker {
+  return {};
+}

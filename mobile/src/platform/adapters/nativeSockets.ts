@@ -1,0 +1,5 @@
+import type { Sockets } from '../sockets';
+
+export function createNativeSockets(): Sockets {
+  return {};
+}

@@ -1,0 +1,7 @@
+/** Small values only: Android allows 6 MB in total. Geometry and map layers belong in `FileStorage`. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
+}
