@@ -1,0 +1,42 @@
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@gorhom',
+  '@shopify/flash-list',
+  'standard-navigation',
+  'flatbush',
+  'flatqueue',
+  'supercluster',
+  'kdbush',
+];
+
+function createProject(platform, testPattern) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    rootDir: __dirname,
+    testMatch: [`<rootDir>/test/**/${testPattern}`],
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { configFile: `${__dirname}/babel.config.js`, caller: { name: 'metro', bundler: 'metro', platform } },
+      ],
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+      '/@react-native/babel-preset/',
+      '/react-native-worklets/plugin/',
+    ],
+    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts' },
+    setupFilesAfterEnv: ['<rootDir>/test/support/nativeBindings.ts'],
+  };
+}
+
+/** Component tests (.tsx) run under both platforms' presets; tests of services (.ts) run once. */
+module.exports = {
+  testTimeout: 60_000,
+  projects: [createProject('ios', '*.test.{ts,tsx}'), createProject('android', '*.test.tsx')],
+};

@@ -1,0 +1,71 @@
+import { use, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import ToastMessage, { type ToastConfig } from 'react-native-toast-message';
+import { RADII, SPACING, TOUCH_SIZES, type Tone } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
+import { AppText } from './AppText';
+import { BannerHeightContext } from './BannerLayout';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { TONE_ICONS } from './Notice';
+import { Row } from './Stack';
+
+/** Below the screen header, so that a toast never covers the back button. */
+const TOP_OFFSET = 84;
+
+interface ToastProps {
+  message: string;
+  tone: Tone;
+  action?: { label: string; onPress(): void };
+}
+
+export function showToast(message: string, tone: Tone = 'success', action?: ToastProps['action']): void {
+  const props: ToastProps = { message, tone, action };
+  ToastMessage.show({ type: 'card', props, visibilityTime: action || tone === 'error' ? 5_000 : 2_500 });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+function ToastCard({ message, tone, action }: ToastProps): ReactElement {
+  const { colors, tones, shadows } = useTheme();
+
+  function handleActionPress(): void {
+    ToastMessage.hide();
+    action?.onPress();
+  }
+
+  return (
+    <Row
+      style={[
+        styles.card,
+        { backgroundColor: colors.surface, borderColor: colors.border, boxShadow: shadows.floating },
+      ]}
+    >
+      <Icon name={TONE_ICONS[tone]} color={tones[tone].text} />
+      <AppText variant="label" style={styles.message}>
+        {message}
+      </AppText>
+      {action && <Button variant="text" size="regular" label={action.label} onPress={handleActionPress} />}
+    </Row>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = { card: ({ props }) => <ToastCard {...props} /> };
+
+export function ToastHost(): ReactElement {
+  const screenTop = use(BannerHeightContext) + useSafeAreaInsets().top;
+  return <ToastMessage config={TOAST_CONFIG} topOffset={screenTop + TOP_OFFSET} />;
+}
+
+const styles = StyleSheet.create({
+  card: {
+    width: '92%',
+    maxWidth: 440,
+    minHeight: TOUCH_SIZES.large,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.sm,
+    borderWidth: 1,
+    borderRadius: RADII.card,
+  },
+  message: { flex: 1, paddingVertical: SPACING.sm },
+});

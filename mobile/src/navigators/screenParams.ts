@@ -1,0 +1,48 @@
+import type { Convoy } from '@gabarit/core/schemas/convoy';
+import type { Position } from '@gabarit/core/schemas/geometry';
+import type { Structure } from '@gabarit/core/schemas/structure';
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
+
+export type TabParams = {
+  Map: undefined;
+  MyRoutes: undefined;
+  Structures: undefined;
+  Settings: undefined;
+};
+
+export type StackParams = {
+  SignIn: undefined;
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  /** The sign-in screen, opened over the app once the session has expired. */
+  RenewSession: undefined;
+  /** `structure` is shown at once, offline too, while its detail loads. */
+  StructureDetail: { structure: Structure; convoy?: Convoy | null };
+  /** Without `routeId`, the editor starts a new draft. */
+  RouteEditor: { routeId?: string };
+  ConvoyProfiles: undefined;
+  ArchivedRoutes: undefined;
+  ShareRoute: { routeId: string };
+  ImportRoute: undefined;
+  ExportRoute: { routeId: string };
+  PendingOps: undefined;
+  Briefing: { routeId: string };
+  Guidance: undefined;
+  ReportComposer: { structure?: Structure; position?: Position };
+  ReportDetail: { reportId: string };
+  Moderation: undefined;
+  BlockedUsers: undefined;
+  Account: undefined;
+  DisplaySettings: undefined;
+  VoiceSettings: undefined;
+  Disclaimer: undefined;
+  DataSources: undefined;
+  Store: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParams> = StackScreenProps<StackParams, Name>;
+
+export function useAppNavigation(): StackNavigationProp<StackParams> {
+  return useNavigation<StackNavigationProp<StackParams>>();
+}
