@@ -1,0 +1,5 @@
+import type { Billing } from '@gabarit/mobile/src/platform/billing';
+
+export function createFakeBilling(): Billing {
+  return {};
+}

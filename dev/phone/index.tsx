@@ -1,0 +1,13 @@
+import { App } from '@gabarit/mobile/src/App';
+import { registerGuidanceTask } from '@gabarit/mobile/src/platform/adapters/guidanceTask';
+import { createNativePlatform } from '@gabarit/mobile/src/platform/adapters/nativePlatform';
+import { createServices } from '@gabarit/mobile/src/services/createServices';
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { getDevApiUrl } from '../device/devApiUrl';
+import { createFakeBilling } from '../device/fakeBilling';
+
+const metroHostname = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
+const services = createServices({ ...createNativePlatform(getDevApiUrl(metroHostname)), billing: createFakeBilling() });
+registerGuidanceTask(services);
+registerRootComponent(() => <App services={services} />);

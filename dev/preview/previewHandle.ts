@@ -1,0 +1,16 @@
+import type { Services } from '@gabarit/mobile/src/services/createServices';
+import type { PreviewPlatform } from './previewPlatform';
+import type { simulator } from './simulator';
+
+/** What the app's window exposes to the frame's controls and to the end-to-end tests. */
+export interface PreviewHandle {
+  simulator: typeof simulator;
+  platform: PreviewPlatform;
+  services: Services;
+}
+
+declare global {
+  interface Window {
+    preview?: PreviewHandle;
+  }
+}

@@ -1,0 +1,5 @@
+import type { DatePicker } from '@gabarit/mobile/src/platform/datePicker';
+
+export function createPreviewDatePicker(): DatePicker {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Notifications } from '@gabarit/mobile/src/platform/notifications';
+
+export function createPreviewNotifications(): Notifications {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Photos } from '@gabarit/mobile/src/platform/photos';
+
+export function createPreviewPhotos(): Photos {
+  return {};
+}

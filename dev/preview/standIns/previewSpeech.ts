@@ -1,0 +1,5 @@
+import type { Speech } from '@gabarit/mobile/src/platform/speech';
+
+export function createPreviewSpeech(): Speech {
+  return {};
+}

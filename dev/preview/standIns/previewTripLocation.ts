@@ -1,0 +1,5 @@
+import type { TripLocation } from '@gabarit/mobile/src/platform/tripLocation';
+
+export function createPreviewTripLocation(): TripLocation {
+  return {};
+}
