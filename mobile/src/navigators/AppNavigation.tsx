@@ -1,4 +1,4 @@
-import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { createNavigationContainerRef, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { use, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -21,7 +21,7 @@ export function AppNavigation(): ReactElement {
     useServices().session,
     ({ user, token }) => Boolean(user?.disclaimerAcceptedAt) && token === null,
   );
-  const navigationRef = useNavigationContainerRef<StackParams>();
+  const [rootNavigation] = useState(createNavigationContainerRef<StackParams>);
   const [screenName, setScreenName] = useState<string>();
 
   function getBanner(): Banner | null {
@@ -31,17 +31,17 @@ export function AppNavigation(): ReactElement {
     return {
       icon: 'key',
       message: t('common.sessionExpiredBanner'),
-      onPress: () => navigationRef.navigate('RenewSession'),
+      onPress: () => rootNavigation.navigate('RenewSession'),
     };
   }
 
   return (
     <BannerLayout banner={getBanner()}>
       <NavigationContainer
-        ref={navigationRef}
+        ref={rootNavigation}
         theme={{ ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, background: colors.background } }}
         initialState={account?.guidance.hasActiveTrip() ? RESUMED_TRIP_STATE : undefined}
-        onStateChange={() => setScreenName(navigationRef.getCurrentRoute()?.name)}
+        onStateChange={() => setScreenName(rootNavigation.getCurrentRoute()?.name)}
       >
         <RootNavigator />
       </NavigationContainer>
