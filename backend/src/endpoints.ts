@@ -3,6 +3,7 @@ import { createAuthEndpoints } from './controllers/authController';
 import { createEntitlementEndpoints } from './controllers/entitlementController';
 import { createHealthEndpoints } from './controllers/healthController';
 import { createModerationEndpoints } from './controllers/moderationController';
+import { createOpenApiEndpoint } from './controllers/openApiController';
 import { createPassageEndpoints } from './controllers/passageController';
 import { createReportEndpoints } from './controllers/reportController';
 import { createRouteCheckEndpoints } from './controllers/routeCheckController';
@@ -31,5 +32,6 @@ const ENDPOINT_FACTORIES = [
 ];
 
 export function createEndpoints(dependencies: Dependencies): Endpoint[] {
-  return ENDPOINT_FACTORIES.flatMap((factory) => factory(dependencies));
+  const endpoints = ENDPOINT_FACTORIES.flatMap((factory) => factory(dependencies));
+  return [...endpoints, createOpenApiEndpoint(endpoints)];
 }
