@@ -14,7 +14,7 @@ import {
 import { findTurnRule, NO_RULE, type TurnRule } from './turnTable';
 
 const U_TURN_ANGLE_DEG = 155;
-const MAX_MEDIAN_WIDTH_M = 25;
+export const MAX_MEDIAN_WIDTH_M = 25;
 
 /** The change of direction from `arc` into `nextArc`. Positive is to the right. */
 export function getArcTurnAngleDeg(graph: RoadNetwork, arc: number, nextArc: number): number {
