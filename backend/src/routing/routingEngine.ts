@@ -1,8 +1,27 @@
-import type { Logger } from '../config/logger';
+import { availableParallelism } from 'node:os';
+import type { Convoy } from '@gabarit/core/schemas/convoy';
+import type { Position } from '@gabarit/core/schemas/geometry';
+import type { RoutePlanRequest } from '@gabarit/core/schemas/routePlan';
+import type { GraphCheck } from '@gabarit/routing/check/checkGeometry';
+import { readActiveVersion, readSnapshot } from '@gabarit/routing/snapshot/snapshotStore';
+import { serializeError, type Logger } from '../config/logger';
+import { ApiError } from '../http/ApiError';
+import { packCoordinates } from './packedCoordinates';
+import { startWorkerPool, type WorkerPool } from './workerPool';
+import type { PlannedRoute } from './workerTasks';
+
+const POLL_INTERVAL_MS = 1_000;
+const QUEUE_LENGTH_PER_WORKER = 64;
+/** One core is left to the main thread, which can feed only about this many workers. */
+const MAX_DEFAULT_WORKER_COUNT = 4;
 
 export interface RoutingEngine {
   /** Whether a graph snapshot is loaded. */
   isReady(): boolean;
+  planRoute(request: RoutePlanRequest): Promise<PlannedRoute>;
+  checkGeometry(coordinates: Position[], convoy: Convoy | null): Promise<GraphCheck>;
+  /** Switches to the active snapshot now, instead of at the next poll. */
+  reloadSnapshot(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -12,6 +31,57 @@ export interface RoutingEngineOptions {
   workerCount?: number;
 }
 
-export async function createRoutingEngine(_options: RoutingEngineOptions): Promise<RoutingEngine> {
-  return { isReady: () => false, close: async () => {} };
+export async function createRoutingEngine({
+  dataDirectory,
+  logger,
+  workerCount = Math.min(Math.max(availableParallelism() - 1, 1), MAX_DEFAULT_WORKER_COUNT),
+}: RoutingEngineOptions): Promise<RoutingEngine> {
+  const poolOptions = { logger, workerCount, maxQueueLength: workerCount * QUEUE_LENGTH_PER_WORKER };
+  let pool: WorkerPool | undefined;
+  let attemptedVersion: string | null = null;
+  let pendingReload = Promise.resolve();
+
+  /** A snapshot that fails to load is reported once, and the previous one keeps serving. */
+  async function switchToActiveSnapshot(): Promise<void> {
+    const version = await readActiveVersion(dataDirectory);
+    if (version === null || version === attemptedVersion) return;
+    attemptedVersion = version;
+    const previousPool = pool;
+    pool = await startWorkerPool(await readSnapshot(dataDirectory, version), poolOptions);
+    logger.info('Road graph loaded', { version, workerCount });
+    await previousPool?.close();
+  }
+
+  function reloadSnapshot(): Promise<void> {
+    pendingReload = pendingReload.then(switchToActiveSnapshot).catch((error: unknown) => {
+      logger.error('The active road graph could not be loaded', { error: serializeError(error) });
+    });
+    return pendingReload;
+  }
+
+  function getPool(): WorkerPool {
+    if (!pool) throw new ApiError('SERVICE_UNAVAILABLE', 'No road graph is loaded. Run "npm run import:roads".');
+    return pool;
+  }
+
+  await reloadSnapshot();
+  const pollTimer = setInterval(reloadSnapshot, POLL_INTERVAL_MS).unref();
+
+  return {
+    isReady: () => pool !== undefined,
+    async planRoute(request) {
+      const result = await getPool().runTask('planRoute', request);
+      if ('code' in result) throw new ApiError(result.code, result.message, { pointIndex: result.pointIndex });
+      return result;
+    },
+    async checkGeometry(coordinates, convoy) {
+      return getPool().runTask('checkRoute', { packedCoordinates: packCoordinates(coordinates), convoy });
+    },
+    reloadSnapshot,
+    async close() {
+      clearInterval(pollTimer);
+      await pendingReload;
+      await pool?.close();
+    },
+  };
 }

@@ -1,0 +1,63 @@
+import type { RoutingSnapshot } from '@gabarit/routing/hierarchy/hierarchy';
+import { Piscina } from 'piscina';
+import { serializeError, type Logger } from '../config/logger';
+import { ApiError } from '../http/ApiError';
+import type * as tasks from './workerTasks';
+
+/** Includes the time in the queue. A worker that exceeds it is replaced. */
+const TASK_TIMEOUT_MS = 20_000;
+
+type Tasks = typeof tasks;
+
+export interface WorkerPool {
+  runTask<Name extends keyof Tasks>(name: Name, input: Parameters<Tasks[Name]>[0]): Promise<ReturnType<Tasks[Name]>>;
+  /** Finishes the accepted tasks first. */
+  close(): Promise<void>;
+}
+
+export interface WorkerPoolOptions {
+  logger: Logger;
+  workerCount: number;
+  maxQueueLength: number;
+}
+
+/** The workers share the snapshot's memory. One that crashes fails only its own task, and is replaced. */
+export async function startWorkerPool(
+  snapshot: RoutingSnapshot,
+  { logger, workerCount, maxQueueLength }: WorkerPoolOptions,
+): Promise<WorkerPool> {
+  const pool = new Piscina({
+    filename: new URL('./worker.js', import.meta.url).href,
+    name: 'confirmStart',
+    workerData: snapshot,
+    execArgv: [],
+    minThreads: workerCount,
+    maxThreads: workerCount,
+  });
+  pool.on('error', (error) => logger.error('A routing worker failed', { error: serializeError(error) }));
+  try {
+    await pool.run(undefined);
+  } catch (error) {
+    await pool.destroy();
+    throw error;
+  }
+
+  return {
+    async runTask(name, input) {
+      if (pool.queueSize >= maxQueueLength) {
+        throw new ApiError(
+          'SERVICE_UNAVAILABLE',
+          `The routing queue is full (${maxQueueLength} requests). Retry later.`,
+        );
+      }
+      const signal = AbortSignal.timeout(TASK_TIMEOUT_MS);
+      try {
+        return await pool.run(input, { name, signal });
+      } catch (error) {
+        if (!signal.aborted) throw error;
+        throw new ApiError('SERVICE_UNAVAILABLE', `Routing took more than ${TASK_TIMEOUT_MS} ms`);
+      }
+    },
+    close: () => pool.close(),
+  };
+}
