@@ -1,6 +1,23 @@
+import { MAX_PASSAGE_BATCH_SIZE, passageBatchSchema, passageReceiptSchema } from '@gabarit/core/schemas/passage';
 import type { Dependencies } from '../dependencies';
-import type { Endpoint } from '../http/endpoint';
+import { defineEndpoint, type Endpoint } from '../http/endpoint';
+import { insertPassages } from '../repositories/passageRepository';
 
-export function createPassageEndpoints(_dependencies: Dependencies): Endpoint[] {
-  return [];
+const MAX_PASSAGE_BYTES = 512;
+
+export function createPassageEndpoints({ database }: Dependencies): Endpoint[] {
+  return [
+    defineEndpoint({
+      method: 'post',
+      path: '/passages',
+      summary: "Add a trip's passages to the structures' convoy history; a repeated ID is ignored",
+      access: 'user',
+      body: passageBatchSchema,
+      maxBodyBytes: MAX_PASSAGE_BATCH_SIZE * MAX_PASSAGE_BYTES,
+      response: passageReceiptSchema,
+      handleRequest: async ({ user, body }) => ({
+        unknownStructureIds: await insertPassages(database, user.id, body.passages),
+      }),
+    }),
+  ];
 }

@@ -17,3 +17,12 @@ export type Passage = z.infer<typeof passageSchema>;
 
 export const passageBatchSchema = z.object({ passages: z.array(passageSchema).min(1).max(MAX_PASSAGE_BATCH_SIZE) });
 export type PassageBatch = z.infer<typeof passageBatchSchema>;
+
+export const passageReceiptSchema = z.object({
+  /** The structures that the server does not know. The batch's other passages are stored. */
+  unknownStructureIds: z.array(idSchema),
+});
+
+/** One convoy's passage, however many of its vehicles logged it. */
+export const passageHistoryEntrySchema = passageSchema.omit({ structureId: true });
+export type PassageHistoryEntry = z.infer<typeof passageHistoryEntrySchema>;
