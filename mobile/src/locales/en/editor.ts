@@ -1,1 +1,8 @@
-export const editor = {};
+export const editor = {
+  advisory: 'Advisory route. Your permit and road signs prevail.',
+  pointKinds: {
+    start: 'Start',
+    via: 'Via {{number}}',
+    end: 'End',
+  },
+};

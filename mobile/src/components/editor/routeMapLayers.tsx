@@ -1,0 +1,64 @@
+import { compareSeverities } from '@gabarit/core/conflicts/severity';
+import { containsPosition } from '@gabarit/core/geometry/boundingBox';
+import { toPosition } from '@gabarit/core/geometry/position';
+import { numberPoints } from '@gabarit/core/routes/numberPoints';
+import type { BoundingBox, Position } from '@gabarit/core/schemas/geometry';
+import type { RoutePoint } from '@gabarit/core/schemas/route';
+import type { AssessedStructure } from '@gabarit/core/schemas/routeCheck';
+import type { TFunction } from 'i18next';
+import type { Theme } from '../../constants/theme';
+import type { MapLine, MapMarker } from '../../platform/mapView';
+import { getPointKindLabel, PointPin } from './PointPin';
+
+/** Above the TE networks' lines and the structures' pins. */
+const ROUTE_Z_INDEX = 20;
+
+/** A cell is about the size of a pin on a phone's screen. */
+const PIN_GRID = { columnCount: 4, rowCount: 12 };
+
+/** The route's line on its casing. */
+export function buildRouteLines(coordinates: Position[], { map }: Theme, isDimmed = false): MapLine[] {
+  return [
+    { id: 'routeCasing', coordinates, color: map.routeCasing, widthPx: 10, zIndex: ROUTE_Z_INDEX },
+    {
+      id: 'route',
+      coordinates,
+      color: isDimmed ? map.inactiveRoute : map.route,
+      widthPx: 6,
+      zIndex: ROUTE_Z_INDEX + 1,
+    },
+  ];
+}
+
+/** One marker per point, in the same order. */
+export function buildPointMarkers(points: RoutePoint[], t: TFunction): MapMarker[] {
+  return numberPoints(points).map((point) => ({
+    id: `point:${point.id}`,
+    position: toPosition(point),
+    content: <PointPin point={point} />,
+    contentKey: `${point.kind}:${point.viaNumber}`,
+    accessibilityLabel: getPointKindLabel(point, t),
+    zIndex: ROUTE_Z_INDEX,
+  }));
+}
+
+/** Bounds the number of pins: the worst structure in each cell of a grid over `viewport`. */
+export function selectPinnedStructures<Item extends AssessedStructure>(
+  structures: Item[],
+  viewport: BoundingBox,
+): Item[] {
+  const [west, south, east, north] = viewport;
+  const worstByCell = new Map<string, Item>();
+  const structuresById = new Map(structures.map((structure) => [structure.id, structure]));
+  for (const structure of structures) {
+    // Every pass through one structure goes to the same cell, so that a structure gets one pin.
+    const position = structuresById.get(structure.id)!.location.coordinates;
+    if (!containsPosition(viewport, position)) continue;
+    const columnIndex = Math.floor(((position[0] - west) / (east - west)) * PIN_GRID.columnCount);
+    const rowIndex = Math.floor(((position[1] - south) / (north - south)) * PIN_GRID.rowCount);
+    const cellKey = `${columnIndex}:${rowIndex}`;
+    const worst = worstByCell.get(cellKey);
+    if (!worst || compareSeverities(structure.severity, worst.severity) < 0) worstByCell.set(cellKey, structure);
+  }
+  return [...worstByCell.values()];
+}
