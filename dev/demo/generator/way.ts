@@ -26,3 +26,9 @@ export interface RoadNetwork {
 export function getRoadLabel({ tags }: Way): string {
   return tags.ref ?? tags.name;
 }
+
+export function getStructurePosition(network: RoadNetwork, name: string): Position {
+  const position = network.structurePositions.get(name);
+  if (!position) throw new Error(`The demo region has no structure with name "${name}"`);
+  return position;
+}
