@@ -1,0 +1,141 @@
+import { startTestApi } from '@gabarit/backend/testing/testApi';
+import { getDistanceM } from '@gabarit/core/geometry/distance';
+import { toLatLng } from '@gabarit/core/geometry/position';
+import { TE_CATEGORIES } from '@gabarit/core/schemas/teSection';
+import { readActiveVersion } from '@gabarit/routing/snapshot/snapshotStore';
+import express from 'express';
+import supertest from 'supertest';
+import { describe, expect, test } from 'vitest';
+import { createBaseMapRouter } from '../../api/baseMapRouter';
+import { seedTestLogins } from '../../api/seedTestLogins';
+import {
+  DEMO_BOUNDING_BOX,
+  DEMO_CONVOY,
+  LOW_BRIDGE_SCENARIO,
+  LOW_BRIDGE_VIA_POSITIONS,
+  SHOWCASE_SCENARIO,
+  SINGLE_ACCESS_SCENARIO,
+} from '../../demo/demoLocations';
+import { loadDemoRegion } from '../../demo/loadDemoRegion';
+
+const { database, dependencies, storage, createUser } = await startTestApi();
+await seedTestLogins(database);
+await loadDemoRegion(database, storage.dataDirectory);
+await dependencies.routingEngine.reloadSnapshot();
+const { client } = await createUser();
+
+async function planRoute({ start, end }, convoy, vias = []) {
+  const points = [start, ...vias, end].map(toLatLng);
+  return (await client.post('/route').send({ points, convoy }).expect(200)).body;
+}
+
+async function queryColumn(sql) {
+  return (await database.query({ text: sql, rowMode: 'array' })).rows.flat();
+}
+
+describe('the low bridge scenario', () => {
+  test('is 3 km long with one right turn', async () => {
+    const route = await planRoute(LOW_BRIDGE_SCENARIO, null);
+
+    expect(route.distanceM / 1_000).toBeCloseTo(3.1, 1);
+    expect(route.maneuvers).toMatchObject([
+      { type: 'depart' },
+      { type: 'turn', direction: 'right' },
+      { type: 'arrive' },
+    ]);
+  });
+
+  test('meets only the 4.30 m bridge, after 1.6 km', async () => {
+    const { structures } = await planRoute(LOW_BRIDGE_SCENARIO, null);
+
+    expect(structures).toMatchObject([{ name: LOW_BRIDGE_SCENARIO.structureName, type: 'underpass', maxHeightM: 4.3 }]);
+    expect(structures[0].distanceAlongM / 1_000).toBeCloseTo(1.6, 1);
+    expect(getDistanceM(structures[0].location.coordinates, LOW_BRIDGE_SCENARIO.structurePosition)).toBeLessThan(20);
+  });
+
+  test('detours a 4.50 m convoy', async () => {
+    const route = await planRoute(LOW_BRIDGE_SCENARIO, DEMO_CONVOY);
+
+    expect(route.structures).toEqual([]);
+    expect(route.avoidedStructures).toMatchObject([{ name: LOW_BRIDGE_SCENARIO.structureName, severity: 'red' }]);
+  });
+
+  test('has each of its points on a different road', async () => {
+    const { snappedPoints } = await planRoute(LOW_BRIDGE_SCENARIO, null, LOW_BRIDGE_VIA_POSITIONS);
+
+    expect(new Set(snappedPoints.map(({ roadName }) => roadName)).size).toBe(5);
+  });
+});
+
+test('the single access scenario keeps its bridge red', async () => {
+  const { structures } = await planRoute(SINGLE_ACCESS_SCENARIO, DEMO_CONVOY);
+
+  expect(structures).toMatchObject([{ name: SINGLE_ACCESS_SCENARIO.structureName, maxHeightM: 4.3, severity: 'red' }]);
+});
+
+describe('the showcase scenario', () => {
+  const planShowcase = () => planRoute(SHOWCASE_SCENARIO, DEMO_CONVOY);
+
+  test('is about 42 km long', async () => {
+    const { distanceM } = await planShowcase();
+
+    expect(Math.abs(distanceM - 42_000)).toBeLessThan(2_000);
+  });
+
+  test('meets an amber limit and unknown clearances, and nothing red', async () => {
+    const { structures } = await planShowcase();
+
+    expect(new Set(structures.map(({ severity }) => severity))).toEqual(new Set(['amber', 'unknown', 'none']));
+  });
+
+  test('passes a level crossing', async () => {
+    const { structures } = await planShowcase();
+
+    expect(structures.map(({ subtype }) => subtype)).toContain('levelCrossing');
+  });
+
+  test('takes a roundabout and the motorway', async () => {
+    const { maneuvers } = await planShowcase();
+
+    expect(maneuvers.map(({ type }) => type)).toEqual(expect.arrayContaining(['roundabout', 'onRamp', 'offRamp']));
+  });
+
+  test('lists the prescriptions of its TE networks', async () => {
+    const { prescriptions } = await planShowcase();
+
+    expect(prescriptions.map(({ id }) => id)).toEqual(expect.arrayContaining(['marketDay', 'motorwayNotice']));
+  });
+});
+
+describe('loadDemoRegion', () => {
+  test('imports all five TE networks', async () => {
+    expect(new Set(await queryColumn('SELECT category FROM te_sections'))).toEqual(new Set(TE_CATEGORIES));
+  });
+
+  test('labels the three datasets as demo data', async () => {
+    expect(await queryColumn('SELECT label FROM datasets')).toEqual(['Demo data', 'Demo data', 'Demo data']);
+  });
+
+  test('seeds a measurement on the low bridge', async () => {
+    const { structures } = await planRoute(LOW_BRIDGE_SCENARIO, null);
+
+    expect(structures[0].measurements).toMatchObject([{ valueM: 4.46, method: 'laser' }]);
+  });
+
+  test('keeps an existing graph', async () => {
+    const expectedVersion = await readActiveVersion(storage.dataDirectory);
+
+    await loadDemoRegion(database, storage.dataDirectory);
+
+    expect(await readActiveVersion(storage.dataDirectory)).toBe(expectedVersion);
+  });
+
+  test('gives the base map a river, a railway and towns', async () => {
+    const baseMapClient = supertest(express().use(createBaseMapRouter(storage.dataDirectory)));
+
+    const { body } = await baseMapClient.get(`/dev/roads?bbox=${DEMO_BOUNDING_BOX}&zoom=8`);
+
+    const roadClasses = body.features.map(({ properties }) => properties.roadClass);
+    expect(roadClasses).toEqual(expect.arrayContaining(['river', 'railway', 'town']));
+  });
+});
