@@ -1,5 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack';
-import { use, type ReactElement } from 'react';
+import { use, type ComponentProps, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { AccountServicesContext, useServices } from '../hooks/useServices';
 import { AccountScreen } from '../screens/AccountScreen';
@@ -25,10 +25,15 @@ import { StoreScreen } from '../screens/StoreScreen';
 import { StructureDetailScreen } from '../screens/StructureDetailScreen';
 import { VoiceSettingsScreen } from '../screens/VoiceSettingsScreen';
 import type { StackParams } from './screenParams';
+import { StatusLayout } from './StatusLayout';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createStackNavigator<StackParams>();
-const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+
+const NAVIGATOR_PROPS: Pick<ComponentProps<typeof Stack.Navigator>, 'screenOptions' | 'layout'> = {
+  screenOptions: { headerShown: false, cardStyle: { flex: 1 } },
+  layout: ({ state, children }) => <StatusLayout screenName={state.routes[state.index].name}>{children}</StatusLayout>,
+};
 
 /** On a map, a swipe from the edge pans instead of going back. */
 const MAP_SCREEN_OPTIONS = { gestureEnabled: false };
@@ -39,7 +44,7 @@ export function RootNavigator(): ReactElement {
 
   if (!account || !hasAcceptedDisclaimer) {
     return (
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator {...NAVIGATOR_PROPS}>
         {account ? (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         ) : (
@@ -50,7 +55,7 @@ export function RootNavigator(): ReactElement {
   }
 
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+    <Stack.Navigator {...NAVIGATOR_PROPS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="RenewSession" component={SignInScreen} />
       <Stack.Screen name="StructureDetail" component={StructureDetailScreen} />
