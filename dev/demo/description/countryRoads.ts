@@ -159,7 +159,7 @@ export const COUNTRY_ROADS: Road[] = [
     points: [
       [5200, 800],
       [5500, -700],
-      [5350, -1800],
+      [5355, -1750],
       [5300, -2500],
     ],
     isIsolated: true,

@@ -25,9 +25,9 @@ export const TE_STRUCTURES: TeStructure[] = [
   { name: 'Pont de la Halte', fields: { ...BRIDGE, restriction_de_tonnage_te: 94, vigilance: 'CONSULT' }, prescriptionIds: ['bridgeCrossing'] },
   { name: 'Pont de Pontaurel', fields: { ...BRIDGE, restriction_de_tonnage_te: 61 }, prescriptionIds: ['bridgeCrossing'] },
   { name: 'PN 41 de Courcelay', fields: { nature: 'PN', passage_a_niveau_difficile: true }, prescriptionIds: ['levelCrossing'] },
-  { name: 'Portique de Valmorin Nord', point: [600, 4600], fields: { nature: 'PORTIQUE', restriction_de_hauteur_te: 5.6 } },
-  { name: 'Ligne électrique des Bruyères', point: [13600, -4500], fields: { nature: 'AERIEN', restriction_de_hauteur_te: 6.2 } },
-  { name: 'Îlots de Villedreux', point: [-12600, -500], fields: { nature: 'RETR', restriction_de_largeur_te: 4.2 } },
+  { name: 'Portique de Valmorin Nord', point: [600, 4600], fields: { nature: 'PORTIQUE', restriction_de_hauteur_te: 5.6, numero_de_la_voie: 'N 162' } },
+  { name: 'Ligne électrique des Bruyères', point: [13600, -4500], fields: { nature: 'AERIEN', restriction_de_hauteur_te: 6.2, numero_de_la_voie: 'D 948' } },
+  { name: 'Îlots de Villedreux', point: [-12600, -500], fields: { nature: 'RETR', restriction_de_largeur_te: 4.2, numero_de_la_voie: 'D 775' } },
 ];
 
 /** BD TOPO limits on the road of the named structure. OSM gives 3.90 m for the Pont de la Gare. */

@@ -33,7 +33,7 @@ export const VALMORIN_ROADS: Road[] = [
   },
   {
     tags: { highway: 'secondary', ref: 'D 67', name: 'Avenue des Tanneries' },
-    points: [southEast, [1500, -2480], [1340, -1950], [1260, -1400], [1200, -905], [1170, -540], [1150, -100]],
+    points: [southEast, [1500, -2480], [1340, -1950], [1260, -1400], [1205, -950], [1170, -540], [1150, -100]],
   },
   {
     tags: { highway: 'secondary', name: 'Boulevard des Remparts' },
