@@ -43,5 +43,7 @@ export async function readBdTopoFile(filePath: string): Promise<BdTopoExtract> {
   const collector = new RecordCollector(filePath, (reader) => parseRoadLimit(reader, sourceUpdatedAt));
   collector.addFeatures(features);
   const roadLimits = assignUniqueIds(collector.getRecords());
-  return { roadLimits, sectionIds, sourceUpdatedAt, warnings: collector.warnings };
+  const { warnings } = collector;
+  if (!sourceUpdatedAt) warnings.push(`${filePath} has no readable date_modification: its limits will show no date`);
+  return { roadLimits, sectionIds, sourceUpdatedAt, warnings };
 }
