@@ -6,6 +6,7 @@ import type { Structure } from '@gabarit/core/schemas/structure';
 import type { Prescription } from '@gabarit/core/schemas/teSection';
 import type { Queryable } from '../database/database';
 import { SELECT_DATASETS } from './datasetRepository';
+import { buildReportColumns, IS_ACTIVE_REPORT } from './reportColumns';
 
 export interface CorridorQuery {
   boxes: BoundingBox[];
@@ -24,8 +25,6 @@ export interface CorridorRecords {
   datasets: Dataset[];
 }
 
-const IN_CORRIDOR = 'location && corridor.box';
-
 const RECORD_QUERIES: Record<keyof CorridorRecords, string> = {
   communityStructures: `
     SELECT id, type, subtype, name, road_name AS "roadName", ST_AsGeoJSON(location)::json AS location,
@@ -39,7 +38,11 @@ const RECORD_QUERIES: Record<keyof CorridorRecords, string> = {
     SELECT structure_id, measurement.id, report_id, dimension, value_m, method, measured_at
     FROM community_structure_ids AS community,
       LATERAL (SELECT * FROM latest_measurements WHERE structure_id = community.id OFFSET 0) AS measurement`,
-  reports: `SELECT WHERE $4::uuid IS NULL AND false`,
+  reports: `
+    SELECT ${buildReportColumns('$4')} FROM reports
+    WHERE id = ANY (ARRAY(
+      SELECT id FROM corridor JOIN reports ON location && box WHERE ${IS_ACTIVE_REPORT}
+      UNION SELECT id FROM reports WHERE structure_id = ANY ($2) AND ${IS_ACTIVE_REPORT}))`,
   prescriptions: `
     SELECT id, kind, authority, text, max_height_m AS "maxHeightM", max_width_m AS "maxWidthM",
       valid_from AS "validFrom", valid_until AS "validUntil"
@@ -52,7 +55,7 @@ const SELECT_CORRIDOR_RECORDS = `
     SELECT ST_MakeEnvelope((box->0)::float8, (box->1)::float8, (box->2)::float8, (box->3)::float8, 4326) AS box
     FROM jsonb_array_elements($1) AS box
   ), community_structure_ids AS (
-    SELECT DISTINCT id FROM corridor JOIN structures ON ${IN_CORRIDOR} WHERE is_active AND source = 'community'
+    SELECT DISTINCT id FROM corridor JOIN structures ON location && box WHERE is_active AND source = 'community'
   )
   SELECT ${Object.entries(RECORD_QUERIES)
     .map(([name, query]) => `(SELECT coalesce(json_agg(record), '[]') FROM (${query}) AS record) AS "${name}"`)

@@ -23,3 +23,12 @@ test('overlapping sections cover their common length once', () => {
 test('a network that does not admit the convoy counts as off-network', () => {
   expect(getOffNetworkDistanceM([buildSection('1TE', 0, 5_000)], TEST_CONVOY, 5_000)).toBe(5_000);
 });
+
+test.each([
+  [3.5, 1],
+  [2.5, 0],
+])('a toll plaza gives a convoy %s m wide %s warnings', (widthM, expectedCount) => {
+  const check = buildRoutePlan({ tollPlazas: [{ code: 'TOLL_PLAZA', distanceAlongM: 900 }] });
+
+  expect(reassessCheck(check, { ...TEST_CONVOY, widthM }, 5_000).warnings).toHaveLength(expectedCount);
+});

@@ -91,7 +91,8 @@ export function listRouteTeSections(graph: RoadNetwork, table: TeSectionTable, r
     const followedRuns = mergeIntervals(runs, MAX_RUN_GAP_M);
     for (const run of followedRuns) sections.push(describeRun(table, run, 'followed'));
     for (const run of nearbyRuns) {
-      if (!intersectsAny(followedRuns, run)) sections.push(describeRun(table, run, 'crossed'));
+      const isEndOfFollowedRun = followedRuns.some((other) => getOverlapM(other, run) >= -MAX_RUN_GAP_M);
+      if (!isEndOfFollowedRun) sections.push(describeRun(table, run, 'crossed'));
     }
   }
   return sections.sort((left, right) => left.distanceAlongM - right.distanceAlongM || (left.id < right.id ? -1 : 1));

@@ -109,6 +109,23 @@ function addRoadApproaches(
   }
 }
 
+/** The geometry alone decides on a point. Its spans, which serve the search, only give each pass a direction. */
+function setPointPasses(
+  footprints: FootprintTable,
+  footprint: number,
+  line: IndexedLine,
+  passes: Map<number, Pass[]>,
+): void {
+  const structureIndex = footprints.structureIndexes[footprint];
+  const pointPasses = findBufferPassesM(line, getEdgeCoordinates(footprints, footprint)[0]).map((distanceM) => {
+    const pass = { startM: distanceM, endM: distanceM };
+    const spanPass = passes.get(structureIndex)?.find((other) => getOverlapM(other, pass) >= -SPAN_TOLERANCE_M);
+    return { direction: spanPass?.direction, ...pass };
+  });
+  if (pointPasses.length > 0) passes.set(structureIndex, pointPasses);
+  else passes.delete(structureIndex);
+}
+
 function addNearbyStructures(footprints: FootprintTable, route: MatchedRoute, result: StructurePasses): void {
   const pointFootprints = new Set<number>();
   for (const chunk of route.chunks) {
@@ -117,11 +134,7 @@ function addNearbyStructures(footprints: FootprintTable, route: MatchedRoute, re
       else addRoadApproaches(footprints, footprint, route, chunk, result);
     }
   }
-  for (const footprint of pointFootprints) {
-    for (const distanceM of findBufferPassesM(route.line, getEdgeCoordinates(footprints, footprint)[0])) {
-      appendToGroup(result.passes, footprints.structureIndexes[footprint], { startM: distanceM, endM: distanceM });
-    }
-  }
+  for (const footprint of pointFootprints) setPointPasses(footprints, footprint, route.line, result.passes);
 }
 
 function mergePasses(passes: Pass[]): Pass[] {

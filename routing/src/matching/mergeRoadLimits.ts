@@ -93,7 +93,9 @@ function findEnclosingSpan(spans: StructureSpan[], { arc, startM, endM }: Struct
 
 function isEnclosedUnknownClearance({ structure, spans }: MergedStructure, heightLimit: MergedStructure): boolean {
   const isUnknownClearance = isOverheadStructure(structure) && !hasLimit(structure);
-  return isUnknownClearance && spans.every((span) => findEnclosingSpan(heightLimit.spans, span));
+  // A barrier can be far lower than the road's limit.
+  if (!isUnknownClearance || structure.subtype === 'heightBarrier') return false;
+  return spans.every((span) => findEnclosingSpan(heightLimit.spans, span));
 }
 
 /** An underpass or tunnel inside a height limit is what the limit protects: it stays as a place to alert at. */
