@@ -1,1 +1,17 @@
-export const map = {};
+export const map = {
+  search: 'Structures by height, width, weight',
+  network: '{{category}} network',
+  showReports: 'Show reports',
+  reportsShown: 'Reports shown',
+  reportsHidden: 'Reports hidden',
+  locate: 'Center on my position',
+  userPosition: 'Your position',
+  locationDenied: 'Allow location access to see your position.',
+  locationUnavailable: 'Position not found. Check that location is turned on.',
+  openSettings: 'Settings',
+  report: 'Report',
+  newRoute: 'New route',
+  layersLoading: 'Loading the map',
+  layersFailed: 'Map data not loaded. Tap to retry.',
+  layersNotSaved: 'No saved data for this area',
+};

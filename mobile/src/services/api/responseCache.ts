@@ -1,16 +1,105 @@
+import { coverArea } from '@gabarit/core/map/areaCoverage';
+import type { LayerPart, MapArea } from '@gabarit/core/map/mapArea';
 import type { AccountStorage } from '../storage/accountStorage';
 import type { ApiClient } from './apiClient';
+import { BoundedFileCache, type CacheLimits } from './BoundedFileCache';
 import type { ConnectionStore } from './connectionStore';
+import { getErrorCode, isClientError, RequestError } from './RequestError';
+
+/** Map layers have their own limits, so that panning evicts no other response. */
+const RESPONSE_LIMITS: CacheLimits = { maxEntryCount: 300, maxCharacterCount: 6_000_000 };
+const LAYER_LIMITS: CacheLimits = { maxEntryCount: 600, maxCharacterCount: 24_000_000 };
+
+/** An endpoint that takes `bbox` and `zoom`. */
+export interface LayerSource<Layer> {
+  path: string;
+  combineParts(parts: LayerPart<Layer>[], zoom: number): Layer;
+}
 
 export interface ResponseCache {
   /** Sends a GET request and stores its response. Returns the stored response when the API is unreachable. */
   fetchResponse<Result>(path: string, params?: Record<string, unknown>, signal?: AbortSignal): Promise<Result>;
+  /** The same for a map layer, whose fallback is assembled from every stored area that overlaps `area`. */
+  fetchLayer<Layer>(source: LayerSource<Layer>, area: MapArea, signal?: AbortSignal): Promise<Layer>;
+}
+
+/** Whether the failure says nothing about the resource, so that a stored response still stands. */
+function isTransientError(error: unknown): boolean {
+  if (!(error instanceof RequestError)) return false;
+  return !isClientError(error) || error.code === 'UNAUTHENTICATED' || error.code === 'RATE_LIMITED';
+}
+
+/** A full disk must not fail a request that the API answered. */
+function logWriteError(error: unknown): void {
+  console.warn('Writing to the response cache failed', error);
+}
+
+function getLayerKey(path: string, { zoom, boundingBox }: MapArea): string {
+  return JSON.stringify({ path, zoom, boundingBox });
+}
+
+async function readStoredLayer<Layer>(
+  layers: BoundedFileCache,
+  { path, combineParts }: LayerSource<Layer>,
+  requestedArea: MapArea,
+): Promise<Layer | null> {
+  const storedAreas = (await layers.listKeys())
+    .map((key) => JSON.parse(key) as MapArea & { path: string })
+    .filter((storedArea) => storedArea.path === path);
+  const parts: LayerPart<Layer>[] = [];
+  for (const { area, boxes } of coverArea(requestedArea, storedAreas)) {
+    const layer = await layers.readValue<Layer>(getLayerKey(path, area));
+    if (layer) parts.push({ layer, boxes });
+  }
+  return parts.length > 0 ? combineParts(parts, requestedArea.zoom) : null;
 }
 
 export function createResponseCache(
   api: ApiClient,
-  _connection: ConnectionStore,
-  _storage: AccountStorage,
+  connection: ConnectionStore,
+  storage: AccountStorage,
 ): ResponseCache {
-  return { fetchResponse: (path, params, signal) => api.get(path, { params, signal }) };
+  const responses = new BoundedFileCache(storage.cacheFiles, 'responses', RESPONSE_LIMITS);
+  const layers = new BoundedFileCache(storage.cacheFiles, 'layers', LAYER_LIMITS);
+
+  async function fetchWithFallback<Result>(
+    sendRequest: () => Promise<Result>,
+    readStored: () => Promise<Result | null>,
+  ): Promise<Result> {
+    if (!connection.getState().canSend) return (await readStored()) ?? sendRequest();
+    try {
+      return await sendRequest();
+    } catch (error) {
+      const storedResult = isTransientError(error) ? await readStored() : null;
+      if (storedResult === null) throw error;
+      return storedResult;
+    }
+  }
+
+  return {
+    fetchResponse<Result>(path: string, params: Record<string, unknown> = {}, signal?: AbortSignal) {
+      const key = `${path} ${JSON.stringify(params, Object.keys(params).sort())}`;
+      async function sendRequest(): Promise<Result> {
+        try {
+          const result = await api.get<Result>(path, { params, signal });
+          responses.writeValue(key, result).catch(logWriteError);
+          return result;
+        } catch (error) {
+          if (getErrorCode(error) === 'NOT_FOUND') responses.deleteValue(key).catch(logWriteError);
+          throw error;
+        }
+      }
+      return fetchWithFallback(sendRequest, () => responses.readValue<Result>(key));
+    },
+
+    fetchLayer<Layer>(source: LayerSource<Layer>, area: MapArea, signal?: AbortSignal) {
+      async function sendRequest(): Promise<Layer> {
+        const params = { bbox: area.boundingBox.join(','), zoom: area.zoom };
+        const layer = await api.get<Layer>(source.path, { params, signal });
+        layers.writeValue(getLayerKey(source.path, area), layer).catch(logWriteError);
+        return layer;
+      }
+      return fetchWithFallback(sendRequest, () => readStoredLayer(layers, source, area));
+    },
+  };
 }
