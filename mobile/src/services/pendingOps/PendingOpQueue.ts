@@ -1,7 +1,8 @@
 // The queue of writes that wait for the API. Invariants: an operation is stored before it is sent, operations are
 // sent one at a time in order, and one leaves the queue only when the API accepts it or the user discards it.
+import { ERROR_STATUSES } from '@gabarit/core/schemas/error';
 import type { ConnectionStore } from '../api/connectionStore';
-import { getErrorCode, isClientError } from '../api/RequestError';
+import { getErrorCode, isClientError, RequestError, toErrorCode } from '../api/RequestError';
 import { createSerialExecutor } from '../storage/serialExecutor';
 import type { PendingOp, PendingOpStore } from './pendingOpStore';
 
@@ -18,12 +19,19 @@ export interface PendingOpHandler<Payload> {
   discardPayload?(payload: Payload): Promise<void>;
 }
 
+function createOperationError({ id, errorCode }: PendingOp): RequestError {
+  const code = toErrorCode(errorCode ?? 'NETWORK_ERROR');
+  const status = code === 'NETWORK_ERROR' ? null : ERROR_STATUSES[code];
+  return new RequestError(status, { error: { code, message: `Operation "${id}" was not sent` } });
+}
+
 export class PendingOpQueue {
   private readonly handlers = new Map<string, PendingOpHandler<unknown>>();
   private readonly runSerially = createSerialExecutor();
+  private readonly sendSerially = createSerialExecutor();
   private backoffTimer: ReturnType<typeof setTimeout> | undefined;
   private isStarted = false;
-  private isSending = false;
+  private lastSendPass = Promise.resolve();
 
   constructor(
     readonly store: PendingOpStore,
@@ -38,10 +46,10 @@ export class PendingOpQueue {
   startSending(): void {
     this.isStarted = true;
     this.connection.subscribe(({ canSend }) => {
-      if (canSend) void this.sendQueuedOperations();
+      if (canSend) this.sendQueuedOperations();
       else this.cancelBackoff();
     });
-    void this.sendQueuedOperations();
+    this.sendQueuedOperations();
   }
 
   /** Resolves once the operation is stored. It replaces a pending operation with the same `id`, at that position. */
@@ -58,7 +66,7 @@ export class PendingOpQueue {
         ...QUEUED_STATE,
       });
     });
-    void this.sendQueuedOperations();
+    this.sendQueuedOperations();
   }
 
   async retryOperation(id: string): Promise<void> {
@@ -67,7 +75,16 @@ export class PendingOpQueue {
       if (operation?.status === 'failed') await this.store.putOperation({ ...operation, ...QUEUED_STATE });
     });
     this.cancelBackoff();
-    void this.sendQueuedOperations();
+    this.sendQueuedOperations();
+  }
+
+  /** Sends the queue now, without waiting for a backoff. Rejects if operation `id` is still pending afterwards. */
+  async flushOperation(id: string): Promise<void> {
+    if (!this.findOperation(id)) return;
+    await this.retryOperation(id);
+    await this.lastSendPass;
+    const operation = this.findOperation(id);
+    if (operation) throw createOperationError(operation);
   }
 
   async discardOperation(id: string): Promise<void> {
@@ -75,13 +92,16 @@ export class PendingOpQueue {
     if (!operation) return;
     await this.runSerially(() => this.store.deleteOperation(id));
     await this.getHandler(operation).discardPayload?.(operation.payload);
+    // The operations behind a discarded one must not wait for its backoff.
+    if (operation.status === 'queued' && operation.attempts > 0) this.cancelBackoff();
+    this.sendQueuedOperations();
   }
 
   describeOperation(operation: PendingOp): { title: string; subtitle?: string } {
     return this.getHandler(operation).describePayload(operation.payload);
   }
 
-  private findOperation(id: string): PendingOp | undefined {
+  findOperation(id: string): PendingOp | undefined {
     return this.store.getState().operations.find((operation) => operation.id === id);
   }
 
@@ -96,25 +116,24 @@ export class PendingOpQueue {
     return this.store.getState().operations.find((operation) => operation.status === 'queued');
   }
 
-  private async sendQueuedOperations(): Promise<void> {
-    if (!this.isStarted || this.isSending) return;
-    this.isSending = true;
-    try {
+  private sendQueuedOperations(): void {
+    if (!this.isStarted) return;
+    this.lastSendPass = this.sendSerially(async () => {
       for (let operation = this.findSendableOperation(); operation; operation = this.findSendableOperation()) {
         await this.sendOperation(operation);
       }
-    } finally {
-      this.isSending = false;
-    }
+    });
   }
 
   private async sendOperation(operation: PendingOp): Promise<void> {
+    const sentToken = this.connection.getState().token;
     try {
       await this.getHandler(operation).sendPayload(operation.payload);
       await this.updateUnlessReplaced(operation, () => this.store.deleteOperation(operation.id));
     } catch (error) {
       // Losing the network or the session is not the operation's fault, and costs no attempt.
-      if (this.connection.getState().canSend) await this.recordFailure(operation, error);
+      const { canSend, token } = this.connection.getState();
+      if (canSend && token === sentToken) await this.recordFailure(operation, error);
     }
   }
 
@@ -137,7 +156,7 @@ export class PendingOpQueue {
   private startBackoff(delayMs: number): void {
     this.backoffTimer = setTimeout(() => {
       this.cancelBackoff();
-      void this.sendQueuedOperations();
+      this.sendQueuedOperations();
     }, delayMs);
   }
 

@@ -1,0 +1,15 @@
+/** Leaves out I, O, 0 and 1, which are easily confused. */
+export const SHARE_CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
+export const SHARE_CODE_LENGTH = 8;
+export const SHARE_CODE_LIFETIME_DAYS = 30;
+
+const SHARE_CODE_PATTERN = new RegExp(`^[${SHARE_CODE_ALPHABET}]{${SHARE_CODE_LENGTH}}$`);
+
+/** Spaces, dashes, and the invisible marks that messaging apps add to copied text. */
+const SEPARATORS = /[\s\u200B-\u2015\u2212-]/g;
+
+/** Returns the canonical form of a typed, pasted or scanned code, or null when `text` cannot be a code. */
+export function parseShareCode(text: string): string | null {
+  const code = text.replace(SEPARATORS, '').toUpperCase();
+  return SHARE_CODE_PATTERN.test(code) ? code : null;
+}

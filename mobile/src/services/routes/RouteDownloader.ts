@@ -1,0 +1,72 @@
+// Brings other devices' routes and deletions to the phone. Invariant: a route with unsent edits is never replaced;
+// its own upload finds the conflict and keeps both versions.
+import type { Route } from '@gabarit/core/schemas/route';
+import type { RouteHeader, RouteList } from '@gabarit/core/schemas/routeSync';
+import type { AccountContext } from '../accountContext';
+import { getErrorCode } from '../api/RequestError';
+import { createSerialExecutor } from '../storage/serialExecutor';
+import { fetchRouteCheck } from './fetchRouteCheck';
+import type { RouteDocumentPool } from './RouteDocumentPool';
+import type { RouteOperationPayload } from './routeOperations';
+import type { RouteSummaryStore } from './routeStorage';
+
+export class RouteDownloader {
+  private readonly runSerially = createSerialExecutor();
+  /** Outlives the deletion's operation, because a response that was already in flight can still hold the route. */
+  private readonly deletedRouteIds: Set<string>;
+
+  constructor(
+    private readonly context: AccountContext,
+    private readonly pool: RouteDocumentPool,
+    private readonly summaries: RouteSummaryStore,
+  ) {
+    const deletions = context.pendingOps.store.getState().operations.filter(({ kind }) => kind === 'deleteRoute');
+    this.deletedRouteIds = new Set(deletions.map(({ payload }) => (payload as RouteOperationPayload).routeId));
+  }
+
+  excludeRoute(routeId: string): void {
+    this.deletedRouteIds.add(routeId);
+  }
+
+  includeRoute(routeId: string): void {
+    this.deletedRouteIds.delete(routeId);
+  }
+
+  pullRoutes(): Promise<void> {
+    return this.runSerially(async () => {
+      const { routes, deletedRouteIds } = await this.context.api.get<RouteList>('/routes');
+      const { summariesById } = this.summaries.getState();
+      for (const routeId of deletedRouteIds) {
+        if (summariesById.has(routeId)) await this.applyRemoteDeletion(routeId);
+      }
+      for (const header of routes) await this.pullRouteIfNewer(header);
+    });
+  }
+
+  async pullRouteIfNewer({ id, revision }: Pick<RouteHeader, 'id' | 'revision'>): Promise<void> {
+    const localRevision = this.summaries.getState().summariesById.get(id)?.revision ?? 0;
+    if (revision <= localRevision || this.deletedRouteIds.has(id)) return;
+    try {
+      await this.storeRemoteRoute(await this.context.api.get<Route>(`/routes/${id}`));
+    } catch (error) {
+      if (getErrorCode(error) !== 'ROUTE_DELETED') throw error;
+      await this.applyRemoteDeletion(id);
+    }
+  }
+
+  /** Stores the server's version with a fresh check. If the check fails, the route shows as "not checked". */
+  async storeRemoteRoute(route: Route): Promise<void> {
+    const check = route.status === 'archived' ? null : await fetchRouteCheck(this.context.api, route).catch(() => null);
+    const isKnownRoute = await this.pool.runWithDocument(route.id, (document) => {
+      const local = document.getValue();
+      if (!local.changeSet && route.revision > local.route.revision) document.applyRemoteChanges({ route, check });
+      return true;
+    });
+    if (isKnownRoute || this.deletedRouteIds.has(route.id)) return;
+    await this.pool.insertRoute({ route, check, changeSet: null, isDeleted: false });
+  }
+
+  private async applyRemoteDeletion(routeId: string): Promise<void> {
+    await this.pool.runWithDocument(routeId, (document) => document.applyChanges({ isDeleted: true }));
+  }
+}
