@@ -1,0 +1,48 @@
+import { STRUCTURE_BUFFER_M } from '../conflicts/severity';
+import type { RouteStructure } from '../schemas/routeCheck';
+
+/** A point that the driver is alerted to: the start of a structure, or an underpass or tunnel inside a height limit. */
+export interface AlertTarget {
+  key: string;
+  structure: RouteStructure;
+  distanceAlongM: number;
+  exitDistanceAlongM: number;
+  isInsideLimit: boolean;
+}
+
+export function isConflict({ severity }: Pick<RouteStructure, 'severity'>): boolean {
+  return severity === 'red' || severity === 'amber';
+}
+
+/** Keys each entry of a list in route order by its ID and the number of its pass. */
+export function indexByPass<Entry extends { id: string }>(entries: Entry[]): Map<string, Entry> {
+  const passCounts = new Map<string, number>();
+  return new Map(
+    entries.map((entry) => {
+      const passNumber = (passCounts.get(entry.id) ?? 0) + 1;
+      passCounts.set(entry.id, passNumber);
+      return [`${entry.id}:${passNumber}`, entry];
+    }),
+  );
+}
+
+function listPassTargets(passKey: string, structure: RouteStructure): AlertTarget[] {
+  const { distanceAlongM, exitDistanceAlongM } = structure;
+  const overheadTargets = structure.overheadDistancesAlongM
+    .filter((overheadM) => overheadM > distanceAlongM + STRUCTURE_BUFFER_M)
+    .map((overheadM, index) => ({
+      key: `${passKey}:${index}`,
+      structure,
+      distanceAlongM: overheadM,
+      exitDistanceAlongM: overheadM,
+      isInsideLimit: true,
+    }));
+  return [{ key: passKey, structure, distanceAlongM, exitDistanceAlongM, isInsideLimit: false }, ...overheadTargets];
+}
+
+/** In route order. */
+export function listAlertTargets(structures: RouteStructure[]): AlertTarget[] {
+  return [...indexByPass(structures)]
+    .flatMap(([passKey, structure]) => listPassTargets(passKey, structure))
+    .sort((left, right) => left.distanceAlongM - right.distanceAlongM);
+}

@@ -1,0 +1,82 @@
+import type { LocationFix } from '../schemas/locationFix';
+import type { GuidanceUpdate } from './guidanceEvent';
+import type { GuidanceRoute } from './guidanceRoute';
+import type { GuidanceState } from './guidanceState';
+import { isWeakFix, matchFix, MAX_REVERSE_DISTANCE_M } from './matchFix';
+
+/** The fix counts keep two stray fixes, one at each end of a tunnel, from changing the status. */
+const OFF_ROUTE_CONFIRMATION = { durationMs: 10_000, fixCount: 3 };
+const REJOIN_CONFIRMATION = { durationMs: 2_000, fixCount: 2 };
+
+const ARRIVAL_DISTANCE_M = 30;
+
+/** Counts a fix that contradicts the status, and applies the transition once enough of them agree. */
+function confirmTransition(
+  state: GuidanceState,
+  fix: LocationFix,
+  confirmation: typeof OFF_ROUTE_CONFIRMATION,
+  transition: GuidanceUpdate,
+): GuidanceUpdate {
+  const startedAtMs = state.pendingTransition?.startedAtMs ?? fix.timestampMs;
+  const fixCount = (state.pendingTransition?.fixCount ?? 0) + 1;
+  const isConfirmed = fix.timestampMs - startedAtMs >= confirmation.durationMs && fixCount >= confirmation.fixCount;
+  return isConfirmed ? transition : { state: { ...state, pendingTransition: { startedAtMs, fixCount } }, events: [] };
+}
+
+/** Starts following the route at `distanceAlongM`. Joining it behind the furthest point starts a new pass. */
+export function joinRoute(state: GuidanceState, distanceAlongM: number, timestampMs: number): GuidanceState {
+  const isNewPass = distanceAlongM < state.furthestDistanceAlongM - MAX_REVERSE_DISTANCE_M;
+  return {
+    ...state,
+    ...(isNewPass && { announcedCueKeys: [], silencedTargetKeys: [] }),
+    status: 'onRoute',
+    distanceAlongM,
+    matchedAtMs: timestampMs,
+    furthestDistanceAlongM: distanceAlongM,
+    drivenStretch: { startM: distanceAlongM, endM: distanceAlongM },
+    pendingTransition: null,
+  };
+}
+
+function followRoute(
+  route: GuidanceRoute,
+  state: GuidanceState,
+  fix: LocationFix,
+  distanceAlongM: number,
+): GuidanceUpdate {
+  const hasArrived = !isWeakFix(fix) && route.line.lengthM - distanceAlongM <= ARRIVAL_DISTANCE_M;
+  return {
+    state: {
+      ...state,
+      status: hasArrived ? 'arrived' : 'onRoute',
+      distanceAlongM,
+      matchedAtMs: fix.timestampMs,
+      furthestDistanceAlongM: Math.max(state.furthestDistanceAlongM, distanceAlongM),
+      pendingTransition: null,
+    },
+    events: hasArrived ? [{ type: 'arrival' }] : [],
+  };
+}
+
+/** Advances the position along the route, and detects leaving it, rejoining it and arriving. */
+export function trackPosition(route: GuidanceRoute, state: GuidanceState, fix: LocationFix): GuidanceUpdate {
+  const match = matchFix(route.line, state, fix);
+  if (match === 'ambiguous' || (match === 'unmatched' && state.status === 'offRoute')) {
+    return { state: { ...state, pendingTransition: null }, events: [] };
+  }
+  if (match === 'unmatched') {
+    return confirmTransition(state, fix, OFF_ROUTE_CONFIRMATION, {
+      state: { ...state, status: 'offRoute', pendingTransition: null },
+      events: [{ type: 'offRoute' }],
+    });
+  }
+  if (state.status === 'onRoute') return followRoute(route, state, fix, match.distanceAlongM);
+
+  const joinedState = joinRoute(state, match.distanceAlongM, fix.timestampMs);
+  if (state.status === 'locating') return { state: joinedState, events: [] };
+  const skippedDistanceM = state.matchedAtMs === null ? 0 : Math.max(0, match.distanceAlongM - state.distanceAlongM);
+  return confirmTransition(state, fix, REJOIN_CONFIRMATION, {
+    state: joinedState,
+    events: [{ type: 'backOnRoute', skippedDistanceM: Math.round(skippedDistanceM) }],
+  });
+}
