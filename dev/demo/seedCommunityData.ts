@@ -6,6 +6,9 @@ import { getStructurePosition, type RoadNetwork } from './generator/way';
 
 /** Expects the test logins and the imported structures of `network`. */
 export async function seedCommunityData(database: Queryable, network: RoadNetwork): Promise<void> {
+  // The database outlives a deleted data directory, and may hold the rows of an earlier load.
+  const { rowCount } = await database.query('SELECT 1 FROM reports WHERE text = $1', [REPORTS[0].text]);
+  if (rowCount) return;
   for (const report of REPORTS) await seedReport(database, network, report);
   for (const passage of PASSAGES) await seedPassage(database, network, passage);
 }

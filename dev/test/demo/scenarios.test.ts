@@ -16,7 +16,9 @@ import {
   SHOWCASE_SCENARIO,
   SINGLE_ACCESS_SCENARIO,
 } from '../../demo/demoLocations';
+import { generateRoadNetwork } from '../../demo/generator/generateRoadNetwork';
 import { loadDemoRegion } from '../../demo/loadDemoRegion';
+import { seedCommunityData } from '../../demo/seedCommunityData';
 
 const { database, dependencies, storage, createUser } = await startTestApi();
 await seedTestLogins(database);
@@ -138,4 +140,12 @@ describe('loadDemoRegion', () => {
     const roadClasses = body.features.map(({ properties }) => properties.roadClass);
     expect(roadClasses).toEqual(expect.arrayContaining(['river', 'railway', 'town']));
   });
+});
+
+test('seedCommunityData adds no report to a database that it has seeded', async () => {
+  const expectedCount = await queryColumn('SELECT count(*) FROM reports');
+
+  await seedCommunityData(database, generateRoadNetwork());
+
+  expect(await queryColumn('SELECT count(*) FROM reports')).toEqual(expectedCount);
 });
