@@ -49,7 +49,7 @@ export const SINGLE_ACCESS_SCENARIO: StructureScenario = {
 };
 
 /**
- * About 42 km for `DEMO_CONVOY`, with no red conflict: a level crossing, a roundabout, the motorway with its unknown
+ * About 41 km for `DEMO_CONVOY`, with no red conflict: a level crossing, a roundabout, the motorway with its unknown
  * clearances, an amber 4.55 m bridge and TE prescriptions.
  */
 export const SHOWCASE_SCENARIO: RouteScenario = {

@@ -78,10 +78,10 @@ test('the single access scenario keeps its bridge red', async () => {
 describe('the showcase scenario', () => {
   const planShowcase = () => planRoute(SHOWCASE_SCENARIO, DEMO_CONVOY);
 
-  test('is about 42 km long', async () => {
+  test('is about 41 km long', async () => {
     const { distanceM } = await planShowcase();
 
-    expect(Math.abs(distanceM - 42_000)).toBeLessThan(2_000);
+    expect(Math.abs(distanceM - 41_000)).toBeLessThan(2_000);
   });
 
   test('meets an amber limit and unknown clearances, and nothing red', async () => {
