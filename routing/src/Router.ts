@@ -25,17 +25,18 @@ export interface RouterOptions {
 export const DEFAULT_ROUTER_OPTIONS: RouterOptions = {
   heuristicWeight: 1.1,
   rounds: [
-    { perimeterArcCount: 32, maxSettledCount: 10_000 },
-    { perimeterArcCount: 2_000, maxSettledCount: 60_000 },
-    { perimeterArcCount: 30_000, maxSettledCount: 400_000 },
-    { perimeterArcCount: 300_000, maxSettledCount: 3_000_000 },
+    { perimeterArcCount: 32, maxStalledCount: 2_000 },
+    { perimeterArcCount: 1_500, maxStalledCount: 6_000 },
+    { perimeterArcCount: 8_000, maxStalledCount: 60_000 },
+    { perimeterArcCount: 60_000, maxStalledCount: 400_000 },
+    { perimeterArcCount: 400_000, maxStalledCount: 3_000_000 },
   ],
 };
 
 /** Without limits the base hierarchy is almost exact, so the last round needs no cap. */
 const DIRECT_ROUNDS: SearchRound[] = [
-  { perimeterArcCount: 16, maxSettledCount: 30_000 },
-  { perimeterArcCount: 10_000, maxSettledCount: Infinity },
+  { perimeterArcCount: 16, maxStalledCount: 10_000 },
+  { perimeterArcCount: 10_000, maxStalledCount: Infinity },
 ];
 
 /** A route before its conflict check. */

@@ -6,33 +6,47 @@ import { TE_CATEGORIES, type TeCategory } from '@gabarit/core/schemas/teSection'
 import { getNetworkMask } from '../graph/networkMask';
 import { BASE_PROFILE, type CostProfile } from '../search/costProfile';
 
-/** The lowest convoy of each band. Above the first, unknown clearances are penalized on more and more roads. */
-const BAND_HEIGHTS_M = [3, SIGNING_HEIGHT_M + 0.001, MOTORWAY_CLEARANCE_M + 0.001];
+/** Above each of these heights, unknown clearances are penalized on more roads. */
+const ABOVE_SIGNING_M = SIGNING_HEIGHT_M + 0.001;
+const ABOVE_MOTORWAY_M = MOTORWAY_CLEARANCE_M + 0.001;
 
-/** Above the common traffic orders of 3.5 to 19 t. */
-const CLASS_WEIGHT_T = 20;
+const CATEGORY_2_NETWORKS: TeCategory[] = ['2TE48', 'TE72', 'TE94', 'TE120'];
+const CATEGORY_3_NETWORKS: TeCategory[] = ['TE72', 'TE94', 'TE120'];
 
-const CONVOY_CLASSES: { category: ConvoyCategory; networks: readonly TeCategory[]; heightsM: number[] }[] = [
-  { category: 1, networks: TE_CATEGORIES, heightsM: BAND_HEIGHTS_M },
-  { category: 2, networks: ['2TE48', 'TE72', 'TE94', 'TE120'], heightsM: BAND_HEIGHTS_M },
-  { category: 3, networks: ['TE72', 'TE94', 'TE120'], heightsM: BAND_HEIGHTS_M },
-  { category: 3, networks: [], heightsM: BAND_HEIGHTS_M.slice(0, 1) },
+/** A class is given by its smallest convoy, and by every network that may admit one of its convoys. */
+interface ConvoyClass {
+  heightM: number;
+  weightT: number;
+  category: ConvoyCategory;
+  networks: readonly TeCategory[];
+}
+
+/** A convoy uses the last class that it belongs to. The weights lie just above the usual limits of 19, 26 and 40 t. */
+const CONVOY_CLASSES: ConvoyClass[] = [
+  { heightM: 3, weightT: 20, category: 1, networks: TE_CATEGORIES },
+  { heightM: 4, weightT: 27, category: 1, networks: TE_CATEGORIES },
+  { heightM: 4, weightT: 41, category: 2, networks: CATEGORY_2_NETWORKS },
+  { heightM: 4, weightT: 41, category: 3, networks: [] },
+  { heightM: ABOVE_SIGNING_M, weightT: 27, category: 1, networks: TE_CATEGORIES },
+  { heightM: ABOVE_SIGNING_M, weightT: 41, category: 2, networks: CATEGORY_2_NETWORKS },
+  { heightM: ABOVE_MOTORWAY_M, weightT: 20, category: 1, networks: TE_CATEGORIES },
+  { heightM: ABOVE_MOTORWAY_M, weightT: 41, category: 2, networks: CATEGORY_2_NETWORKS },
+  { heightM: ABOVE_MOTORWAY_M, weightT: 41, category: 3, networks: CATEGORY_3_NETWORKS },
+  { heightM: ABOVE_MOTORWAY_M, weightT: 41, category: 3, networks: [] },
 ];
 
 /** The distinct profiles to build a hierarchy for: 12 at most, the base profile first. */
 export function listClassProfiles(availableNetworkMask: number): CostProfile[] {
   const { lengthM, widthM, axles } = CONVOY_RANGES;
-  const smallestConvoy = { lengthM: lengthM.min, widthM: widthM.min, weightT: CLASS_WEIGHT_T, axles: axles.max };
+  const smallestConvoy = { lengthM: lengthM.min, widthM: widthM.min, axles: axles.max };
   const profiles = [
     BASE_PROFILE,
     { ...BASE_PROFILE, networkMask: availableNetworkMask },
-    ...CONVOY_CLASSES.flatMap(({ category, networks, heightsM }) =>
-      heightsM.map((heightM) => ({
-        category,
-        networkMask: getNetworkMask(networks) & availableNetworkMask,
-        convoy: { ...smallestConvoy, heightM },
-      })),
-    ),
+    ...CONVOY_CLASSES.map(({ heightM, weightT, category, networks }) => ({
+      category,
+      networkMask: getNetworkMask(networks) & availableNetworkMask,
+      convoy: { ...smallestConvoy, heightM, weightT },
+    })),
   ];
   return profiles.filter(
     (profile, index) => profiles.findIndex((other) => isDeepStrictEqual(profile, other)) === index,

@@ -8,7 +8,7 @@ import {
   listNextArcs,
   type RoadNetwork,
 } from '../graph/roadGraph';
-import { getArcTurnAngleDeg } from '../graph/turnGeometry';
+import { getArcTurnAngleDeg, isOneWay } from '../graph/turnGeometry';
 
 const STRAIGHT_ANGLE_DEG = 20;
 const SLIGHT_ANGLE_DEG = 50;
@@ -65,7 +65,9 @@ function classifyRamp(junction: Junction): JunctionManeuver | undefined {
   }
   if (comesFromLink || !isLink(graph, taken.arc)) return undefined;
   const direction = isAhead(taken) ? getSide(junction) : getTurnDirection(taken.angleDeg);
-  if (isExpressway(graph, incomingArc)) return { type: 'offRamp', direction };
+  const entersMotorway =
+    isMotorway(graph, taken.arc) && !isMotorway(graph, incomingArc) && !isOneWay(graph, incomingArc);
+  if (isExpressway(graph, incomingArc) && !entersMotorway) return { type: 'offRamp', direction };
   return isExpressway(graph, taken.arc) ? { type: 'onRamp', direction } : undefined;
 }
 
@@ -119,6 +121,9 @@ function isLink(graph: RoadNetwork, arc: number): boolean {
 }
 
 function isExpressway(graph: RoadNetwork, arc: number): boolean {
-  const roadClass = getRoadClass(graph, getEdge(arc));
-  return roadClass === 'motorway' || roadClass === 'trunk';
+  return isMotorway(graph, arc) || getRoadClass(graph, getEdge(arc)) === 'trunk';
+}
+
+function isMotorway(graph: RoadNetwork, arc: number): boolean {
+  return getRoadClass(graph, getEdge(arc)) === 'motorway';
 }

@@ -1,7 +1,6 @@
 import { getBoundingBox } from '@gabarit/core/geometry/boundingBox';
 import { getBearingDeg } from '@gabarit/core/geometry/distance';
 import { getPositionAlong, measureLine } from '@gabarit/core/geometry/measuredLine';
-import { flagIsolatedArcs } from '../graph/connectivity';
 import { getEdgeCoordinates } from '../graph/edgeGeometry';
 import { groupItems } from '../graph/grouping';
 import { getEdge, getForwardArc, getOppositeArc, ROAD_CLASSES, type RoadNetwork } from '../graph/roadGraph';
@@ -48,7 +47,6 @@ export function buildNetwork(source: OsmSource): RoadNetwork {
     edgeIndex: buildSpatialIndex(edgeCount, (edge) => getBoundingBox(getEdgeCoordinates(shapes, edge))),
   };
   for (let edge = 0; edge < edgeCount; edge++) measureEdge(network, edge);
-  flagIsolatedArcs(network);
   return network;
 }
 

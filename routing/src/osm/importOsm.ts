@@ -1,3 +1,4 @@
+import { flagIsolatedEdges } from '../graph/connectivity';
 import { findMedianUTurns } from '../graph/turnGeometry';
 import { buildTurnTable } from '../graph/turnTable';
 import { createFractionReporter, type ProgressReporter } from '../progress';
@@ -36,18 +37,20 @@ export async function importOsm(
   const network = buildNetwork(source);
   const bansByRestriction = resolveTurnRestrictions(network, source);
   const turns = buildTurnTable(network, [...bansByRestriction.flat(), ...findMedianUTurns(network)]);
+  const graph = { ...network, turns };
+  flagIsolatedEdges(graph);
 
   reportProgress?.('Deriving structures');
-  const osmStructures = deriveStructures(network, source);
+  const osmStructures = deriveStructures(graph, source);
 
   const turnRestrictionCount = bansByRestriction.filter((bans) => bans.length > 0).length;
   return {
-    base: { graph: { ...network, turns }, osmStructures },
+    base: { graph, osmStructures },
     summary: {
       sourceUpdatedAt: ways.sourceUpdatedAt,
       wayCount: ways.ids.length,
-      nodeCount: network.nodeCount,
-      edgeCount: network.edgeCount,
+      nodeCount: graph.nodeCount,
+      edgeCount: graph.edgeCount,
       structureCount: osmStructures.length,
       turnRestrictionCount,
       skippedTurnRestrictionCount: bansByRestriction.length - turnRestrictionCount,

@@ -20,7 +20,8 @@ export interface SearchMemory {
 /** One attempt at a leg. A larger perimeter reveals what the estimate of the previous attempt missed. */
 export interface SearchRound {
   perimeterArcCount: number;
-  maxSettledCount: number;
+  /** The round gives up after settling this many labels that came no closer to the targets. */
+  maxStalledCount: number;
 }
 
 export type LegResult = Leg | 'unreachable' | 'limitReached';
@@ -54,10 +55,10 @@ export class LegSearch {
   findLeg(sources: Terminal[], targets: Terminal[], rounds: SearchRound[]): LegResult {
     this.sources = sources;
     this.targets = targets;
-    for (const { perimeterArcCount, maxSettledCount } of rounds) {
+    for (const { perimeterArcCount, maxStalledCount } of rounds) {
       this.heuristic.setTargets(targets, perimeterArcCount);
       this.startRound();
-      if (this.settleLabels(maxSettledCount)) return this.buildLeg() ?? 'unreachable';
+      if (this.settleLabels(maxStalledCount)) return this.buildLeg() ?? 'unreachable';
     }
     return 'limitReached';
   }
@@ -83,14 +84,17 @@ export class LegSearch {
     });
   }
 
-  /** Returns false if it stopped at `maxSettledCount`. */
-  private settleLabels(maxSettledCount: number): boolean {
+  /** Returns false if it stopped at `maxStalledCount`. */
+  private settleLabels(maxStalledCount: number): boolean {
     const { labels, heap } = this.memory;
-    let settledCount = 0;
-    while (heap.getMinKey() < this.bestCostS) {
+    let stalledCount = 0;
+    let lowestEstimateS = Infinity;
+    for (let key = heap.getMinKey(); key < this.bestCostS; key = heap.getMinKey()) {
       const label = heap.pop();
       if (!labels.settleLabel(label)) continue;
-      if (++settledCount > maxSettledCount) return false;
+      const estimateS = key - labels.costsS[label];
+      if (estimateS < lowestEstimateS) lowestEstimateS = estimateS;
+      else if (++stalledCount > maxStalledCount) return false;
       this.expandState(labels.states[label], 0, labels.costsS[label], label);
     }
     return true;

@@ -29,6 +29,7 @@ function draftClusters(graph: RoadNetwork, sites: Site[], kind: StructureKind): 
   return clusterSites(graph, sites).map((cluster) => ({
     ...kind,
     key: cluster[0].key,
+    name: cluster.find((site) => site.name)?.name,
     anchor: cluster[0],
     limits: [],
     spans: buildSiteSpans(graph, cluster),

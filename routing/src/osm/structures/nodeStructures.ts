@@ -16,7 +16,10 @@ export function listTaggedNodes(graph: RoadNetwork, source: OsmSource): TaggedNo
   for (let node = 0; node < graph.nodeCount; node++) {
     const attributes = getNodeAttributes(source, node);
     if (!attributes) continue;
-    taggedNodes.push({ attributes, sites: listNodeSites(graph, node, `node/${getNodeId(source, node)}`) });
+    taggedNodes.push({
+      attributes,
+      sites: listNodeSites(graph, node, `node/${getNodeId(source, node)}`, attributes.name),
+    });
   }
   return taggedNodes;
 }

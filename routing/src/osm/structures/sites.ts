@@ -23,14 +23,16 @@ export const CLUSTER_RADIUS_M = 40;
 /** A point where something stands on or over an edge. */
 export interface Site extends EdgePoint {
   key: string;
+  name?: string;
 }
 
 /** A node as a site on each of its edges. */
-export function listNodeSites(graph: RoadNetwork, node: number, key: string): Site[] {
+export function listNodeSites(graph: RoadNetwork, node: number, key: string, name?: string): Site[] {
   return listOutgoingArcs(graph, node).map((arc) => ({
     edge: getEdge(arc),
     distanceAlongM: isForwardArc(arc) ? 0 : getArcLengthM(graph, arc),
     key,
+    name,
   }));
 }
 

@@ -5,13 +5,17 @@ export type Access = 'allowed' | 'destinationOnly' | 'banned';
 
 /** From the most to the least specific. */
 const ACCESS_KEYS = ['hgv_articulated', 'hgv', 'access:hgv', 'goods', 'motor_vehicle', 'vehicle', 'access'];
+const DIRECTED_ACCESS_KEYS: Record<WayDirection, string[]> = {
+  forward: ACCESS_KEYS.flatMap((key) => [`${key}:forward`, key]),
+  backward: ACCESS_KEYS.flatMap((key) => [`${key}:backward`, key]),
+};
 const ALLOWED_VALUES = ['yes', 'designated', 'permissive', 'public', 'official', 'unknown', 'none'];
 const DESTINATION_VALUES = ['destination', 'delivery', 'customers', 'discouraged'];
 
 /** The access of a heavy vehicle according to the most specific tag; undefined without one. */
 export function parseAccess(tags: OsmTags, direction?: WayDirection): Access | undefined {
-  for (const key of ACCESS_KEYS) {
-    const text = (direction && tags[`${key}:${direction}`]) ?? tags[key];
+  for (const key of direction ? DIRECTED_ACCESS_KEYS[direction] : ACCESS_KEYS) {
+    const text = tags[key];
     if (text) return classifyAccess(text);
   }
   return undefined;

@@ -11,6 +11,7 @@ const PASSABLE_BARRIERS = new Set([
 ]);
 
 export interface NodeAttributes {
+  name?: string;
   flags: number;
   isLevelCrossing: boolean;
   isHeightBarrier: boolean;
@@ -29,7 +30,7 @@ export function parseNodeAttributes(tags: OsmTags, limitTags: LimitTag[]): NodeA
     return isHeightBarrier ? addUnknownClearance(limits) : limits;
   };
   const limits = { forward: listLimits('forward'), backward: listLimits('backward') };
-  return { flags, isLevelCrossing, isHeightBarrier, limits };
+  return { name: tags.name, flags, isLevelCrossing, isHeightBarrier, limits };
 }
 
 function isClosedBarrier(tags: OsmTags): boolean {
