@@ -1,3 +1,4 @@
+import { buildOverlay } from '@gabarit/routing/matching/buildOverlay';
 import type { ProgressReporter } from '@gabarit/routing/progress';
 import { buildSnapshot } from '@gabarit/routing/snapshot/buildSnapshot';
 import type { BaseGraph } from '@gabarit/routing/snapshot/snapshot';
@@ -8,7 +9,8 @@ import {
   writeSnapshot,
 } from '@gabarit/routing/snapshot/snapshotStore';
 import { runTransaction, type Database, type Queryable } from '../../database/database';
-import { applyOverlay } from '../applyOverlay';
+import { readIgnData } from '../../repositories/ignRepository';
+import { syncPublicStructures } from '../../repositories/publicStructureRepository';
 
 export interface ImportContext {
   database: Database;
@@ -21,19 +23,15 @@ export interface ImportContext {
  * database changes commit only once the snapshot is on disk, so an import that fails leaves both as they were.
  */
 export function publishSnapshot(
-  { database, dataDirectory, reportProgress }: ImportContext,
+  context: ImportContext,
   prepareImport: (transaction: Queryable) => Promise<BaseGraph | null>,
 ): Promise<boolean> {
-  return runWithImportLock(database, async () => {
-    const version = await runTransaction(database, async (transaction) => {
+  return runWithImportLock(context.database, async () => {
+    const version = await runTransaction(context.database, async (transaction) => {
       const base = await prepareImport(transaction);
-      if (!base) return null;
-      reportProgress?.('Matching and storing structures');
-      const snapshot = buildSnapshot(base.graph, await applyOverlay(transaction, base), reportProgress);
-      reportProgress?.('Writing the snapshot');
-      return writeSnapshot(dataDirectory, snapshot, base.osmStructures);
+      return base && stageSnapshot(context, transaction, base);
     });
-    if (version !== null) await activateSnapshot(dataDirectory, version);
+    if (version !== null) await activateSnapshot(context.dataDirectory, version);
     return version !== null;
   });
 }
@@ -48,6 +46,23 @@ export function rebuildSnapshot(
     const version = await readActiveVersion(context.dataDirectory);
     return version === null ? null : readBaseGraph(context.dataDirectory, version);
   });
+}
+
+/** Returns the version of the snapshot, which is not active yet. */
+async function stageSnapshot(
+  { dataDirectory, reportProgress }: ImportContext,
+  transaction: Queryable,
+  base: BaseGraph,
+): Promise<string> {
+  reportProgress?.('Matching public data');
+  const overlay = buildOverlay(base, await readIgnData(transaction));
+  const snapshot = buildSnapshot(base.graph, overlay, reportProgress);
+  reportProgress?.('Writing the snapshot');
+  const version = await writeSnapshot(dataDirectory, snapshot, base.osmStructures);
+  // This step comes last because it locks rows that users write to.
+  reportProgress?.('Storing structures');
+  await syncPublicStructures(transaction, overlay.structures);
+  return version;
 }
 
 /** The lock has a transaction of its own, so that it is still held between the commit and the activation. */
