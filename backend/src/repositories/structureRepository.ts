@@ -1,0 +1,61 @@
+import type { BoundingBox } from '@gabarit/core/schemas/geometry';
+import type { Report } from '@gabarit/core/schemas/report';
+import type { Structure } from '@gabarit/core/schemas/structure';
+import type { Prescription } from '@gabarit/core/schemas/teSection';
+import type { Queryable } from '../database/database';
+import { buildReportColumns, IS_ACTIVE_REPORT } from './reportColumns';
+import { PRESCRIPTION_COLUMNS, STRUCTURE_COLUMNS, toStructure, type StructureRow } from './structureColumns';
+import { VIEWPORT } from './viewport';
+
+async function selectStructures(database: Queryable, condition: string, values: unknown[]): Promise<Structure[]> {
+  const { rows } = await database.query<StructureRow>(
+    `SELECT ${STRUCTURE_COLUMNS} FROM structures WHERE ${condition}`,
+    values,
+  );
+  return rows.map(toStructure);
+}
+
+/** An ID that an import merged into another structure finds that structure. */
+export async function findStructure(database: Queryable, id: string): Promise<Structure | undefined> {
+  const condition = 'is_active AND id = (SELECT coalesce(merged_into_id, id) FROM structures WHERE id = $1)';
+  return (await selectStructures(database, condition, [id])).at(0);
+}
+
+export function listStructuresByIds(database: Queryable, ids: string[]): Promise<Structure[]> {
+  return selectStructures(database, 'is_active AND id = ANY ($1) ORDER BY id', [ids]);
+}
+
+export async function listStructureIds(
+  database: Queryable,
+  boundingBox: BoundingBox,
+  maxCount: number,
+  source?: Structure['source'],
+): Promise<string[]> {
+  const { rows } = await database.query<{ id: string }>(
+    `SELECT id FROM structures WHERE is_active AND location && ${VIEWPORT} AND ($6::text IS NULL OR source = $6) LIMIT $5`,
+    [...boundingBox, maxCount, source],
+  );
+  return rows.map(({ id }) => id);
+}
+
+export async function listPrescriptionsInForce(database: Queryable, ids: string[]): Promise<Prescription[]> {
+  const { rows } = await database.query<Prescription>(
+    `SELECT ${PRESCRIPTION_COLUMNS} FROM prescriptions_in_force WHERE id = ANY ($1) ORDER BY kind DESC, id`,
+    [ids],
+  );
+  return rows;
+}
+
+export async function listStructureReports(
+  database: Queryable,
+  structureId: string,
+  viewerId: string,
+  maxCount: number,
+): Promise<Report[]> {
+  const { rows } = await database.query<Report>(
+    `SELECT ${buildReportColumns('$2')} FROM reports
+     WHERE structure_id = $1 AND ${IS_ACTIVE_REPORT} ORDER BY created_at DESC LIMIT $3`,
+    [structureId, viewerId, maxCount],
+  );
+  return rows;
+}
