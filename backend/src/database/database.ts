@@ -21,6 +21,8 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     types: createTypeParsers(),
+    // The high planner costs of PostGIS functions make PostgreSQL JIT-compile even small queries, which takes seconds.
+    options: '-c jit=off',
   });
   const logConnectionError = (error: Error): void => {
     logger.warn('Database connection failed', { error: serializeError(error) });
