@@ -69,6 +69,7 @@ CREATE TABLE ign_road_limits (
   road_number text,
   road_name text,
   level integer NOT NULL,
+  is_local_road boolean NOT NULL,
   is_one_way boolean NOT NULL,
   geometry geometry(LineString, 4326) NOT NULL,
   limits jsonb NOT NULL,

@@ -31,7 +31,7 @@ const IGN_LAYER_SCHEMAS = {
     name: 'BDTOPO_V3:troncon_de_route',
     fields: `cleabs restriction_de_hauteur restriction_de_largeur restriction_de_longueur restriction_de_poids_total
       restriction_de_poids_par_essieu position_par_rapport_au_sol sens_de_circulation acces_vehicule_leger cpx_numero
-      nom_voie_ban_gauche nom_collaboratif_gauche`,
+      nom_voie_ban_gauche nom_collaboratif_gauche importance`,
   },
 };
 

@@ -36,9 +36,20 @@ export interface WfsServer {
   stopServer(): Promise<void>;
 }
 
+/** The pages of one download share their filter and order, so a national layer is sorted once. */
+const lastResults = new WeakMap<WfsLayerData, { key: string; features: WfsFeature[] }>();
+
+function getMatchingFeatures(layer: WfsLayerData, { CQL_FILTER, SORTBY }: WfsQuery): WfsFeature[] {
+  const key = JSON.stringify([CQL_FILTER, SORTBY]);
+  const lastResult = lastResults.get(layer);
+  const features = lastResult?.key === key ? lastResult.features : queryFeatures(layer, CQL_FILTER, SORTBY);
+  lastResults.set(layer, { key, features });
+  return features;
+}
+
 function buildPage(layer: WfsLayerData, query: WfsQuery, options: WfsServerOptions): object {
   if (query.OUTPUTFORMAT !== 'application/json') throw new Error('Expected OUTPUTFORMAT=application/json');
-  const features = queryFeatures(layer, query.CQL_FILTER, query.SORTBY);
+  const features = getMatchingFeatures(layer, query);
   const pageSize = Math.min(Number(query.COUNT ?? Infinity), options.maxPageSize ?? 5_000);
   const startIndex = Math.max(0, Number(query.STARTINDEX ?? 0) - (options.hasOverlappingPages ? 1 : 0));
   const pageFeatures = features.slice(startIndex, startIndex + pageSize);

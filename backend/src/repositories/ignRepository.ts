@@ -43,11 +43,13 @@ export async function replaceTeData(
 function insertRoadLimits(transaction: Queryable, roadLimits: IgnRoadLimit[]): Promise<void> {
   return insertInBatches(
     transaction,
-    `INSERT INTO ign_road_limits (id, road_number, road_name, level, is_one_way, geometry, limits, source_updated_at)
-     SELECT id, "roadNumber", "roadName", level, "isOneWay", ${LINE_FROM_COORDINATES}, limits, "sourceUpdatedAt"
+    `INSERT INTO ign_road_limits
+       (id, road_number, road_name, level, is_local_road, is_one_way, geometry, limits, source_updated_at)
+     SELECT id, "roadNumber", "roadName", level, "isLocalRoad", "isOneWay", ${LINE_FROM_COORDINATES}, limits,
+       "sourceUpdatedAt"
      FROM json_to_recordset($1) AS record (
-       id text, "roadNumber" text, "roadName" text, level integer, "isOneWay" boolean, coordinates json,
-       limits jsonb, "sourceUpdatedAt" date)`,
+       id text, "roadNumber" text, "roadName" text, level integer, "isLocalRoad" boolean, "isOneWay" boolean,
+       coordinates json, limits jsonb, "sourceUpdatedAt" date)`,
     roadLimits,
   );
 }
@@ -79,8 +81,9 @@ export async function readIgnData(database: Queryable): Promise<IgnData> {
      FROM ign_te_structures ORDER BY id COLLATE "C"`,
   );
   const roadLimits = await database.query<IgnRoadLimit>(
-    `SELECT id, road_number AS "roadNumber", road_name AS "roadName", level, is_one_way AS "isOneWay",
-       ST_AsGeoJSON(geometry)::json -> 'coordinates' AS coordinates, limits, source_updated_at AS "sourceUpdatedAt"
+    `SELECT id, road_number AS "roadNumber", road_name AS "roadName", level, is_local_road AS "isLocalRoad",
+       is_one_way AS "isOneWay", ST_AsGeoJSON(geometry)::json -> 'coordinates' AS coordinates, limits,
+       source_updated_at AS "sourceUpdatedAt"
      FROM ign_road_limits ORDER BY id COLLATE "C"`,
   );
   return { teSections: teSections.rows, teStructures: teStructures.rows, roadLimits: roadLimits.rows };

@@ -7,9 +7,9 @@ import { RecordInterner } from '../graph/RecordInterner';
 import { buildRecordTable, type RecordTable } from '../graph/recordTable';
 import { getEdge, isForwardArc, type RoadNetwork } from '../graph/roadGraph';
 import type { IgnTeSection } from '../matching/ignData';
+import { getOppositeRange } from '../matching/matchLine';
 import type { TeSpanTable } from '../matching/matchTeSections';
 import { hasLimit, type MergedStructure } from '../matching/mergedStructure';
-import { getOppositeRange } from '../matching/placeRoadLimit';
 import { buildShapeTable, type ShapeTable } from './shapeTable';
 
 export const FootprintKind = {

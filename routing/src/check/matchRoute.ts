@@ -1,7 +1,12 @@
 // Finds the arcs under a route's geometry, with no help from the search. A geometry from this graph repeats the arcs'
 // vertices, so it is followed from node to node. Any other stretch goes to the tolerant matcher.
 import { getBoundingBoxAround } from '@gabarit/core/geometry/boundingBox';
-import { measureLine, projectOntoLineSegment, type MeasuredLine } from '@gabarit/core/geometry/measuredLine';
+import {
+  findSegmentIndex,
+  measureLine,
+  projectOntoLineSegment,
+  type MeasuredLine,
+} from '@gabarit/core/geometry/measuredLine';
 import { interpolatePosition, projectOntoSegment } from '@gabarit/core/geometry/segment';
 import type { Position } from '@gabarit/core/schemas/geometry';
 import { COORDINATE_UNITS_PER_DEGREE, getDistanceAlongArcM, getEdgeCoordinates } from '../graph/edgeGeometry';
@@ -29,6 +34,9 @@ const WRONG_WAY_PENALTY_M = 10;
 
 /** The tolerant matcher also reads this much on each side of its stretch, to know which road leads there. */
 const CONTEXT_LENGTH_M = 50;
+
+/** After a segment that is not the graph's, the exact match is tried again this much farther on. */
+const RETRY_DISTANCE_M = 200;
 
 /** A shorter segment has no reliable direction. */
 const MIN_SEGMENT_LENGTH_M = 0.3;
@@ -100,9 +108,12 @@ function matchExactly(graph: RoadNetwork, line: MeasuredLine): LineMatch {
     }
     if (arcs.length === 0 && distancesAlongM[index + 1] - lineStartM >= MIN_SEGMENT_LENGTH_M) {
       const segmentRanges = locateSegment(graph, line, index);
-      if (segmentRanges.length === 0) gaps.push({ startM: lineStartM, endM: distancesAlongM[index + 1] });
       ranges.push(...segmentRanges);
       previousRange = segmentRanges.at(-1);
+      if (!previousRange) {
+        index = findSegmentIndex(line, lineStartM + RETRY_DISTANCE_M);
+        gaps.push({ startM: lineStartM, endM: distancesAlongM[index + 1] });
+      }
     }
     index += arcs.length > 0 ? getSegmentCount(graph, arcs[arcs.length - 1]) : 1;
   }

@@ -12,8 +12,8 @@ import {
 } from '../graph/roadGraph';
 import { intersectsAny, mergeIntervals, type Interval } from '../matching/interval';
 import type { MatchedRange } from '../matching/matchLine';
+import { isMotorwayArc } from '../matching/matchRoadSection';
 
-const MOTORWAY_CLASSES: RoadClass[] = ['motorway', 'trunk'];
 const UNUSABLE_EXIT_CLASSES: RoadClass[] = ['residential', 'service'];
 const UNUSABLE_EXIT_FLAGS = ArcFlag.ACCESS_BAN | ArcFlag.DESTINATION_ONLY;
 
@@ -40,7 +40,7 @@ export function buildRoadContext(graph: RoadNetwork, ranges: MatchedRange[]): Ro
   const motorwayStretches: Interval[] = [];
   ranges.forEach((range, index) => {
     if (endsAtExit(graph, range, ranges.at(index + 1)?.arc)) junctionDistancesM.push(Math.round(range.lineEndM));
-    if (MOTORWAY_CLASSES.includes(getRoadClass(graph, getEdge(range.arc)))) {
+    if (isMotorwayArc(graph, range.arc)) {
       motorwayStretches.push({ startM: Math.round(range.lineStartM), endM: Math.round(range.lineEndM) - 1 });
     }
   });

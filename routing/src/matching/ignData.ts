@@ -28,6 +28,8 @@ export interface IgnRoadLimit extends IgnRecord {
   roadName: string | null;
   /** Negative in a tunnel, positive on a bridge. */
   level: number;
+  /** A street or lane that links no two villages. */
+  isLocalRoad: boolean;
   /** Traffic flows only in the order of `coordinates`. */
   isOneWay: boolean;
   coordinates: Position[];

@@ -1,6 +1,6 @@
 import type { MeasuredLine } from '@gabarit/core/geometry/measuredLine';
 import type { ArcRange } from '../graph/placedStructure';
-import { getArcLengthM, type RoadNetwork } from '../graph/roadGraph';
+import { getArcLengthM, getOppositeArc, type RoadNetwork } from '../graph/roadGraph';
 import { mergeIntervals, type Interval } from './interval';
 import { MAX_DETOUR_M, selectPlausibleCandidates, type MatchedSample } from './plausiblePaths';
 import { sampleLine, type Candidate, type SamplingOptions } from './sampleLine';
@@ -27,6 +27,11 @@ export interface MatchOptions extends SamplingOptions {
 export function getLineDistanceM(range: MatchedRange, distanceAlongArcM: number): number {
   const ratio = (distanceAlongArcM - range.startM) / (range.endM - range.startM || 1);
   return range.lineStartM + Math.max(0, Math.min(1, ratio)) * (range.lineEndM - range.lineStartM);
+}
+
+export function getOppositeRange(graph: RoadNetwork, { arc, startM, endM }: ArcRange): ArcRange {
+  const lengthM = getArcLengthM(graph, arc);
+  return { arc: getOppositeArc(arc), startM: lengthM - endM, endM: lengthM - startM };
 }
 
 function createCandidateRange(graph: RoadNetwork, sample: Interval, candidate: Candidate): MatchedRange {

@@ -6,8 +6,7 @@ import { getNetworkMask } from '../graph/networkMask';
 import { getEdge, isForwardArc, type RoadNetwork } from '../graph/roadGraph';
 import type { IgnTeSection } from './ignData';
 import type { Interval } from './interval';
-import { matchLine } from './matchLine';
-import { getOppositeRange } from './placeRoadLimit';
+import { getOppositeRange, matchLine } from './matchLine';
 import { trimOvershoot } from './trimOvershoot';
 
 const SAMPLING_OPTIONS = { stepM: 25, maxOffsetM: 20, maxAngleDeg: 40 };

@@ -47,7 +47,7 @@ function isSameStructure(roadLimit: MergedStructure, target: MergedStructure): b
 }
 
 /** The members of `spans` that overlap `target` or lead to or from it, in the directions that it governs. */
-function listContinuingSpans(graph: RoadNetwork, spans: Set<StructureSpan>, target: MergedStructure): StructureSpan[] {
+function listContinuingSpans(graph: RoadNetwork, spans: StructureSpan[], target: MergedStructure): StructureSpan[] {
   const arcs = new Set(target.spans.map(({ arc }) => arc));
   for (const arc of arcs) {
     for (const span of spans) {
@@ -59,29 +59,16 @@ function listContinuingSpans(graph: RoadNetwork, spans: Set<StructureSpan>, targ
       }
     }
   }
-  return [...spans].filter(({ arc }) => arcs.has(arc));
+  return spans.filter(({ arc }) => arcs.has(arc));
 }
 
-/** Adds the figures of `roadLimit` to each target. Returns whether they also took over all of its road. */
-function mergeIntoTargets(graph: RoadNetwork, roadLimit: MergedStructure, targets: MergedStructure[]): boolean {
-  if (targets.length === 0) return false;
-  const remainingSpans = new Set(roadLimit.spans);
-  const extensions = targets.map((target) => {
-    addSourceFigures(target, roadLimit.structure);
-    const spans = listContinuingSpans(graph, remainingSpans, target);
-    for (const span of spans) remainingSpans.delete(span);
-    return { target, spans };
-  });
-  const spreadsTooFar = extensions.some(
-    ({ target, spans }) =>
-      lowersLimits(target.structure, roadLimit.structure) && getExtensionM(target.spans, spans) > MAX_SPREAD_M,
-  );
-  if (spreadsTooFar || remainingSpans.size > 0) return false;
-
-  for (const { target, spans } of extensions) target.spans = uniteSpans([...target.spans, ...spans]);
-  targets[0].absorbedIds.push(roadLimit.structure.id);
-  targets[0].offGraphLines.push(...roadLimit.offGraphLines);
-  return true;
+/** Gives `target` the figures of `roadLimit`, and the road around it unless a stricter limit would spread too far. */
+function mergeIntoTarget(graph: RoadNetwork, roadLimit: MergedStructure, target: MergedStructure): void {
+  addSourceFigures(target, roadLimit.structure);
+  const spans = listContinuingSpans(graph, roadLimit.spans, target);
+  if (lowersLimits(target.structure, roadLimit.structure) && getExtensionM(target.spans, spans) > MAX_SPREAD_M) return;
+  target.spans = uniteSpans([...target.spans, ...spans]);
+  roadLimit.spans = roadLimit.spans.filter((span) => !spans.includes(span));
 }
 
 function findEnclosingSpan(spans: StructureSpan[], { arc, startM, endM }: StructureSpan): StructureSpan | undefined {
@@ -122,11 +109,16 @@ export function mergeRoadLimits(
   for (const roadLimit of roadLimits) {
     const neighbors = listOverlappingStructures(osmStructuresByArc, roadLimit.spans, POSITION_TOLERANCE_M);
     const targets = neighbors.filter((neighbor) => isSameStructure(roadLimit, neighbor));
-    const owners = mergeIntoTargets(graph, roadLimit, targets) ? targets : [roadLimit];
-    for (const owner of owners) structures.add(owner);
+    for (const target of targets) mergeIntoTarget(graph, roadLimit, target);
+    if (targets.length > 0 && roadLimit.spans.length === 0) {
+      targets[0].absorbedIds.push(roadLimit.structure.id);
+      targets[0].offGraphLines.push(...roadLimit.offGraphLines);
+    } else {
+      structures.add(roadLimit);
+    }
     if (roadLimit.structure.maxHeightM === null) continue;
     for (const neighbor of neighbors) {
-      const owner = owners.find((candidate) => isEnclosedUnknownClearance(neighbor, candidate));
+      const owner = [...targets, roadLimit].find((candidate) => isEnclosedUnknownClearance(neighbor, candidate));
       if (owner && structures.delete(neighbor)) absorbOverhead(owner, neighbor);
     }
   }

@@ -4,6 +4,7 @@ import type { DataProvider } from '@gabarit/core/schemas/dataSource';
 import type { Position } from '@gabarit/core/schemas/geometry';
 import type { Limits, StructureSource } from '@gabarit/core/schemas/structure';
 import { v5 as createNameBasedUuid } from 'uuid';
+import { roundPosition } from '../graph/edgeGeometry';
 import { appendToGroup } from '../graph/grouping';
 import type { GraphStructure, PlacedStructure, StructureSpan } from '../graph/placedStructure';
 import { getOverlapM, mergeIntervals } from './interval';
@@ -40,7 +41,7 @@ export function createIgnStructure(
     id: createNameBasedUuid(`${provider}:${id}`, IGN_ID_NAMESPACE),
     ...description,
     ...limits,
-    location: toPoint(position),
+    location: toPoint(roundPosition(position)),
     sources: [{ provider, sourceUpdatedAt, ...limits }],
   };
 }

@@ -1,56 +1,13 @@
 import { measureLine, sliceLine } from '@gabarit/core/geometry/measuredLine';
 import type { Position } from '@gabarit/core/schemas/geometry';
 import type { ArcRange, StructureSpan } from '../graph/placedStructure';
-import {
-  ArcFlag,
-  getArcLengthM,
-  getEdge,
-  getOppositeArc,
-  getRoadLabel,
-  hasArcFlag,
-  isTraversable,
-  type RoadNetwork,
-} from '../graph/roadGraph';
+import { getEdge, getRoadName, isTraversable, type RoadNetwork } from '../graph/roadGraph';
 import type { OrientedSection, RoadLimitGroup } from './groupRoadLimits';
-import type { IgnRoadLimit } from './ignData';
-import { matchLine, type LineMatch } from './matchLine';
+import { getOppositeRange } from './matchLine';
+import { matchRoadSection } from './matchRoadSection';
 import { createMergedStructure, uniteSpans, type MergedStructure } from './mergedStructure';
-import { shareRoadNumber } from './roadNumber';
-import type { Candidate } from './sampleLine';
-import { trimOvershoot } from './trimOvershoot';
 
-const SAMPLING_OPTIONS = { stepM: 10, maxOffsetM: 25, maxAngleDeg: 35 };
-
-/** Beyond this offset, only an equal road number shows that an arc is the section's road. */
-const MAX_UNCONFIRMED_OFFSET_M = 12;
-const LEVEL_MISMATCH_PENALTY_M = 8;
-const WRONG_WAY_PENALTY_M = 6;
-
-function getArcLevel(graph: RoadNetwork, arc: number): number {
-  return Number(hasArcFlag(graph, arc, ArcFlag.BRIDGE)) - Number(hasArcFlag(graph, arc, ArcFlag.TUNNEL));
-}
-
-function getPenaltyM(graph: RoadNetwork, section: IgnRoadLimit, { arc, offsetM }: Candidate): number {
-  if (offsetM > MAX_UNCONFIRMED_OFFSET_M) {
-    if (!shareRoadNumber(section.roadNumber, getRoadLabel(graph, getEdge(arc)).number)) return Infinity;
-  }
-  const levelPenaltyM = getArcLevel(graph, arc) === Math.sign(section.level) ? 0 : LEVEL_MISMATCH_PENALTY_M;
-  return levelPenaltyM + (isTraversable(graph, arc) ? 0 : WRONG_WAY_PENALTY_M);
-}
-
-export function getOppositeRange(graph: RoadNetwork, { arc, startM, endM }: ArcRange): ArcRange {
-  const lengthM = getArcLengthM(graph, arc);
-  return { arc: getOppositeArc(arc), startM: lengthM - endM, endM: lengthM - startM };
-}
-
-function matchSection(graph: RoadNetwork, section: IgnRoadLimit, coordinates: Position[]): LineMatch {
-  const line = measureLine(coordinates);
-  const { ranges, gaps } = matchLine(graph, line, {
-    ...SAMPLING_OPTIONS,
-    getPenaltyM: (candidate) => getPenaltyM(graph, section, candidate),
-  });
-  return { ranges: trimOvershoot(graph, ranges, line.lengthM), gaps };
-}
+const MIN_LONG_TUNNEL_LENGTH_M = 200;
 
 /** A BD TOPO limit holds in both directions of its carriageway, wherever OSM allows both. */
 function listSpans(graph: RoadNetwork, ranges: ArcRange[], isReversed: boolean): StructureSpan[] {
@@ -62,18 +19,32 @@ function listSpans(graph: RoadNetwork, ranges: ArcRange[], isReversed: boolean):
     .filter(({ arc }) => isTraversable(graph, arc));
 }
 
-function placeSection(graph: RoadNetwork, { section, isReversed }: OrientedSection, target: MergedStructure): void {
-  const { ranges, gaps } = matchSection(graph, section, section.coordinates);
-  target.spans.push(...listSpans(graph, ranges, isReversed));
-  target.offGraphLines.push(...gaps.map((gap) => sliceLine(measureLine(section.coordinates), gap.startM, gap.endM)));
-  if (section.isOneWay) return;
-  // OSM may draw the other direction of a two-way section as a carriageway of its own.
-  const oppositeMatch = matchSection(graph, section, section.coordinates.toReversed());
-  target.spans.push(...listSpans(graph, oppositeMatch.ranges, !isReversed));
+function getUndergroundLengthM(members: OrientedSection[]): number {
+  return members
+    .filter(({ section }) => section.level < 0)
+    .reduce((totalM, { section }) => totalM + measureLine(section.coordinates).lengthM, 0);
+}
+
+/** BD TOPO abbreviates names in capitals, which speech mispronounces: OSM's name of the longest span is preferred. */
+function findOsmRoadName(graph: RoadNetwork, spans: StructureSpan[]): string | null {
+  const longestSpan = spans.toSorted((left, right) => left.endM - left.startM - (right.endM - right.startM)).at(-1);
+  return longestSpan ? getRoadName(graph, getEdge(longestSpan.arc)) : null;
 }
 
 export function placeRoadLimit(graph: RoadNetwork, { structure, members }: RoadLimitGroup): MergedStructure {
-  const roadLimit = createMergedStructure(structure, []);
-  for (const member of members) placeSection(graph, member, roadLimit);
-  return { ...roadLimit, spans: uniteSpans(roadLimit.spans) };
+  const hasLongTunnel = getUndergroundLengthM(members) >= MIN_LONG_TUNNEL_LENGTH_M;
+  const spans: StructureSpan[] = [];
+  const offGraphLines: Position[][] = [];
+  for (const { section, isReversed } of members) {
+    const isInLongTunnel = hasLongTunnel && section.level < 0;
+    const { ranges, gaps } = matchRoadSection(graph, section, isInLongTunnel);
+    spans.push(...listSpans(graph, ranges, isReversed));
+    offGraphLines.push(...gaps.map((gap) => sliceLine(measureLine(section.coordinates), gap.startM, gap.endM)));
+    if (section.isOneWay) continue;
+    // OSM may draw the other direction of a two-way section as a carriageway of its own.
+    const oppositeSection = { ...section, coordinates: section.coordinates.toReversed() };
+    spans.push(...listSpans(graph, matchRoadSection(graph, oppositeSection, isInLongTunnel).ranges, !isReversed));
+  }
+  const roadName = findOsmRoadName(graph, spans) ?? structure.roadName;
+  return { ...createMergedStructure({ ...structure, roadName }, uniteSpans(spans)), offGraphLines };
 }

@@ -83,6 +83,45 @@ describe('placement', () => {
     expect(checkRoute('AB').structures).toEqual([]);
   });
 
+  test('a long tunnel drawn under the wrong street still finds its tunnel', async () => {
+    const ways = { AB: {}, CD: { tunnel: 'yes', layer: '-1' } };
+    const roadLimits = [{ nodes: 'AB', maxHeightM: 3.2, level: -1 }];
+    const { checkRoute } = await buildCheckedMap({ map: PARALLEL_MAP, gridSizeM: 30, ways, roadLimits });
+
+    expect([checkRoute('AB').structures, checkRoute('CD').structures]).toMatchObject([[], [{ maxHeightM: 3.2 }]]);
+  });
+
+  test('a street 6 m from a motorway does not limit it', async () => {
+    const ways = { AB: { highway: 'motorway' } };
+    const roadLimits = [{ nodes: 'CD', maxHeightM: 3.2, isLocalRoad: true }];
+    const { checkRoute } = await buildCheckedMap({ map: PARALLEL_MAP, gridSizeM: 6, ways, roadLimits });
+
+    expect(checkRoute('AB').structures).toEqual([]);
+  });
+
+  test('a side road that joins 10 m farther in BD TOPO does not limit the main road', async () => {
+    const map = `
+                F
+      A         B C                   D
+                   1
+                      .
+                         .
+                            .
+                               E`;
+    const ways = { ABCD: {}, BF: {}, C1E: {} };
+    const roadLimits = [{ nodes: 'B1E', maxHeightM: 3.8 }];
+    const { checkRoute } = await buildCheckedMap({ map, gridSizeM: 5, ways, roadLimits });
+
+    expect(checkRoute('ABCD').structures).toEqual([]);
+  });
+
+  test("a limit takes OSM's name for its road", async () => {
+    const roadLimits = [{ nodes: 'AB', maxHeightM: 4.2, roadName: 'R DES DOUVES' }];
+    const { structures } = await buildCheckedMap({ map: 'A B', ways: { AB: { name: 'Rue des Douves' } }, roadLimits });
+
+    expect(structures).toMatchObject([{ roadName: 'Rue des Douves' }]);
+  });
+
   test('a section that ends just past a junction does not limit the road beyond it', async () => {
     const map = `
         D

@@ -4,6 +4,9 @@ import type { IgnRoadLimit } from '@gabarit/routing/matching/ignData';
 import type { FeatureReader } from './FeatureReader';
 import { DEFAULT_AXLE_LOAD_T } from './layers';
 
+/** BD TOPO ranks roads from 1, for national links, to 6. */
+const LOCAL_ROAD_IMPORTANCE = 5;
+
 function readLimits(reader: FeatureReader): Limits {
   const maxAxleLoadT = reader.readLimit('restriction_de_poids_par_essieu', 't');
   return {
@@ -30,6 +33,7 @@ export function parseRoadLimit(reader: FeatureReader, sourceUpdatedAt: string | 
     roadName: reader.readText('nom_voie_ban_gauche') ?? reader.readText('nom_collaboratif_gauche'),
     // A ford has the label "Gué ou radier" instead of a number.
     level: Math.trunc(parseDecimal(reader.readText('position_par_rapport_au_sol') ?? '') ?? 0),
+    isLocalRoad: Number(reader.readText('importance')) >= LOCAL_ROAD_IMPORTANCE,
     isOneWay: isReversed || reader.hasValue('sens_de_circulation', 'Sens direct'),
     coordinates: isReversed ? coordinates.toReversed() : coordinates,
     limits,
