@@ -7,4 +7,23 @@ export const routes: typeof englishMessages = {
     saveRoute: 'Wijzigingen in de route',
     deleteRoute: 'Verwijdering van de route',
   },
+  unavailable: {
+    title: 'Route niet beschikbaar',
+    missing: 'Deze route is verwijderd. Kies een andere uit uw routes.',
+    unreadable:
+      'Deze route kon niet van de telefoon worden gelezen. Er is niets verwijderd. Werk Gabarit bij en probeer het opnieuw.',
+  },
+  schedule: {
+    title: 'Vertrek plannen',
+    date: 'Datum',
+    time: 'Tijd',
+    confirm: 'Vertrek instellen',
+    clear: 'Datum wissen',
+    pastDate: 'Dit tijdstip is voorbij. Kies een vertrek in de toekomst.',
+    departsInBan: 'Weekend- of feestdagenrijverbod tot {{end}}. Controleer of uw ontheffing een uitzondering bevat.',
+    arrivesInBan:
+      'Vóór uw aankomst begint een weekend- of feestdagenrijverbod, op {{start}}. Controleer of uw ontheffing een uitzondering bevat.',
+    scheduled: 'Vertrek gepland op {{date}}',
+    cleared: 'Vertrekdatum gewist',
+  },
 };

@@ -1,3 +1,3 @@
 export function createFakeCodeScanner() {
-  return {};
+  return { ScannerView: () => null, requestPermission: async () => 'denied' };
 }

@@ -1,5 +1,0 @@
-import type { CodeScanner } from '@gabarit/mobile/src/platform/codeScanner';
-
-export function createPreviewCodeScanner(): CodeScanner {
-  return {};
-}

@@ -1,5 +1,0 @@
-import type { CodeScanner } from '../codeScanner';
-
-export function createExpoCodeScanner(): CodeScanner {
-  return {};
-}

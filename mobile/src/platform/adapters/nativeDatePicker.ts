@@ -1,5 +1,0 @@
-import type { DatePicker } from '../datePicker';
-
-export function createNativeDatePicker(): DatePicker {
-  return {};
-}
