@@ -1,1 +1,16 @@
-export type Sockets = object;
+export interface SocketListener {
+  onOpen(): void;
+  onMessage(text: string): void;
+  /** Also called when the connection could not be opened. */
+  onClose(code: number): void;
+}
+
+export interface Socket {
+  sendText(text: string): void;
+  /** The listener receives nothing after this call. */
+  close(): void;
+}
+
+export interface Sockets {
+  openSocket(url: string, listener: SocketListener): Socket;
+}

@@ -1,3 +1,14 @@
-export function createFakePhotos() {
-  return {};
+import { createMemoryFileStorage } from './memoryStorage';
+
+/** The storage half of `Photos`. A photo's content is the URI that it came from. */
+export function createFakePhotos(documentFiles = createMemoryFileStorage()) {
+  return {
+    storePhoto: (uri, path) => documentFiles.writeText(path, uri),
+    getStoredPhotoUri: (path) => documentFiles.readText(path),
+    async appendStoredPhoto(form, fieldName, path) {
+      const content = await documentFiles.readText(path);
+      if (content === null) throw new Error(`No photo is stored at ${path}`);
+      form.append(fieldName, content);
+    },
+  };
 }

@@ -1,0 +1,51 @@
+import { reportSchema } from '@gabarit/core/schemas/report';
+import { z } from 'zod';
+import type { AccountContext } from '../accountContext';
+import { decodeStoredValue, encodeStoredValue } from '../storage/storedFormat';
+import type { ReportStore } from './reportStore';
+
+const CACHE_PATH = 'reports.json';
+const MAX_CACHED_REPORT_COUNT = 1_000;
+const MIN_WRITE_INTERVAL_MS = 10_000;
+
+const FORMAT = {
+  name: 'reports',
+  version: 1,
+  schema: z.object({ reports: z.array(reportSchema), lastUpdatedAtMs: z.number().nullable() }),
+};
+
+async function readCache({ storage }: AccountContext, store: ReportStore): Promise<void> {
+  const text = await storage.cacheFiles.readText(CACHE_PATH);
+  if (text === null) return;
+  const { reports, lastUpdatedAtMs } = decodeStoredValue(FORMAT, text);
+  store.putReports(reports.filter((report) => Date.parse(report.expiresAt) > Date.now()));
+  store.setFreshness({ lastUpdatedAtMs });
+}
+
+function logCacheError(error: unknown): void {
+  console.warn('The report cache is unavailable', error);
+}
+
+/** Restores the last known reports and keeps their file current, for a launch without a network. */
+export async function attachReportCache(context: AccountContext, store: ReportStore): Promise<void> {
+  const { storage, platform, closeSignal } = context;
+  await readCache(context, store).catch(logCacheError);
+  let writtenReports = store.getState().reportsById;
+  let writeTimeMs = 0;
+
+  function writeCache(): void {
+    const { reportsById, isFrozen, lastUpdatedAtMs } = store.getState();
+    // While the feed is live, its next heartbeat calls this function again.
+    const canDefer = !isFrozen && platform.deviceStatus.getState().isForeground;
+    if (reportsById === writtenReports || (canDefer && Date.now() - writeTimeMs < MIN_WRITE_INTERVAL_MS)) return;
+    writtenReports = reportsById;
+    writeTimeMs = Date.now();
+    const reports = [...reportsById.values()].slice(-MAX_CACHED_REPORT_COUNT);
+    storage.cacheFiles
+      .writeText(CACHE_PATH, encodeStoredValue(FORMAT, { reports, lastUpdatedAtMs }))
+      .catch(logCacheError);
+  }
+
+  store.subscribe(writeCache);
+  closeSignal.addEventListener('abort', platform.deviceStatus.subscribe(writeCache));
+}
