@@ -2,6 +2,7 @@ import type { Prescription } from '@gabarit/core/schemas/teSection';
 import type { IgnData, IgnRoadLimit, IgnTeSection, IgnTeStructure } from '@gabarit/routing/matching/ignData';
 import type { Queryable } from '../database/database';
 import { insertInBatches } from './insertInBatches';
+import { refreshTeOverview } from './teOverviewRepository';
 
 const LINE_FROM_COORDINATES = `ST_GeomFromGeoJSON(json_build_object('type', 'LineString', 'coordinates', coordinates))`;
 
@@ -38,6 +39,7 @@ export async function replaceTeData(
        "prescriptionIds" text[], "sourceUpdatedAt" date)`,
     data.teStructures,
   );
+  await refreshTeOverview(transaction);
 }
 
 function insertRoadLimits(transaction: Queryable, roadLimits: IgnRoadLimit[]): Promise<void> {

@@ -2,6 +2,7 @@ import { STRUCTURE_BUFFER_M } from '@gabarit/core/conflicts/severity';
 import type { MergedStructure } from '@gabarit/routing/matching/mergedStructure';
 import type { Queryable } from '../database/database';
 import { insertInBatches } from './insertInBatches';
+import { refreshStructurePins } from './structurePinRepository';
 
 const DATA_COLUMNS = `type, subtype, name, road_name, location, max_height_m, max_width_m, max_length_m, max_weight_t,
   max_axle_load_t, is_below_signing_height, lane_heights_m, exemption, sources, prescription_ids, source, is_active,
@@ -87,4 +88,5 @@ export async function syncPublicStructures(transaction: Queryable, structures: M
     'ANALYZE structures',
   ];
   for (const statement of statements) await transaction.query(statement);
+  await refreshStructurePins(transaction);
 }

@@ -5,7 +5,6 @@ import type { Convoy } from '@gabarit/core/schemas/convoy';
 import type { Position } from '@gabarit/core/schemas/geometry';
 import type { Measurement } from '@gabarit/core/schemas/measurement';
 import type { RouteCheck, RouteReport, RouteStructure } from '@gabarit/core/schemas/routeCheck';
-import { structureSchema } from '@gabarit/core/schemas/structure';
 import { findBufferPassesM } from '@gabarit/routing/check/bufferPasses';
 import type { GraphCheck } from '@gabarit/routing/check/checkGeometry';
 import { createPrescriptionStructure, listPrescriptionStretches } from '@gabarit/routing/check/prescriptionLimits';
@@ -13,10 +12,12 @@ import { compareRouteOrder, createRouteStructure } from '@gabarit/routing/check/
 import { appendToGroup } from '@gabarit/routing/graph/grouping';
 import type { Queryable } from '../database/database';
 import { readCorridorRecords, type CorridorRecords } from '../repositories/routeCheckRepository';
+import { toStructure } from '../repositories/structureColumns';
 
 interface CheckContext {
   graphCheck: GraphCheck;
-  line: IndexedLine;
+  /** Indexes the geometry on first use: most routes have nothing to place on it. */
+  getLine: () => IndexedLine;
   convoy: Convoy | null;
   records: CorridorRecords;
   measurementsByStructureId: Map<string, Measurement[]>;
@@ -52,34 +53,33 @@ function listAdjacentStructures({ graphCheck, measurementsByStructureId }: Check
 }
 
 /** A community structure is a point, and lasts while it has a measurement. */
-function listCommunityStructures(context: CheckContext): RouteStructure[] {
-  const { graphCheck, line, convoy, records, measurementsByStructureId } = context;
-  return records.communityStructures.flatMap((record) => {
-    const measurements = measurementsByStructureId.get(record.id);
-    if (!measurements) return [];
-    return findBufferPassesM(line, record.location.coordinates).map((distanceM) => {
-      const structure = structureSchema.parse({ ...record, source: 'community', measurements });
-      return createRouteStructure(structure, { startM: distanceM, endM: distanceM }, graphCheck.roadContext, convoy);
-    });
-  });
+function listCommunityStructures({ graphCheck, getLine, convoy, records }: CheckContext): RouteStructure[] {
+  return records.communityStructures
+    .filter(({ measurements }) => measurements.length > 0)
+    .flatMap((row) =>
+      findBufferPassesM(getLine(), row.location.coordinates).map((distanceM) => {
+        const pass = { startM: distanceM, endM: distanceM };
+        return createRouteStructure(toStructure(row), pass, graphCheck.roadContext, convoy);
+      }),
+    );
 }
 
-function listPrescriptionLimits({ graphCheck, line, convoy, records }: CheckContext): RouteStructure[] {
+function listPrescriptionLimits({ graphCheck, getLine, convoy, records }: CheckContext): RouteStructure[] {
   const edition = records.datasets.find(({ provider }) => provider === 'ignTe')?.sourceUpdatedAt ?? null;
   return records.prescriptions
     .filter(({ maxHeightM, maxWidthM }) => maxHeightM !== null || maxWidthM !== null)
     .flatMap((prescription) =>
       listPrescriptionStretches(graphCheck, prescription.id).map((stretch) => {
-        const structure = createPrescriptionStructure(prescription, stretch, line, edition);
+        const structure = createPrescriptionStructure(prescription, stretch, getLine(), edition);
         return createRouteStructure(structure, stretch, graphCheck.roadContext, convoy);
       }),
     );
 }
 
 /** A report counts on each pass within 25 m. One made farther away counts where the route meets its structure. */
-function listRouteReports({ graphCheck, line, records }: CheckContext): RouteReport[] {
+function listRouteReports({ graphCheck, getLine, records }: CheckContext): RouteReport[] {
   const routeReports = records.reports.flatMap((report) => {
-    const passesM = findBufferPassesM(line, report.location.coordinates);
+    const passesM = findBufferPassesM(getLine(), report.location.coordinates);
     if (passesM.length === 0 && report.structureId) {
       const structures = graphCheck.structures.filter(({ id }) => id === report.structureId);
       passesM.push(...structures.map(({ distanceAlongM }) => distanceAlongM));
@@ -103,9 +103,10 @@ export async function completeRouteCheck(
   const boxes = graphCheck.corridorBoxes;
   const records = await readCorridorRecords(database, { boxes, structureIds, prescriptionIds, viewerId });
 
-  const line = indexLine(coordinates);
+  let line: IndexedLine | undefined;
+  const getLine = (): IndexedLine => (line ??= indexLine(coordinates));
   const measurementsByStructureId = groupMeasurements(records.measurements);
-  const context: CheckContext = { graphCheck, line, convoy, records, measurementsByStructureId };
+  const context: CheckContext = { graphCheck, getLine, convoy, records, measurementsByStructureId };
   const prescriptionsById = new Map(records.prescriptions.map((prescription) => [prescription.id, prescription]));
   return {
     convoy,
@@ -120,7 +121,7 @@ export async function completeRouteCheck(
       prescriptionIds: section.prescriptionIds.filter((id) => prescriptionsById.has(id)),
     })),
     prescriptions: prescriptionIds.flatMap((id) => prescriptionsById.get(id) ?? []),
-    offNetworkDistanceM: convoy && getOffNetworkDistanceM(teSections, convoy, line.lengthM),
+    offNetworkDistanceM: convoy && getOffNetworkDistanceM(teSections, convoy, graphCheck.lengthM),
     reports: listRouteReports(context),
     warnings,
     tollPlazas,

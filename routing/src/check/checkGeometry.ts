@@ -29,6 +29,7 @@ export interface GraphCheck extends Pick<
   RouteCheck,
   'structures' | 'adjacentStructures' | 'teSections' | 'warnings' | 'tollPlazas'
 > {
+  lengthM: number;
   roadContext: RoadContext;
   /** Together they contain everything within 25 m of the route. */
   corridorBoxes: BoundingBox[];
@@ -80,6 +81,7 @@ export function checkGeometry(
     teSections: listRouteTeSections(graph, extension.teSections, route),
     warnings: selectWarnings({ warnings, tollPlazas }, convoy),
     tollPlazas,
+    lengthM: line.lengthM,
     roadContext,
     corridorBoxes: listChunks(line, CORRIDOR_CHUNK_LENGTH_M, STRUCTURE_BUFFER_M).map(({ box }) => box),
     isCovered: coordinates.some(
