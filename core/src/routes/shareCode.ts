@@ -8,8 +8,12 @@ const SHARE_CODE_PATTERN = new RegExp(`^[${SHARE_CODE_ALPHABET}]{${SHARE_CODE_LE
 /** Spaces, dashes, and the invisible marks that messaging apps add to copied text. */
 const SEPARATORS = /[\s\u200B-\u2015\u2212-]/g;
 
+export function normalizeCodeText(text: string): string {
+  return text.replace(SEPARATORS, '').toUpperCase();
+}
+
 /** Returns the canonical form of a typed, pasted or scanned code, or null when `text` cannot be a code. */
 export function parseShareCode(text: string): string | null {
-  const code = text.replace(SEPARATORS, '').toUpperCase();
+  const code = normalizeCodeText(text);
   return SHARE_CODE_PATTERN.test(code) ? code : null;
 }

@@ -7,6 +7,26 @@ export const routes: typeof englishMessages = {
   queue: {
     saveRoute: 'Änderungen der Route',
     deleteRoute: 'Löschung der Route',
+    title: 'Nicht gesendete Einträge',
+    explanation: 'Diese Einträge bleiben auf diesem Telefon. Wartende werden gesendet, sobald eine Verbindung besteht.',
+    keptOnPhone: 'Auf diesem Telefon gesichert',
+    statuses: {
+      queued: 'Wartet',
+      failed: 'Senden fehlgeschlagen',
+    },
+    counts: {
+      queued_one: '{{count}} Eintrag wartet',
+      queued_other: '{{count}} Einträge warten',
+      failed_one: '{{count}} Eintrag nicht gesendet',
+      failed_other: '{{count}} Einträge nicht gesendet',
+    },
+    retryAll: 'Alle erneut senden',
+    keepAsCopy: 'Als Kopie behalten',
+    discard: 'Verwerfen',
+    discardTitle: 'Eintrag verwerfen?',
+    discardMessage: '„{{title}}“: Was nicht gesendet wurde, geht verloren.',
+    emptyTitle: 'Alles gesendet',
+    emptyMessage: 'Routen, Meldungen, Stimmen und Durchfahrten warten hier, wenn keine Verbindung besteht.',
   },
   unavailable: {
     title: 'Route nicht verfügbar',
@@ -27,5 +47,101 @@ export const routes: typeof englishMessages = {
       'Vor Ihrer Ankunft beginnt ein Wochenend- oder Feiertagsfahrverbot: {{start}}. Prüfen Sie, ob Ihre Genehmigung eine Ausnahme enthält.',
     scheduled: 'Abfahrt geplant für {{date}}',
     cleared: 'Abfahrtsdatum entfernt',
+  },
+  list: {
+    title: 'Meine Routen',
+    newRoute: 'Neue Route',
+    createRoute: 'Route erstellen',
+    importCode: 'Code importieren',
+    pullFailed: 'Routen von Ihren anderen Geräten konnten nicht geladen werden.',
+    syncConflict:
+      'Eine Route wurde auch auf einem anderen Gerät geändert. Beide Versionen bleiben erhalten: Die dieses Telefons heißt „{{name}}“.',
+  },
+  tabs: {
+    draft: 'Entwürfe',
+    saved: 'Gespeichert',
+    scheduled: 'Geplant',
+  },
+  empty: {
+    all: {
+      title: 'Noch keine Routen – erstellen Sie eine',
+      message: 'Setzen Sie Start und Ziel, und Gabarit gleicht die Bauwerke mit Ihrem Transport ab.',
+    },
+    draft: {
+      title: 'Keine Entwürfe',
+      message: 'Eine begonnene Route bleibt automatisch hier, bis Sie sie speichern.',
+    },
+    saved: {
+      title: 'Keine gespeicherten Routen',
+      message: 'Öffnen und speichern Sie einen Entwurf, oder importieren Sie einen Code.',
+    },
+    scheduled: {
+      title: 'Keine Abfahrt geplant',
+      message: 'Öffnen Sie eine Route und legen Sie ein Abfahrtsdatum fest.',
+    },
+  },
+  card: {
+    today: 'Heute, {{time}}',
+    tomorrow: 'Morgen, {{time}}',
+    editedAt: 'Geändert um {{time}}',
+    editedOn: 'Geändert am {{date}}',
+    noConvoy: 'Noch kein Transport',
+    outOfDate: 'Veraltet',
+    menu: 'Aktionen für {{name}}',
+  },
+  actions: {
+    navigate: 'Navigieren',
+    share: 'Teilen',
+    export: 'Exportieren',
+    duplicate: 'Duplizieren',
+    delete: 'Löschen',
+    duplicated: 'Kopie zu den Entwürfen hinzugefügt',
+    needsConvoy: 'Öffnen Sie die Route und geben Sie den Transport ein, um zu navigieren.',
+    needsGeometry: 'Öffnen Sie die Route online, mit Start und Ziel, um sie zu berechnen.',
+  },
+  deletion: {
+    title: 'Diese Route löschen?',
+    message: '„{{name}}“ wird von allen Ihren Geräten gelöscht, und die Freigabecodes werden ungültig.',
+    done: 'Route gelöscht',
+  },
+  archive: {
+    title: 'Archivierte Routen',
+    emptyTitle: 'Keine archivierten Routen',
+    explanation:
+      'Eine Route kommt 7 Tage nach der Abfahrt hierher. Duplizieren Sie sie oder geben Sie ihr ein neues Datum, um sie wieder zu nutzen.',
+  },
+  share: {
+    title: 'Route teilen',
+    qrCode: 'QR-Code der Route',
+    validUntil: 'Gültig bis {{date}}',
+    copy: 'Code kopieren',
+    copied: 'Code kopiert',
+    explanation:
+      'Wer diesen Code hat, erhält eine Kopie mit denselben Punkten, Maßen und Straßen. Wenn Sie die Route ändern, muss sie neu importiert werden.',
+    notReady: 'Noch nicht bereit zum Teilen',
+    offlineTitle: 'Teilen erfordert eine Verbindung',
+    offlineMessage: 'Der Code erscheint hier, sobald Sie wieder online sind.',
+  },
+  import: {
+    title: 'Route importieren',
+    codeLabel: 'Freigabecode',
+    codeHint: '8 Buchstaben und Ziffern, ohne I, O, 0 und 1',
+    find: 'Route suchen',
+    sharedBy: 'Geteilt von {{alias}}',
+    pointCount_one: '{{count}} Punkt',
+    pointCount_other: '{{count}} Punkte',
+    axles: 'Transport mit {{axles}} Achsen',
+    add: 'Zu meinen Routen hinzufügen',
+    added: 'Route hinzugefügt',
+  },
+  scan: {
+    title: 'Oder QR-Code scannen',
+    subtitle: 'Das andere Telefon zeigt ihn unter „Teilen“.',
+    start: 'QR-Code scannen',
+    stop: 'Kamera schließen',
+    foreignCode: 'Dieser QR-Code ist keine Gabarit-Route.',
+    denied:
+      'Gabarit darf die Kamera nicht nutzen. Geben Sie den Code ein oder erlauben Sie den Zugriff in den Einstellungen.',
+    cameraFailed: 'Die Kamera konnte nicht starten. Geben Sie den Code ein.',
   },
 };

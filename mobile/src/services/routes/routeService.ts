@@ -29,7 +29,7 @@ export interface RouteService {
   loadRoute(routeId: string): Promise<CheckedRoute | null>;
   /** Resolves to the ID of a new draft with the same content. */
   duplicateRoute(routeId: string): Promise<string | null>;
-  deleteRoute(route: Pick<Route, 'id' | 'name'>): Promise<void>;
+  deleteRoute(routeId: string): Promise<void>;
   /** Stores and queues the edits of every open route. */
   flushChanges(): Promise<void>;
   /** Fetches the routes that other devices have added, changed or deleted. */
@@ -70,6 +70,7 @@ export async function createRouteService(context: AccountContext): Promise<Route
     onConflictCopy: (copyName) => syncConflict.setState({ copyName }),
     onDiscard: startPull,
   });
+  startPull();
   connection.subscribeToReconnect(startPull);
   const unsubscribe = platform.deviceStatus.subscribe(({ isForeground }, previousStatus) => {
     if (isForeground === previousStatus.isForeground) return;
@@ -104,10 +105,12 @@ export async function createRouteService(context: AccountContext): Promise<Route
         await pool.insertRoute(copy);
         return copy.route.id;
       }),
-    async deleteRoute(route) {
-      downloader.excludeRoute(route.id);
-      await pool.runWithDocument(route.id, (document) => document.applyChanges({ isDeleted: true, changeSet: null }));
-      await enqueueRouteOperation(pendingOps, 'deleteRoute', route);
+    async deleteRoute(routeId) {
+      downloader.excludeRoute(routeId);
+      await pool.runWithDocument(routeId, (document) => {
+        document.applyChanges({ isDeleted: true, changeSet: null });
+        return enqueueRouteOperation(pendingOps, 'deleteRoute', document.getValue().route);
+      });
     },
     async flushChanges() {
       await Promise.all(pool.listDocuments().map((document) => document.storeChanges()));

@@ -45,16 +45,14 @@ export async function loadRouteStorage({
     await documentFiles.writeText(getFilePath(route.id), text);
   }
 
-  async function writeSummary(storedRoute: StoredRoute): Promise<void> {
-    const { id } = storedRoute.route;
-    if (storedRoute.isDeleted) {
-      await keyValues.removeItem(SUMMARY_KEY_PREFIX + id);
-      summariesById.delete(id);
-    } else {
-      const summary = summarizeRoute(storedRoute);
-      await keyValues.setItem(SUMMARY_KEY_PREFIX + id, encodeStoredValue(SUMMARY_FORMAT, summary));
-      summariesById.set(id, summary);
-    }
+  async function writeSummary(summary: RouteSummary): Promise<void> {
+    await keyValues.setItem(SUMMARY_KEY_PREFIX + summary.id, encodeStoredValue(SUMMARY_FORMAT, summary));
+    setState({ summariesById: summariesById.set(summary.id, summary) });
+  }
+
+  async function deleteSummary(routeId: string): Promise<void> {
+    await keyValues.removeItem(SUMMARY_KEY_PREFIX + routeId);
+    summariesById.delete(routeId);
     setState({ summariesById });
   }
 
@@ -65,8 +63,10 @@ export async function loadRouteStorage({
       return text === null ? null : decodeStoredValue(ROUTE_FORMAT, text);
     },
     async writeRoute(storedRoute) {
+      // In this order, a crash never leaves a listed route without its file.
+      if (storedRoute.isDeleted) await deleteSummary(storedRoute.route.id);
       await writeFile(storedRoute);
-      await writeSummary(storedRoute);
+      if (!storedRoute.isDeleted) await writeSummary(summarizeRoute(storedRoute));
     },
   };
 }

@@ -5,6 +5,7 @@ import { routeCheckSchema } from '@gabarit/core/schemas/routeCheck';
 import { changeSetSchema, routeHeaderSchema } from '@gabarit/core/schemas/routeSync';
 import { z } from 'zod';
 import type { StoredFormat } from '../storage/storedFormat';
+import { computeRouteOutline } from './routeOutline';
 
 /** The geometry comes from the API unchanged, and validating each vertex again would delay opening a long route. */
 export const localRouteSchema = routeSchema.extend({ geometry: z.custom<LineString>().nullable() });
@@ -24,6 +25,8 @@ const routeSummarySchema = routeHeaderSchema.extend({
   isGeometryStale: z.boolean(),
   /** Null means "not checked". */
   conflictCounts: conflictCountsSchema.nullable(),
+  /** Null without a geometry. */
+  outline: z.string().nullable(),
 });
 export type RouteSummary = z.infer<typeof routeSummarySchema>;
 
@@ -38,5 +41,6 @@ export function summarizeRoute({ route, check }: Pick<StoredRoute, 'route' | 'ch
   return routeSummarySchema.parse({
     ...route,
     conflictCounts: check?.convoy ? countConflicts(check.structures) : null,
+    outline: route.geometry && computeRouteOutline(route.geometry.coordinates),
   });
 }
