@@ -15,8 +15,8 @@ export type StackParams = {
   SignIn: undefined;
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  /** The sign-in screen, opened over the app once the session has expired. */
-  RenewSession: undefined;
+  /** The sign-in screen, opened over the app once the session has expired or to reset the password. */
+  RenewSession: { isPasswordReset: true } | undefined;
   /** `structure` is shown at once, offline too, while its detail loads. */
   StructureDetail: { structure: Structure; convoy?: Convoy | null };
   /** Without `routeId`, the editor starts a new draft. */
