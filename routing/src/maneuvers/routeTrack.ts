@@ -39,15 +39,20 @@ export function buildRouteTrack(graph: RoadGraph, legs: Leg[], category: ConvoyC
   let position = getRangeCoordinates(graph, firstRange)[0];
   let distanceAlongM = 0;
   let durationAlongS = 0;
+  let startsWithUTurn = false;
   const coordinates = [position];
   const steps: TrackStep[] = [];
   const points = [{ position, arc: firstRange.arc, distanceAlongM, durationAlongS }];
 
   for (const leg of legs) {
     const uTurnRanges = findUTurnRanges(graph, leg);
-    for (const range of leg.ranges.filter(isNonEmpty)) {
+    for (const range of leg.ranges) {
+      // A U-turn into an empty range belongs to the next step.
+      startsWithUTurn ||= uTurnRanges.includes(range);
+      if (!isNonEmpty(range)) continue;
       const { arc, startM, endM } = range;
-      steps.push({ arc, startM, endM, distanceAlongM, durationAlongS, startsWithUTurn: uTurnRanges.includes(range) });
+      steps.push({ arc, startM, endM, distanceAlongM, durationAlongS, startsWithUTurn });
+      startsWithUTurn = false;
       durationAlongS += getTravelTimeS(graph, arc, endM - startM, SPEED_LIMITS[category]);
       const rangeCoordinates = getRangeCoordinates(graph, range);
       for (let index = 1; index < rangeCoordinates.length; index++) {

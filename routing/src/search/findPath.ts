@@ -43,7 +43,7 @@ export function findPath(
 }
 
 /** Straight on, or back after a U-turn. At a node the search itself turns round, under the rules of that node. */
-function listDepartures(graph: RoadGraph, terminal: Terminal, costS: number): Terminal[] {
+export function listDepartures(graph: RoadGraph, terminal: Terminal, costS: number): Terminal[] {
   const arc = getOppositeArc(terminal.arc);
   const distanceAlongM = getArcLengthM(graph, arc) - terminal.distanceAlongM;
   const canTurnRound = isTraversable(graph, arc) && distanceAlongM > 0 && terminal.distanceAlongM > 0;
