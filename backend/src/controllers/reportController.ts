@@ -1,6 +1,106 @@
+import { randomUUID } from 'node:crypto';
+import { viewportQuerySchema } from '@gabarit/core/schemas/geometry';
+import { idSchema } from '@gabarit/core/schemas/primitives';
+import {
+  newReportSchema,
+  reportDetailSchema,
+  reportListSchema,
+  reportPhotoSchema,
+  voteSchema,
+} from '@gabarit/core/schemas/report';
+import { z } from 'zod';
 import type { Dependencies } from '../dependencies';
-import type { Endpoint } from '../http/endpoint';
+import { ApiError } from '../http/ApiError';
+import { defineEndpoint, type Endpoint } from '../http/endpoint';
+import { parsePhotoUpload } from '../middlewares/photoUploadMiddleware';
+import { listActiveReports } from '../repositories/reportRepository';
+import { addPhoto, readPhoto } from '../services/reportPhotoService';
+import { createReport, getVisibleReport, voteOnReport, withdrawReport } from '../services/reportService';
 
-export function createReportEndpoints(_dependencies: Dependencies): Endpoint[] {
-  return [];
+const MAX_LISTED_REPORT_COUNT = 500;
+const reportParamsSchema = z.object({ id: idSchema });
+
+export function createReportEndpoints(dependencies: Dependencies): Endpoint[] {
+  const { database } = dependencies;
+  return [
+    defineEndpoint({
+      method: 'get',
+      path: '/reports',
+      summary: `Lists the ${MAX_LISTED_REPORT_COUNT} newest active reports in a box`,
+      access: 'user',
+      query: z.object({ bbox: viewportQuerySchema }),
+      response: reportListSchema,
+      async handleRequest({ query, user }) {
+        const reports = await listActiveReports(database, query.bbox, user.id, MAX_LISTED_REPORT_COUNT + 1);
+        return {
+          reports: reports.slice(0, MAX_LISTED_REPORT_COUNT),
+          isTruncated: reports.length > MAX_LISTED_REPORT_COUNT,
+        };
+      },
+    }),
+    defineEndpoint({
+      method: 'post',
+      path: '/reports',
+      summary: 'Creates a report, or returns the stored one when its ID is repeated',
+      access: 'user',
+      body: newReportSchema,
+      response: reportDetailSchema,
+      successStatus: 201,
+      handleRequest: ({ body, user }) => createReport(database, user, body),
+    }),
+    defineEndpoint({
+      method: 'get',
+      path: '/reports/:id',
+      summary: "Returns a report, with the viewer's vote",
+      access: 'user',
+      params: reportParamsSchema,
+      response: reportDetailSchema,
+      handleRequest: ({ params, user }) => getVisibleReport(database, params.id, user),
+    }),
+    defineEndpoint({
+      method: 'delete',
+      path: '/reports/:id',
+      summary: "Withdraws the user's own report",
+      access: 'user',
+      params: reportParamsSchema,
+      handleRequest: ({ params, user }) => withdrawReport(dependencies, user, params.id),
+    }),
+    defineEndpoint({
+      method: 'post',
+      path: '/reports/:id/vote',
+      summary: "Sets or changes the user's vote",
+      access: 'user',
+      params: reportParamsSchema,
+      body: z.object({ vote: voteSchema }),
+      response: reportDetailSchema,
+      handleRequest: ({ params, body, user }) => voteOnReport(database, user, params.id, body.vote),
+    }),
+    defineEndpoint({
+      method: 'post',
+      path: '/reports/:id/photos',
+      summary: 'Adds a photo, sent as a multipart form with the file "photo" and an optional "id"',
+      access: 'user',
+      params: reportParamsSchema,
+      middlewares: [parsePhotoUpload],
+      body: z.object({ id: idSchema.optional() }).default({}),
+      response: reportPhotoSchema,
+      successStatus: 201,
+      async handleRequest({ params, body, user, request }) {
+        if (!request.file) throw new ApiError('INVALID_INPUT', 'photo: Expected a file in a multipart form');
+        const photoId = body.id ?? randomUUID();
+        return addPhoto(dependencies, { user, reportId: params.id, photoId }, request.file.buffer);
+      },
+    }),
+    defineEndpoint({
+      method: 'get',
+      path: '/reports/:id/photos/:photoId',
+      summary: 'Returns a photo as JPEG',
+      access: 'user',
+      params: reportParamsSchema.extend({ photoId: idSchema }),
+      async handleRequest({ params, user, response }) {
+        const jpeg = await readPhoto(dependencies, { user, reportId: params.id, photoId: params.photoId });
+        response.type('image/jpeg').set('Cache-Control', 'private, max-age=86400, immutable').send(jpeg);
+      },
+    }),
+  ];
 }

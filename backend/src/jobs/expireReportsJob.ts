@@ -1,5 +1,6 @@
 import type { Job } from './scheduler';
 
+/** The update's triggers publish `report.removed` and deactivate community structures that lose their measurement. */
 export const expireReportsJob: Job = {
   name: 'expireReports',
   intervalMs: 5_000,

@@ -2,13 +2,13 @@ import { isOverheadStructure } from '../conflicts/severity';
 import type { NewMeasurement } from '../schemas/measurement';
 import type { Structure, StructureSubtype } from '../schemas/structure';
 
-export type NearbyStructure = Pick<Structure, 'id' | 'type' | 'subtype' | 'source'>;
+export type StructureCandidate = Pick<Structure, 'id' | 'type' | 'subtype' | 'source'>;
 
 function hasHeight(measurements: NewMeasurement[]): boolean {
   return measurements.some(({ dimension }) => dimension === 'height');
 }
 
-function isMeasurable(structure: NearbyStructure, measurements: NewMeasurement[]): boolean {
+function isMeasurable(structure: StructureCandidate, measurements: NewMeasurement[]): boolean {
   if (structure.source === 'community' || isOverheadStructure(structure)) return true;
   return !hasHeight(measurements) && (structure.type === 'bridge' || structure.subtype === 'narrowing');
 }
@@ -18,9 +18,9 @@ function isMeasurable(structure: NearbyStructure, measurements: NewMeasurement[]
  * the wrong road, whereas a new community structure warns every road around it.
  */
 export function selectMeasuredStructure(
-  nearbyStructures: NearbyStructure[],
+  nearbyStructures: StructureCandidate[],
   measurements: NewMeasurement[],
-): NearbyStructure | null {
+): StructureCandidate | null {
   const candidates = nearbyStructures.filter((structure) => isMeasurable(structure, measurements));
   return candidates.length === 1 ? candidates[0] : null;
 }

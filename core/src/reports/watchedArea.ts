@@ -19,14 +19,15 @@ export function getRouteAheadBox(line: MeasuredLine, distanceAlongM: number): Bo
 
 /** Grows a box, so that a small pan needs no new subscription, and keeps it inside what the API accepts. */
 export function addAreaMargin(box: BoundingBox): BoundingBox {
-  const [lng, lat] = getBoundingBoxCenter(box);
+  const [centerLng, lat] = getBoundingBoxCenter(box);
+  const lng = Math.max(-180, Math.min(180, centerLng));
   const [halfWidthDeg, halfHeightDeg] = [box[2] - box[0], box[3] - box[1]].map(
     (spanDeg) => Math.min(MAX_SPAN_DEG, Math.max(MIN_SPAN_DEG, spanDeg * MARGIN_SCALE)) / 2,
   );
   return [
-    Math.max(-180, Math.min(179, lng - halfWidthDeg)),
+    Math.max(-180, lng - halfWidthDeg),
     Math.max(-90, lat - halfHeightDeg),
-    Math.min(180, Math.max(-179, lng + halfWidthDeg)),
+    Math.min(180, lng + halfWidthDeg),
     Math.min(90, lat + halfHeightDeg),
   ];
 }
