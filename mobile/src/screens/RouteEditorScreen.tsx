@@ -1,6 +1,39 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../components/ui/Screen';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { EditorLayout } from '../components/editor/EditorLayout';
+import { RouteEditorContext } from '../components/editor/editorContext';
+import { RouteUnavailable } from '../components/routes/RouteUnavailable';
+import { useErrorToast } from '../hooks/useErrorToast';
+import { useOpenRoute } from '../hooks/useOpenRoute';
+import { useAccount } from '../hooks/useServices';
+import type { ScreenProps } from '../navigators/screenParams';
+import { RouteEditor } from '../services/editor/RouteEditor';
+import type { OpenRoute } from '../services/routes/openRoute';
 
-export function RouteEditorScreen(): ReactElement {
-  return <Screen title="RouteEditor" />;
+function OpenRouteEditor({ openRoute }: { openRoute: OpenRoute }): ReactElement {
+  const account = useAccount();
+  const showError = useErrorToast();
+  const editor = useMemo(() => new RouteEditor(openRoute, account), [openRoute, account]);
+  const isDeleted = useStore(openRoute, (state) => state.isDeleted);
+
+  useEffect(() => editor.startWatching(), [editor]);
+  useFocusEffect(
+    useCallback(() => {
+      void editor.planner.refreshRoute();
+      return () => void editor.openRoute.flushChanges().catch(showError);
+    }, [editor, showError]),
+  );
+
+  if (isDeleted) return <RouteUnavailable status="missing" />;
+  return (
+    <RouteEditorContext value={editor}>
+      <EditorLayout />
+    </RouteEditorContext>
+  );
+}
+
+export function RouteEditorScreen({ route }: ScreenProps<'RouteEditor'>): ReactElement {
+  const { status, openRoute } = useOpenRoute(route.params.routeId);
+  return status === 'ready' ? <OpenRouteEditor openRoute={openRoute} /> : <RouteUnavailable status={status} />;
 }

@@ -18,3 +18,7 @@ export function PointPin({ point }: { point: NumberedPoint }): ReactElement {
       return <RoundPin tone="neutral" icon="flag" />;
   }
 }
+
+export function UnroutablePointPin(): ReactElement {
+  return <RoundPin tone="error" icon="alert" />;
+}

@@ -1,3 +1,48 @@
 import type { convoy as englishMessages } from '../en/convoy';
 
-export const convoy: typeof englishMessages = {};
+export const convoy: typeof englishMessages = {
+  fields: {
+    lengthM: 'Länge',
+    widthM: 'Breite',
+    heightM: 'Höhe',
+    weightT: 'Gesamtgewicht',
+    axles: 'Achsen',
+  },
+  range: 'Von {{min}} bis {{max}} {{unit}}',
+  integerRange: 'Eine ganze Zahl von {{min}} bis {{max}}',
+  formHint: 'Geben Sie die Gesamtmaße mit Ladung ein. Daraus ergeben sich Kategorie und Netze.',
+  category: 'Kategorie {{category}}',
+  axleLoad: 'Im Mittel {{load}} je Achse',
+  axleCount: '{{axles}} Achsen',
+  eligibleNetworks: 'Zulässige Netze: {{networks}}',
+  noNetwork: 'Zu schwer für die TE-Netze, die bis 120 t und {{maxAxleLoad}} t je Achse zulassen.',
+  permitHint: 'Kategorie und Netze sind Hinweise. Ihre Genehmigung geht vor.',
+  lastConvoy: 'Letzter Transport',
+  profiles: {
+    title: 'Gespeicherte Transporte',
+    add: 'Transport hinzufügen',
+    edit: 'Transport bearbeiten',
+    save: 'Transport speichern',
+    saveCurrent: 'Für andere Routen merken',
+    saved: 'Transport gespeichert',
+    saveFailed: 'Der Transport konnte nicht gespeichert werden. Geben Sie Speicher frei und versuchen Sie es erneut.',
+    name: 'Name des Transports',
+    nameExample: 'Tieflader mit Bagger',
+    nameMissing: 'Geben Sie dem Transport einen Namen',
+    dimensions: 'Abmessungen',
+    emptyTitle: 'Kein gespeicherter Transport',
+    emptyMessage: 'Speichern Sie häufige Transporte und übernehmen Sie sie mit einem Tipp in eine Route.',
+    storedLocally: 'Gespeicherte Transporte bleiben bis zur Abmeldung auf diesem Telefon.',
+    deleteLabel: 'Diesen Transport löschen',
+    delete: {
+      title: 'Transport löschen?',
+      message: 'Routen, die ihn verwenden, behalten ihre Maße.',
+      confirm: 'Löschen',
+    },
+    discard: {
+      title: 'Änderungen verwerfen?',
+      message: 'Ihre Eingaben wurden nicht gespeichert.',
+      confirm: 'Verwerfen',
+    },
+  },
+};

@@ -1,3 +1,48 @@
 import type { convoy as englishMessages } from '../en/convoy';
 
-export const convoy: typeof englishMessages = {};
+export const convoy: typeof englishMessages = {
+  fields: {
+    lengthM: 'Longitud',
+    widthM: 'Anchura',
+    heightM: 'Altura',
+    weightT: 'Peso total',
+    axles: 'Ejes',
+  },
+  range: 'De {{min}} a {{max}} {{unit}}',
+  integerRange: 'Un número entero de {{min}} a {{max}}',
+  formHint: 'Indique las medidas totales, carga incluida. De ellas resultan la categoría y las redes.',
+  category: 'Categoría {{category}}',
+  axleLoad: '{{load}} por eje de media',
+  axleCount: '{{axles}} ejes',
+  eligibleNetworks: 'Redes accesibles: {{networks}}',
+  noNetwork: 'Demasiado pesado para las redes TE, que admiten hasta 120 t y {{maxAxleLoad}} t por eje.',
+  permitHint: 'Categoría y redes orientativas. Prevalece su autorización.',
+  lastConvoy: 'Último convoy',
+  profiles: {
+    title: 'Convoyes guardados',
+    add: 'Añadir un convoy',
+    edit: 'Editar el convoy',
+    save: 'Guardar el convoy',
+    saveCurrent: 'Guardar para otras rutas',
+    saved: 'Convoy guardado',
+    saveFailed: 'No se pudo guardar el convoy. Libere espacio y vuelva a intentarlo.',
+    name: 'Nombre del convoy',
+    nameExample: 'Góndola con excavadora',
+    nameMissing: 'Dé un nombre al convoy',
+    dimensions: 'Medidas',
+    emptyTitle: 'Ningún convoy guardado',
+    emptyMessage: 'Guarde sus convoyes habituales y aplíquelos a una ruta con un solo toque.',
+    storedLocally: 'Los convoyes guardados permanecen en este teléfono hasta que cierre sesión.',
+    deleteLabel: 'Eliminar este convoy',
+    delete: {
+      title: '¿Eliminar este convoy?',
+      message: 'Las rutas que lo usan conservan sus medidas.',
+      confirm: 'Eliminar',
+    },
+    discard: {
+      title: '¿Descartar los cambios?',
+      message: 'Lo que ha escrito no se ha guardado.',
+      confirm: 'Descartar',
+    },
+  },
+};

@@ -1,3 +1,48 @@
 import type { convoy as englishMessages } from '../en/convoy';
 
-export const convoy: typeof englishMessages = {};
+export const convoy: typeof englishMessages = {
+  fields: {
+    lengthM: 'Longueur',
+    widthM: 'Largeur',
+    heightM: 'Hauteur',
+    weightT: 'Poids total',
+    axles: 'Essieux',
+  },
+  range: 'De {{min}} à {{max}} {{unit}}',
+  integerRange: 'Un nombre entier de {{min}} à {{max}}',
+  formHint: 'Saisissez les dimensions hors tout, chargement compris. La catégorie et les réseaux en découlent.',
+  category: 'Catégorie {{category}}',
+  axleLoad: '{{load}} par essieu en moyenne',
+  axleCount: '{{axles}} essieux',
+  eligibleNetworks: 'Réseaux accessibles : {{networks}}',
+  noNetwork: 'Trop lourd pour les réseaux TE, limités à 120 t et à {{maxAxleLoad}} t par essieu.',
+  permitHint: 'Catégorie et réseaux indicatifs. Votre autorisation prime.',
+  lastConvoy: 'Dernier convoi',
+  profiles: {
+    title: 'Convois enregistrés',
+    add: 'Ajouter un convoi',
+    edit: 'Modifier le convoi',
+    save: 'Enregistrer le convoi',
+    saveCurrent: 'Garder pour d’autres itinéraires',
+    saved: 'Convoi enregistré',
+    saveFailed: 'Le convoi n’a pas pu être enregistré. Libérez de l’espace et réessayez.',
+    name: 'Nom du convoi',
+    nameExample: 'Porte-engins avec pelle',
+    nameMissing: 'Donnez un nom au convoi',
+    dimensions: 'Dimensions',
+    emptyTitle: 'Aucun convoi enregistré',
+    emptyMessage: 'Enregistrez vos convois habituels, puis appliquez-les à un itinéraire d’un seul geste.',
+    storedLocally: 'Les convois enregistrés restent sur ce téléphone jusqu’à la déconnexion.',
+    deleteLabel: 'Supprimer ce convoi',
+    delete: {
+      title: 'Supprimer ce convoi ?',
+      message: 'Les itinéraires qui l’utilisent gardent leurs dimensions.',
+      confirm: 'Supprimer',
+    },
+    discard: {
+      title: 'Abandonner les modifications ?',
+      message: 'Votre saisie n’a pas été enregistrée.',
+      confirm: 'Abandonner',
+    },
+  },
+};

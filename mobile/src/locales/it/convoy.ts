@@ -1,3 +1,48 @@
 import type { convoy as englishMessages } from '../en/convoy';
 
-export const convoy: typeof englishMessages = {};
+export const convoy: typeof englishMessages = {
+  fields: {
+    lengthM: 'Lunghezza',
+    widthM: 'Larghezza',
+    heightM: 'Altezza',
+    weightT: 'Peso totale',
+    axles: 'Assi',
+  },
+  range: 'Da {{min}} a {{max}} {{unit}}',
+  integerRange: 'Un numero intero da {{min}} a {{max}}',
+  formHint: 'Inserisci le misure fuori tutto, carico compreso. Ne derivano categoria e reti.',
+  category: 'Categoria {{category}}',
+  axleLoad: '{{load}} per asse in media',
+  axleCount: '{{axles}} assi',
+  eligibleNetworks: 'Reti accessibili: {{networks}}',
+  noNetwork: 'Troppo pesante per le reti TE, che ammettono fino a 120 t e {{maxAxleLoad}} t per asse.',
+  permitHint: 'Categoria e reti sono indicative. Prevale la tua autorizzazione.',
+  lastConvoy: 'Ultimo convoglio',
+  profiles: {
+    title: 'Convogli salvati',
+    add: 'Aggiungi un convoglio',
+    edit: 'Modifica il convoglio',
+    save: 'Salva il convoglio',
+    saveCurrent: 'Conserva per altri percorsi',
+    saved: 'Convoglio salvato',
+    saveFailed: 'Impossibile salvare il convoglio. Libera spazio e riprova.',
+    name: 'Nome del convoglio',
+    nameExample: 'Ribassato con escavatore',
+    nameMissing: 'Dai un nome al convoglio',
+    dimensions: 'Misure',
+    emptyTitle: 'Nessun convoglio salvato',
+    emptyMessage: 'Salva i convogli abituali e applicali a un percorso con un solo tocco.',
+    storedLocally: 'I convogli salvati restano su questo telefono finché non esci.',
+    deleteLabel: 'Elimina questo convoglio',
+    delete: {
+      title: 'Eliminare questo convoglio?',
+      message: 'I percorsi che lo usano mantengono le loro misure.',
+      confirm: 'Elimina',
+    },
+    discard: {
+      title: 'Annullare le modifiche?',
+      message: 'I dati inseriti non sono stati salvati.',
+      confirm: 'Scarta',
+    },
+  },
+};

@@ -1,3 +1,48 @@
 import type { convoy as englishMessages } from '../en/convoy';
 
-export const convoy: typeof englishMessages = {};
+export const convoy: typeof englishMessages = {
+  fields: {
+    lengthM: 'Lengte',
+    widthM: 'Breedte',
+    heightM: 'Hoogte',
+    weightT: 'Totaalgewicht',
+    axles: 'Assen',
+  },
+  range: 'Van {{min}} tot {{max}} {{unit}}',
+  integerRange: 'Een heel getal van {{min}} tot {{max}}',
+  formHint: 'Voer de totale afmetingen in, met lading. Daaruit volgen de categorie en de netwerken.',
+  category: 'Categorie {{category}}',
+  axleLoad: 'Gemiddeld {{load}} per as',
+  axleCount: '{{axles}} assen',
+  eligibleNetworks: 'Toegankelijke netwerken: {{networks}}',
+  noNetwork: 'Te zwaar voor de TE-netwerken, die tot 120 t en {{maxAxleLoad}} t per as toelaten.',
+  permitHint: 'Categorie en netwerken zijn indicatief. Uw ontheffing gaat voor.',
+  lastConvoy: 'Laatste transport',
+  profiles: {
+    title: 'Opgeslagen transporten',
+    add: 'Transport toevoegen',
+    edit: 'Transport bewerken',
+    save: 'Transport opslaan',
+    saveCurrent: 'Bewaren voor andere routes',
+    saved: 'Transport opgeslagen',
+    saveFailed: 'Het transport kon niet worden opgeslagen. Maak ruimte vrij en probeer het opnieuw.',
+    name: 'Naam van het transport',
+    nameExample: 'Dieplader met graafmachine',
+    nameMissing: 'Geef het transport een naam',
+    dimensions: 'Afmetingen',
+    emptyTitle: 'Geen opgeslagen transport',
+    emptyMessage: 'Sla vaste transporten op en zet ze met één tik op een route.',
+    storedLocally: 'Opgeslagen transporten blijven op deze telefoon tot u zich afmeldt.',
+    deleteLabel: 'Dit transport verwijderen',
+    delete: {
+      title: 'Dit transport verwijderen?',
+      message: 'Routes die het gebruiken, behouden hun afmetingen.',
+      confirm: 'Verwijderen',
+    },
+    discard: {
+      title: 'Wijzigingen weggooien?',
+      message: 'Uw invoer is niet opgeslagen.',
+      confirm: 'Weggooien',
+    },
+  },
+};

@@ -79,3 +79,8 @@ export function parseCoordinates(text: string, language: Language): LatLng | nul
   if (text.length > MAX_COORDINATES_TEXT_LENGTH) return null;
   return latLngSchema.safeParse(parseLink(text) ?? parseAnglePair(normalizeText(text), language)).data ?? null;
 }
+
+/** "47.74186, -0.93395": to about a meter, and with a decimal point in every language, as map applications write it. */
+export function formatCoordinates({ lat, lng }: LatLng): string {
+  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+}

@@ -1,0 +1,109 @@
+import { formatCoordinates } from '@gabarit/core/routes/coordinates';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../../hooks/useTheme';
+import { useAppNavigation } from '../../../navigators/screenParams';
+import { ConflictRow } from '../../conflicts/ConflictRow';
+import { Button } from '../../ui/Button';
+import { Icon, type IconName } from '../../ui/Icon';
+import { IconButton } from '../../ui/IconButton';
+import { ListRow } from '../../ui/ListRow';
+import { Row } from '../../ui/Stack';
+import { Touchable } from '../../ui/Touchable';
+import { useRouteEditor, useRouteState } from '../editorContext';
+import type { ConflictItem, StructureGroup } from './conflictItems';
+import { DetourButton } from './DetourButton';
+
+const GROUP_ICONS: Record<StructureGroup, IconName> = {
+  unknown: 'help',
+  levelCrossings: 'train',
+  others: 'git-commit-outline',
+  avoided: 'git-branch-outline',
+  adjacent: 'shuffle',
+};
+
+interface RowProps<Type extends ConflictItem['type']> {
+  item: Extract<ConflictItem, { type: Type }>;
+  onPress(): void;
+}
+
+/** A red conflict always offers a detour. Another structure offers its actions once it is selected. */
+export function StructureRow({
+  item,
+  isSelected,
+  onPress,
+}: RowProps<'routeStructure' | 'offRouteStructure'> & { isSelected: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const convoy = useRouteState(({ route }) => route.convoy);
+  const isOnRoute = item.type === 'routeStructure';
+  return (
+    <>
+      <ConflictRow structure={item.structure} onPress={onPress} />
+      {(isSelected || (isOnRoute && item.structure.severity === 'red')) && (
+        <Row gap="sm" isWrapping>
+          {isOnRoute && <DetourButton hazard={item.structure} style={styles.action} />}
+          <Button
+            variant="tinted"
+            tone="neutral"
+            size="regular"
+            label={t('conflicts.details')}
+            style={styles.action}
+            onPress={() => navigation.navigate('StructureDetail', { structure: item.structure, convoy })}
+          />
+        </Row>
+      )}
+    </>
+  );
+}
+
+export function GroupRow({ item: { group, count, isExpanded }, onPress }: RowProps<'group'>): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <Touchable aria-expanded={isExpanded} onPress={onPress}>
+      <ListRow
+        icon={GROUP_ICONS[group]}
+        tone={isExpanded ? 'brand' : 'neutral'}
+        title={t(`conflicts.groups.${group}`, { count })}
+        subtitle={t(`conflicts.groupHints.${group}`)}
+        trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={20} color={colors.mutedText} />}
+      />
+    </Touchable>
+  );
+}
+
+export function AvoidLocationRow({ item: { location, number }, onPress }: RowProps<'avoidLocation'>): ReactElement {
+  const { t } = useTranslation();
+  const editor = useRouteEditor();
+  const avoidLocations = useRouteState(({ route }) => route.avoidLocations);
+  return (
+    <Row gap="xs">
+      <View style={styles.summary}>
+        <ListRow
+          icon="ban"
+          tone="neutral"
+          title={t('conflicts.avoidLocation', { number })}
+          subtitle={formatCoordinates(location)}
+          trailing={false}
+          onPress={onPress}
+        />
+      </View>
+      <IconButton
+        variant="plain"
+        tone="neutral"
+        icon="trash-outline"
+        label={t('conflicts.removeAvoidLocation', { number })}
+        onPress={() =>
+          void editor.recomputeRoute({ avoidLocations: avoidLocations.filter((other) => other !== location) })
+        }
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1 },
+  summary: { flex: 1 },
+});

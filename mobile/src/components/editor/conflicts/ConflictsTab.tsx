@@ -1,0 +1,101 @@
+import { getPositionAlong, measureLine } from '@gabarit/core/geometry/measuredLine';
+import { toPosition } from '@gabarit/core/geometry/position';
+import type { LineString, Position } from '@gabarit/core/schemas/geometry';
+import type { RouteCheck } from '@gabarit/core/schemas/routeCheck';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { WarningRow } from '../../conflicts/WarningRow';
+import { ReportRow } from '../../reports/ReportRow';
+import { Card } from '../../ui/Card';
+import { useRouteState, type MapFocusProps } from '../editorContext';
+import { MissingCheck } from '../MissingCheck';
+import { tabStyles } from '../sheetLayout';
+import { listConflictItems, type ConflictItem, type StructureGroup } from './conflictItems';
+import { AvoidLocationRow, GroupRow, StructureRow } from './ConflictRows';
+import { ConflictsFooter } from './ConflictsFooter';
+import { ConflictsHeader } from './ConflictsHeader';
+import { DetourButton } from './DetourButton';
+
+interface ConflictsTabProps extends MapFocusProps {
+  onEnterConvoy(): void;
+}
+
+interface ConflictListProps extends ConflictsTabProps {
+  check: RouteCheck;
+  geometry: LineString;
+}
+
+function ConflictList({ check, geometry, onFocusMap, onEnterConvoy }: ConflictListProps): ReactElement {
+  const formatter = useFormatter();
+  const listRef = useRef<FlashListRef<ConflictItem>>(null);
+  const route = useRouteState((state) => state.route);
+  const [expandedGroups, setExpandedGroups] = useState<StructureGroup[]>([]);
+  const [selectedKey, setSelectedKey] = useState<string | null>(null);
+  const items = useMemo(() => listConflictItems(route, check, expandedGroups), [route, check, expandedGroups]);
+
+  function toggleGroup(group: StructureGroup): void {
+    setExpandedGroups((groups) =>
+      groups.includes(group) ? groups.filter((other) => other !== group) : [...groups, group],
+    );
+  }
+
+  function getRoutePosition({ distanceAlongM }: { distanceAlongM: number }): Position {
+    return getPositionAlong(measureLine(geometry.coordinates), distanceAlongM);
+  }
+
+  /** The row moves to the top of the list, where it stays visible once the sheet is lowered. */
+  function selectItem(item: ConflictItem, position: Position): void {
+    setSelectedKey(item.key);
+    onFocusMap([position]);
+    void listRef.current?.scrollToIndex({ index: items.indexOf(item), animated: true });
+  }
+
+  function renderRow(item: ConflictItem): ReactElement {
+    switch (item.type) {
+      case 'routeStructure':
+      case 'offRouteStructure':
+        return (
+          <StructureRow
+            item={item}
+            isSelected={item.key === selectedKey}
+            onPress={() => selectItem(item, item.structure.location.coordinates)}
+          />
+        );
+      case 'group':
+        return <GroupRow item={item} onPress={() => toggleGroup(item.group)} />;
+      case 'warning':
+        return <WarningRow warning={item.warning} onPress={() => selectItem(item, getRoutePosition(item.warning))} />;
+      case 'report':
+        return (
+          <>
+            <ReportRow report={item.report} detail={formatter.formatDistanceAlong(item.report.distanceAlongM)} />
+            <DetourButton hazard={item.report} />
+          </>
+        );
+      case 'avoidLocation':
+        return <AvoidLocationRow item={item} onPress={() => selectItem(item, toPosition(item.location))} />;
+    }
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      // A new red conflict must appear at the top, not above the visible rows.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={tabStyles.content}
+      ListHeaderComponent={<ConflictsHeader check={check} onEnterConvoy={onEnterConvoy} />}
+      ListFooterComponent={<ConflictsFooter check={check} />}
+      renderItem={({ item }) => <Card style={[tabStyles.card, tabStyles.listItem]}>{renderRow(item)}</Card>}
+    />
+  );
+}
+
+export function ConflictsTab(props: ConflictsTabProps): ReactElement {
+  const check = useRouteState((state) => state.check);
+  const geometry = useRouteState(({ route }) => route.geometry);
+  return check && geometry ? <ConflictList check={check} geometry={geometry} {...props} /> : <MissingCheck />;
+}

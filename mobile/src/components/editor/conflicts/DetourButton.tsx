@@ -1,0 +1,38 @@
+import type { RouteHazard } from '@gabarit/core/routes/detour';
+import { MAX_AVOID_LOCATION_COUNT } from '@gabarit/core/schemas/routePlan';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { Button } from '../../ui/Button';
+import { showToast } from '../../ui/Toast';
+import { useRouteEditor, useRouteState } from '../editorContext';
+
+/** Disabled offline, where it would only take away a geometry that can still be navigated. */
+export function DetourButton({ hazard, style }: { hazard: RouteHazard; style?: StyleProp<ViewStyle> }): ReactElement {
+  const { t } = useTranslation();
+  const editor = useRouteEditor();
+  const isOnline = useIsOnline();
+  const isGeometryStale = useRouteState(({ route }) => route.isGeometryStale);
+
+  async function findDetour(): Promise<void> {
+    const outcome = await editor.findDetour(hazard);
+    if (outcome === 'interrupted') return;
+    showToast(
+      t(`conflicts.detour.${outcome}`, { maxCount: MAX_AVOID_LOCATION_COUNT }),
+      outcome === 'found' ? 'success' : 'warning',
+    );
+  }
+
+  return (
+    <Button
+      variant="tinted"
+      size="regular"
+      icon="git-branch-outline"
+      label={t('conflicts.detour.find')}
+      disabled={!isOnline || isGeometryStale}
+      style={style}
+      onPress={() => void findDetour()}
+    />
+  );
+}
