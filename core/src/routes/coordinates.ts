@@ -18,6 +18,9 @@ const SIGNED_PAIR = new RegExp(`^${ANGLE}${SEPARATOR}+${ANGLE}$`);
 const SUFFIXED_PAIR = new RegExp(`^${DELIMITED_ANGLE}[NSEWO]${SEPARATOR}*${DELIMITED_ANGLE}[NSEWO]$`);
 const PREFIXED_PAIR = new RegExp(`^[NSEWO] ?${DELIMITED_ANGLE}${SEPARATOR}*[NSEWO] ?${DELIMITED_ANGLE}$`);
 
+/** "47,65" can be one number, and "47,65,2" splits in two ways. */
+const AMBIGUOUS_COMMAS = /^[+-]?\d+(,\d+){1,2}$/;
+
 /** Ouest, oeste and ovest are west; Ost and oost are east. An English reader got the letter from a French permit. */
 const LETTER_O_HEMISPHERES: Record<Language, string> = { fr: 'W', en: 'W', es: 'W', it: 'W', de: 'E', nl: 'E' };
 
@@ -59,8 +62,7 @@ function applyHemispheres(anglesDeg: number[], hemispheres: string[]): Partial<L
 
 function parseAnglePair(text: string, language: Language): Partial<LatLng> | null {
   const match = SIGNED_PAIR.exec(text) ?? SUFFIXED_PAIR.exec(text) ?? PREFIXED_PAIR.exec(text);
-  // "47,65" is one number with a decimal comma, not a pair.
-  if (!match || parseDecimal(text) !== null) return null;
+  if (!match || AMBIGUOUS_COMMAS.test(text)) return null;
   const anglesDeg = [toDegrees(match.slice(1, 5)), toDegrees(match.slice(5, 9))];
   const hemispheres = text.replace('O', LETTER_O_HEMISPHERES[language]).match(/[NSEW]/g);
   return hemispheres ? applyHemispheres(anglesDeg, hemispheres) : { lat: anglesDeg[0], lng: anglesDeg[1] };

@@ -1,4 +1,5 @@
 import { toLatLng, toPosition } from '@gabarit/core/geometry/position';
+import { updatePoint } from '@gabarit/core/routes/editPoints';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -7,6 +8,7 @@ import type { MapMarker, MapViewport } from '../../platform/mapView';
 import { RoundPin } from '../map/RoundPin';
 import { buildStructureMarker } from '../map/StructurePin';
 import { buildReportMarker } from '../reports/ReportPin';
+import { hasDetailScreen } from './conflicts/conflictItems';
 import { usePlanningState, useRouteEditor, useRouteState } from './editorContext';
 import { UnroutablePointPin } from './PointPin';
 import { buildPointMarkers, selectPinnedStructures } from './routeMapLayers';
@@ -49,7 +51,8 @@ function useCheckMarkers(viewport: MapViewport | null): MapMarker[] {
     return [
       ...selectPinnedStructures(structures, viewport.boundingBox).map((structure) => ({
         ...buildStructureMarker(structure, t, formatter),
-        onPress: () => navigation.navigate('StructureDetail', { structure, convoy: check.convoy }),
+        onPress: () =>
+          hasDetailScreen(structure) && navigation.navigate('StructureDetail', { structure, convoy: check.convoy }),
       })),
       ...check.reports.map((report, index) => ({
         ...buildReportMarker(report, t),

@@ -1,6 +1,7 @@
 import type { editor as englishMessages } from '../en/editor';
 
 export const editor: typeof englishMessages = {
+  title: 'Route',
   advisory: 'Unverbindliche Route. Genehmigung und Schilder gehen vor.',
   pointKinds: {
     start: 'Start',

@@ -1,4 +1,5 @@
 export const editor = {
+  title: 'Route',
   advisory: 'Advisory route. Your permit and road signs prevail.',
   pointKinds: {
     start: 'Start',

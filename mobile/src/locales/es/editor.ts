@@ -1,6 +1,7 @@
 import type { editor as englishMessages } from '../en/editor';
 
 export const editor: typeof englishMessages = {
+  title: 'Ruta',
   advisory: 'Ruta orientativa. Prevalecen autorización y señales.',
   pointKinds: {
     start: 'Salida',

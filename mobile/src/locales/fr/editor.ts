@@ -1,6 +1,7 @@
 import type { editor as englishMessages } from '../en/editor';
 
 export const editor: typeof englishMessages = {
+  title: 'Itinéraire',
   advisory: 'Itinéraire indicatif. Autorisation et panneaux priment.',
   pointKinds: {
     start: 'Départ',

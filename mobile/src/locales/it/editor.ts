@@ -1,6 +1,7 @@
 import type { editor as englishMessages } from '../en/editor';
 
 export const editor: typeof englishMessages = {
+  title: 'Percorso',
   advisory: 'Percorso indicativo. Prevalgono autorizzazione e segnali.',
   pointKinds: {
     start: 'Partenza',

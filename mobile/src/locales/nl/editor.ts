@@ -1,6 +1,7 @@
 import type { editor as englishMessages } from '../en/editor';
 
 export const editor: typeof englishMessages = {
+  title: 'Route',
   advisory: 'Adviesroute. Uw ontheffing en de borden gaan voor.',
   pointKinds: {
     start: 'Vertrek',

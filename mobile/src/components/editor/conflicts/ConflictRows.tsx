@@ -12,7 +12,7 @@ import { ListRow } from '../../ui/ListRow';
 import { Row } from '../../ui/Stack';
 import { Touchable } from '../../ui/Touchable';
 import { useRouteEditor, useRouteState } from '../editorContext';
-import type { ConflictItem, StructureGroup } from './conflictItems';
+import { hasDetailScreen, type ConflictItem, type StructureGroup } from './conflictItems';
 import { DetourButton } from './DetourButton';
 
 const GROUP_ICONS: Record<StructureGroup, IconName> = {
@@ -44,14 +44,16 @@ export function StructureRow({
       {(isSelected || (isOnRoute && item.structure.severity === 'red')) && (
         <Row gap="sm" isWrapping>
           {isOnRoute && <DetourButton hazard={item.structure} style={styles.action} />}
-          <Button
-            variant="tinted"
-            tone="neutral"
-            size="regular"
-            label={t('conflicts.details')}
-            style={styles.action}
-            onPress={() => navigation.navigate('StructureDetail', { structure: item.structure, convoy })}
-          />
+          {hasDetailScreen(item.structure) && (
+            <Button
+              variant="tinted"
+              tone="neutral"
+              size="regular"
+              label={t('conflicts.details')}
+              style={styles.action}
+              onPress={() => navigation.navigate('StructureDetail', { structure: item.structure, convoy })}
+            />
+          )}
         </Row>
       )}
     </>

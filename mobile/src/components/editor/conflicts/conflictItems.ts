@@ -20,6 +20,11 @@ export type ConflictItem = { key: string } & (
   | { type: 'avoidLocation'; location: LatLng; number: number }
 );
 
+/** A prescription's limit exists only in a route's check. Its text is in the Network tab. */
+export function hasDetailScreen({ subtype }: AssessedStructure): boolean {
+  return subtype !== 'prescription';
+}
+
 function classifyStructure({ severity, subtype }: RouteStructure): StructureGroup | 'red' | 'amber' {
   if (severity !== 'none') return severity;
   return subtype === 'levelCrossing' ? 'levelCrossings' : 'others';
