@@ -19,8 +19,12 @@ export async function createRoute(device, { start, end } = LOW_BRIDGE_SCENARIO, 
   const positions = [start, end, ...viaPositions];
   await device.getButton('New route').tap();
   await expect(device.getText('Touch and hold the map to place the start')).toBeVisible();
+  for (const position of positions) {
+    // Zoomed in, no marker lies under the finger.
+    await device.showPositions([position]);
+    await device.longPressMap(position);
+  }
   await device.showPositions(positions);
-  for (const position of positions) await device.longPressMap(position);
   await expect(device.page.getByRole('button', { name: /^Options for/ })).toHaveCount(positions.length);
   await waitForGeometry(device);
 }
