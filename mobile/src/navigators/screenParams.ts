@@ -1,6 +1,7 @@
 import type { Convoy } from '@gabarit/core/schemas/convoy';
 import type { Position } from '@gabarit/core/schemas/geometry';
 import type { Structure } from '@gabarit/core/schemas/structure';
+import type { Prescription } from '@gabarit/core/schemas/teSection';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
 
@@ -17,8 +18,8 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   /** The sign-in screen, opened over the app once the session has expired or to reset the password. */
   RenewSession: { isPasswordReset: true } | undefined;
-  /** `structure` is shown at once, offline too, while its detail loads. */
-  StructureDetail: { structure: Structure; convoy?: Convoy | null };
+  /** `structure` and `prescriptions` are shown at once, offline too, while the detail loads. */
+  StructureDetail: { structure: Structure; convoy?: Convoy | null; prescriptions?: Prescription[] };
   /** Without `routeId`, the editor starts a new draft. */
   RouteEditor: { routeId?: string };
   ConvoyProfiles: undefined;
