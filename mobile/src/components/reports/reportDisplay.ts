@@ -1,4 +1,4 @@
-import type { NewMeasurement } from '@gabarit/core/schemas/measurement';
+import type { MeasurementDimension, NewMeasurement } from '@gabarit/core/schemas/measurement';
 import { REPORT_TYPES, type ReportType } from '@gabarit/core/schemas/report';
 import type { TFunction } from 'i18next';
 import type { Formatter } from '../../services/i18n/formatter';
@@ -10,6 +10,11 @@ export const REPORT_ICONS: Record<ReportType, IconName> = {
   obstacle: 'warning',
   pavement: 'pulse',
   structure_damage: 'business',
+};
+
+export const MEASUREMENT_ICONS: Record<MeasurementDimension, IconName> = {
+  height: 'swap-vertical',
+  width: 'swap-horizontal',
 };
 
 export function listReportTypeChoices(t: TFunction): Choice<ReportType>[] {

@@ -34,7 +34,6 @@ export const reports: typeof englishMessages = {
     text: 'Beschreibung',
     textPlaceholder: 'Welche Spur oder Richtung? Was soll ein Transport tun?',
     send: 'Meldung senden',
-    sendLater: 'Senden, sobald online',
     saved: 'Danke. Ihre Meldung wird gesendet.',
     queued: 'Meldung gespeichert. Sie wird gesendet, sobald Sie online sind.',
     undo: 'Rückgängig',
@@ -98,7 +97,6 @@ export const reports: typeof englishMessages = {
     },
   },
   detail: {
-    title: 'Meldung',
     until: 'Bis {{time}}',
     confirmations: 'Bestätigt',
     disputes: 'Bestritten',
@@ -162,5 +160,6 @@ export const reports: typeof englishMessages = {
       keep: 'Meldung behalten',
       restore: 'Meldung wieder eingeblendet',
     },
+    refresh: 'Aktualisieren',
   },
 };

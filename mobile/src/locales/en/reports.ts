@@ -32,7 +32,6 @@ export const reports = {
     text: 'Description',
     textPlaceholder: 'Which lane or direction? What should a convoy do?',
     send: 'Send report',
-    sendLater: 'Send when back online',
     saved: 'Thank you. Your report is on its way.',
     queued: 'Report queued. It will be sent once you are back online.',
     undo: 'Undo',
@@ -96,7 +95,6 @@ export const reports = {
     },
   },
   detail: {
-    title: 'Report',
     until: 'Until {{time}}',
     confirmations: 'Confirmed',
     disputes: 'Disputed',
@@ -160,5 +158,6 @@ export const reports = {
       keep: 'Report kept',
       restore: 'Report restored',
     },
+    refresh: 'Refresh',
   },
 };

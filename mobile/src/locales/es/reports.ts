@@ -34,7 +34,6 @@ export const reports: typeof englishMessages = {
     text: 'Descripción',
     textPlaceholder: '¿Qué carril o sentido? ¿Qué debe hacer un convoy?',
     send: 'Enviar aviso',
-    sendLater: 'Enviar al recuperar la conexión',
     saved: 'Gracias. Su aviso se está enviando.',
     queued: 'Aviso en cola. Se enviará al recuperar la conexión.',
     undo: 'Deshacer',
@@ -98,7 +97,6 @@ export const reports: typeof englishMessages = {
     },
   },
   detail: {
-    title: 'Aviso',
     until: 'Hasta el {{time}}',
     confirmations: 'Confirmado',
     disputes: 'Desmentido',
@@ -161,5 +159,6 @@ export const reports: typeof englishMessages = {
       keep: 'Aviso mantenido',
       restore: 'Aviso restaurado',
     },
+    refresh: 'Actualizar',
   },
 };

@@ -34,7 +34,6 @@ export const reports: typeof englishMessages = {
     text: 'Description',
     textPlaceholder: 'Quelle voie, quel sens ? Que doit faire un convoi ?',
     send: 'Envoyer le signalement',
-    sendLater: 'Envoyer au retour du réseau',
     saved: 'Merci. Votre signalement est en cours d’envoi.',
     queued: 'Signalement en attente. Il partira au retour du réseau.',
     undo: 'Annuler',
@@ -98,7 +97,6 @@ export const reports: typeof englishMessages = {
     },
   },
   detail: {
-    title: 'Signalement',
     until: 'Jusqu’au {{time}}',
     confirmations: 'Confirmé',
     disputes: 'Contesté',
@@ -162,5 +160,6 @@ export const reports: typeof englishMessages = {
       keep: 'Signalement conservé',
       restore: 'Signalement rétabli',
     },
+    refresh: 'Actualiser',
   },
 };

@@ -34,7 +34,6 @@ export const reports: typeof englishMessages = {
     text: 'Descrizione',
     textPlaceholder: 'Quale corsia o direzione? Che cosa deve fare un convoglio?',
     send: 'Invia segnalazione',
-    sendLater: 'Invia al ritorno della rete',
     saved: 'Grazie. La segnalazione è in invio.',
     queued: 'Segnalazione in coda. Partirà al ritorno della rete.',
     undo: 'Annulla',
@@ -98,7 +97,6 @@ export const reports: typeof englishMessages = {
     },
   },
   detail: {
-    title: 'Segnalazione',
     until: 'Fino a {{time}}',
     confirmations: 'Confermata',
     disputes: 'Smentita',
@@ -161,5 +159,6 @@ export const reports: typeof englishMessages = {
       keep: 'Segnalazione mantenuta',
       restore: 'Segnalazione ripristinata',
     },
+    refresh: 'Aggiorna',
   },
 };

@@ -34,7 +34,6 @@ export const reports: typeof englishMessages = {
     text: 'Beschrijving',
     textPlaceholder: 'Welke rijstrook of richting? Wat moet een transport doen?',
     send: 'Melding verzenden',
-    sendLater: 'Verzenden zodra online',
     saved: 'Bedankt. Uw melding wordt verzonden.',
     queued: 'Melding in wachtrij. Ze wordt verzonden zodra u online bent.',
     undo: 'Ongedaan maken',
@@ -98,7 +97,6 @@ export const reports: typeof englishMessages = {
     },
   },
   detail: {
-    title: 'Melding',
     until: 'Tot {{time}}',
     confirmations: 'Bevestigd',
     disputes: 'Betwist',
@@ -162,5 +160,6 @@ export const reports: typeof englishMessages = {
       keep: 'Melding behouden',
       restore: 'Melding hersteld',
     },
+    refresh: 'Vernieuwen',
   },
 };
