@@ -1,8 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { Queryable } from '@gabarit/backend/database/database';
+import { insertReport } from '@gabarit/backend/repositories/reportRepository';
+import { toPoint } from '@gabarit/core/geometry/position';
+import { computeExpiry } from '@gabarit/core/reports/expiry';
 import { PASSAGES, REPORTS, type DemoPassage, type DemoReport } from './description/communityData';
 import { locatePoint } from './description/localPoint';
 import { getStructurePosition, type RoadNetwork } from './generator/way';
+
+const HOUR_MS = 3_600_000;
 
 /** Expects the test logins and the imported structures of `network`. */
 export async function seedCommunityData(database: Queryable, network: RoadNetwork): Promise<void> {
@@ -23,24 +28,20 @@ async function findStructureId(database: Queryable, network: RoadNetwork, name: 
 
 async function seedReport(database: Queryable, network: RoadNetwork, report: DemoReport): Promise<void> {
   const { email, type, location, text, ageHours, measurement } = report;
-  const id = randomUUID();
   const isOnStructure = typeof location === 'string';
-  const [lng, lat] = isOnStructure ? getStructurePosition(network, location) : locatePoint(location);
-  const structureId = isOnStructure ? await findStructureId(database, network, location) : null;
-  const lifetimeHours = type === 'roadworks' ? 336 : 72;
-  await database.query(
-    `INSERT INTO reports (id, author_id, type, structure_id, location, text, created_at, expires_at)
-     VALUES ($1, (SELECT id FROM users WHERE email = $2), $3, $4, ST_SetSRID(ST_Point($5, $6), 4326), $7,
-       now() - make_interval(hours => $8), now() + make_interval(hours => $9))`,
-    [id, email, type, structureId, lng, lat, text, ageHours, lifetimeHours - ageHours],
-  );
-  if (!measurement) return;
-  await database.query('INSERT INTO measurements (report_id, dimension, value_m, method) VALUES ($1, $2, $3, $4)', [
-    id,
-    measurement.dimension,
-    measurement.valueM,
-    measurement.method,
-  ]);
+  const createdAt = new Date(Date.now() - ageHours * HOUR_MS).toISOString();
+  const { rows: authors } = await database.query<{ id: string }>('SELECT id FROM users WHERE email = $1', [email]);
+  await insertReport(database, {
+    id: randomUUID(),
+    authorId: authors[0]?.id ?? null,
+    type,
+    structureId: isOnStructure ? await findStructureId(database, network, location) : null,
+    location: toPoint(isOnStructure ? getStructurePosition(network, location) : locatePoint(location)),
+    text,
+    measurements: measurement ? [measurement] : [],
+    createdAt,
+    expiresAt: computeExpiry(type, createdAt),
+  });
 }
 
 async function seedPassage(database: Queryable, network: RoadNetwork, passage: DemoPassage): Promise<void> {

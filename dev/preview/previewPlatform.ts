@@ -1,3 +1,4 @@
+import { createNativeSockets } from '@gabarit/mobile/src/platform/adapters/nativeSockets';
 import type { Platform } from '@gabarit/mobile/src/platform/platform';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createFakeBilling } from '../device/fakeBilling';
@@ -11,14 +12,13 @@ import { createPreviewHttpClient } from './standIns/previewHttpClient';
 import { createPreviewLocation } from './standIns/previewLocation';
 import { createPreviewNotifications } from './standIns/previewNotifications';
 import { createPreviewPhotos } from './standIns/previewPhotos';
-import { createPreviewSockets } from './standIns/previewSockets';
 import { createPreviewSpeech } from './standIns/previewSpeech';
 import { createPreviewTripLocation } from './standIns/previewTripLocation';
 import { createPreviewFileStorage, previewTokenStorage } from './standIns/previewStorage';
 
 const STAND_INS = {
   httpClient: createPreviewHttpClient(),
-  sockets: createPreviewSockets(),
+  sockets: createNativeSockets(),
   deviceStatus: simulator,
   keyValueStorage: AsyncStorage,
   tokenStorage: previewTokenStorage,

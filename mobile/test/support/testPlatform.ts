@@ -17,6 +17,7 @@ import { createMemoryFileStorage, createMemoryKeyValueStorage, createMemoryToken
 export function createTestPlatform(overrides = {}) {
   const deviceStatus = createStore(() => ({ isOnline: true, isForeground: true }));
   const fakeApi = createFakeApi(deviceStatus);
+  const documentFiles = createMemoryFileStorage();
   return {
     fakeApi,
     apiUrl: 'http://api.test',
@@ -25,14 +26,14 @@ export function createTestPlatform(overrides = {}) {
     deviceStatus,
     keyValueStorage: createMemoryKeyValueStorage(),
     tokenStorage: createMemoryTokenStorage(),
-    documentFiles: createMemoryFileStorage(),
+    documentFiles,
     cacheFiles: createMemoryFileStorage(),
     location: createFakeLocation(),
     tripLocation: createFakeTripLocation(),
     speech: createFakeSpeech(),
     notifications: createFakeNotifications(),
     deviceControls: createFakeDeviceControls(),
-    photos: createFakePhotos(),
+    photos: createFakePhotos(documentFiles),
     codeScanner: createFakeCodeScanner(),
     datePicker: createFakeDatePicker(),
     documents: createFakeDocuments(),

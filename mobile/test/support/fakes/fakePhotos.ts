@@ -1,6 +1,7 @@
+import { Buffer } from 'node:buffer';
 import { createMemoryFileStorage } from './memoryStorage';
 
-/** The storage half of `Photos`. A photo's content is the URI that it came from. */
+/** The storage half of `Photos`. A photo's URI is its content in Base64. */
 export function createFakePhotos(documentFiles = createMemoryFileStorage()) {
   return {
     storePhoto: (uri, path) => documentFiles.writeText(path, uri),
@@ -8,7 +9,7 @@ export function createFakePhotos(documentFiles = createMemoryFileStorage()) {
     async appendStoredPhoto(form, fieldName, path) {
       const content = await documentFiles.readText(path);
       if (content === null) throw new Error(`No photo is stored at ${path}`);
-      form.append(fieldName, content);
+      form.append(fieldName, new Blob([Buffer.from(content, 'base64')]));
     },
   };
 }
