@@ -24,9 +24,9 @@ export async function createRoute(device, { start, end } = LOW_BRIDGE_SCENARIO, 
     await device.showPositions([position]);
     await device.longPressMap(position);
   }
-  await device.showPositions(positions);
   await expect(device.page.getByRole('button', { name: /^Options for/ })).toHaveCount(positions.length);
   await waitForGeometry(device);
+  await device.getButton('Show the whole route').tap();
 }
 
 /** Fills the Convoy tab. The geometry stays as it is and is checked against the convoy. */

@@ -1,6 +1,7 @@
 import type { Position } from '@gabarit/core/schemas/geometry';
 import { use, useCallback, useState, type ReactElement } from 'react';
 import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { TOUCH_SIZES } from '../../constants/theme';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useTheme } from '../../hooks/useTheme';
 import { BannerHeightContext } from '../ui/BannerLayout';
@@ -26,7 +27,7 @@ export function EditorLayout(): ReactElement {
   const sheetHeights = getSheetHeights(sheetArea.height);
   const mapPadding = {
     top: sheetArea.y,
-    right: 0,
+    right: TOUCH_SIZES.regular,
     bottom: sheetHeights[Math.min(sheetIndex, SHEET_INDEXES.tall)],
     left: 0,
   };

@@ -19,11 +19,14 @@ import { MissingCheck } from './MissingCheck';
 import { PlanningNotice } from './PlanningNotice';
 import { tabStyles } from './sheetLayout';
 
+/** Consecutive sections can leave gaps of a few meters at junctions. */
+const COVERAGE_TOLERANCE_M = 20;
+
 function CoverageNotice({ offNetworkDistanceM }: Pick<RouteCheck, 'offNetworkDistanceM'>): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   if (offNetworkDistanceM === null) return <Notice tone="neutral" message={t('conflicts.network.needsConvoy')} />;
-  if (offNetworkDistanceM === 0) return <Notice message={t('conflicts.network.fullyCovered')} />;
+  if (offNetworkDistanceM <= COVERAGE_TOLERANCE_M) return <Notice message={t('conflicts.network.fullyCovered')} />;
   return (
     <Notice message={t('conflicts.network.offNetwork', { distance: formatter.formatDistance(offNetworkDistanceM) })} />
   );

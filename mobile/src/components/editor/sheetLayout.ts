@@ -1,14 +1,16 @@
 import { StyleSheet } from 'react-native';
-import { SPACING } from '../../constants/theme';
+import { SPACING, TOUCH_SIZES } from '../../constants/theme';
 
 export const SHEET_INDEXES = { collapsed: 0, half: 1, tall: 2, full: 3 } as const;
 
 /** The summary and the tabs. */
-const COLLAPSED_HEIGHT = 124;
+const COLLAPSED_HEIGHT = 112;
+const MAP_BUTTONS_HEIGHT = 3 * (TOUCH_SIZES.regular + SPACING.sm);
 
 /** The sheet's height at each of `SHEET_INDEXES`, in the area between the disclaimer and the action bar. */
 export function getSheetHeights(areaHeight: number): number[] {
-  return [Math.min(COLLAPSED_HEIGHT, 0.4 * areaHeight), 0.58 * areaHeight, 0.85 * areaHeight, areaHeight];
+  const halfHeight = Math.max(0.5 * areaHeight, Math.min(0.61 * areaHeight, areaHeight - MAP_BUTTONS_HEIGHT));
+  return [Math.min(COLLAPSED_HEIGHT, 0.4 * areaHeight), halfHeight, 0.85 * areaHeight, areaHeight];
 }
 
 export const tabStyles = StyleSheet.create({

@@ -75,7 +75,7 @@ export const conflicts: typeof englishMessages = {
   },
   groupHints: {
     unknown: 'Vor der Abfahrt messen',
-    levelCrossings: 'Bodenfreiheit und Räumzeit prüfen',
+    levelCrossings: 'Bodenfreiheit prüfen',
     others: 'Ebenfalls auf der Route',
     avoided: 'Der Grund für den Umweg',
     adjacent: 'Über, unter oder neben der Route',

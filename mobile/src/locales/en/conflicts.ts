@@ -73,7 +73,7 @@ export const conflicts = {
   },
   groupHints: {
     unknown: 'Measure before you leave',
-    levelCrossings: 'Check ground clearance and crossing time',
+    levelCrossings: 'Check your ground clearance',
     others: 'Also on the route',
     avoided: 'Why the route is not the direct one',
     adjacent: 'Above, below or beside the route',

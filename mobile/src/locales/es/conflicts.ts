@@ -75,7 +75,7 @@ export const conflicts: typeof englishMessages = {
   },
   groupHints: {
     unknown: 'Mida antes de salir',
-    levelCrossings: 'Compruebe la altura al suelo y el tiempo de cruce',
+    levelCrossings: 'Compruebe la altura al suelo',
     others: 'También en la ruta',
     avoided: 'El motivo del desvío',
     adjacent: 'Encima, debajo o al lado de la ruta',

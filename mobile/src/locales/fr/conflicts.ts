@@ -75,7 +75,7 @@ export const conflicts: typeof englishMessages = {
   },
   groupHints: {
     unknown: 'À mesurer avant le départ',
-    levelCrossings: 'Vérifiez la garde au sol et le temps de franchissement',
+    levelCrossings: 'Vérifiez la garde au sol',
     others: 'Également sur le trajet',
     avoided: 'La raison du détour',
     adjacent: 'Au-dessus, en dessous ou à côté du trajet',

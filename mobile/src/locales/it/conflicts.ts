@@ -75,7 +75,7 @@ export const conflicts: typeof englishMessages = {
   },
   groupHints: {
     unknown: 'Misura prima di partire',
-    levelCrossings: 'Verifica altezza da terra e tempo di attraversamento',
+    levelCrossings: 'Verifica l’altezza da terra',
     others: 'Sempre sul percorso',
     avoided: 'Il motivo della deviazione',
     adjacent: 'Sopra, sotto o accanto al percorso',

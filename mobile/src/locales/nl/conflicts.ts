@@ -75,7 +75,7 @@ export const conflicts: typeof englishMessages = {
   },
   groupHints: {
     unknown: 'Meet voor vertrek',
-    levelCrossings: 'Controleer bodemvrijheid en oversteektijd',
+    levelCrossings: 'Controleer de bodemvrijheid',
     others: 'Ook op de route',
     avoided: 'De reden voor de omweg',
     adjacent: 'Boven, onder of naast de route',
