@@ -6,8 +6,10 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { getDevApiUrl } from '../device/devApiUrl';
 import { createFakeBilling } from '../device/fakeBilling';
+import { registerSimulatedGuidanceTask } from './simulatedGuidanceTask';
 
 const metroHostname = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
 const services = createServices({ ...createNativePlatform(getDevApiUrl(metroHostname)), billing: createFakeBilling() });
-registerGuidanceTask(services);
+if (process.env.EXPO_PUBLIC_SIMULATED_DRIVE === '1') registerSimulatedGuidanceTask(services);
+else registerGuidanceTask(services);
 registerRootComponent(() => <App services={services} />);

@@ -13,7 +13,7 @@ import { PRESCRIPTION_LEAD_M } from './noticeCues';
 export interface GuidanceProgress {
   remainingDistanceM: number;
   remainingDurationS: number;
-  /** The next maneuver and the one after. */
+  /** The next maneuver and, unless that is the arrival, the one after. */
   nextManeuvers: Maneuver[];
   /** The worst conflict within the far alert distance or being driven through; otherwise the next structure. */
   featuredTarget: AlertTarget | null;
@@ -32,6 +32,14 @@ export function getRemainingDurationS(plan: RoutePlan, distanceAlongM: number): 
   const ratio = (distanceAlongM - previous.distanceAlongM) / (next.distanceAlongM - previous.distanceAlongM);
   const elapsedTimeS = (1 - ratio) * getDurationAlongS(plan, previous) + ratio * getDurationAlongS(plan, next);
   return Math.max(0, plan.durationS - elapsedTimeS);
+}
+
+function listNextManeuvers({ plan, line }: GuidanceRoute, progressM: number): Maneuver[] {
+  const turns = plan.maneuvers.filter(
+    (maneuver) => maneuver.type !== 'depart' && maneuver.type !== 'arrive' && getManeuverEndM(maneuver) >= progressM,
+  );
+  const arrival: Maneuver = { type: 'arrive', distanceAlongM: line.lengthM, roadName: null };
+  return [...turns, arrival].slice(0, 2);
 }
 
 function findFeaturedTarget({ targets, alertDistances }: GuidanceRoute, progressM: number): AlertTarget | null {
@@ -68,9 +76,7 @@ export function getGuidanceProgress(route: GuidanceRoute, state: GuidanceState):
   return {
     remainingDistanceM: Math.max(0, line.lengthM - progressM),
     remainingDurationS: getRemainingDurationS(plan, progressM),
-    nextManeuvers: plan.maneuvers
-      .filter((maneuver) => maneuver.type !== 'depart' && getManeuverEndM(maneuver) >= progressM)
-      .slice(0, 2),
+    nextManeuvers: listNextManeuvers(route, progressM),
     featuredTarget: repeatingTarget ?? findFeaturedTarget(route, progressM),
     isFeaturedTargetRepeating: repeatingTarget !== undefined,
     structuresAhead: plan.structures.filter(({ exitDistanceAlongM }) => exitDistanceAlongM >= progressM),

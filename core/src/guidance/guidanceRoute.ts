@@ -9,10 +9,13 @@ import { StretchIndex, type Stretch } from './stretch';
 import { DEFAULT_ALERT_DISTANCES, listLastJunctionCues, listStructureCues, type AlertDistances } from './structureCues';
 import { listTunnelStretches } from './tunnels';
 
-/** A plan with everything that guidance derives from it once, before the first fix. */
-export interface GuidanceRoute {
+export interface PlannedRoute {
   plan: RoutePlan;
   line: IndexedLine;
+}
+
+/** A plan with everything that guidance derives from it once, before the first fix. */
+export interface GuidanceRoute extends PlannedRoute {
   alertDistances: AlertDistances;
   targets: AlertTarget[];
   tunnels: Stretch[];
@@ -22,13 +25,14 @@ export interface GuidanceRoute {
   structureExits: StretchIndex<RouteStructure>;
 }
 
+/** Pass the `line` of an earlier route with the same geometry to avoid indexing it again. */
 export function prepareGuidanceRoute(
   plan: RoutePlan,
   alertDistances: AlertDistances = DEFAULT_ALERT_DISTANCES,
+  line: IndexedLine = indexLine(plan.geometry.coordinates),
 ): GuidanceRoute {
   const targets = listAlertTargets(plan.structures);
   const tunnels = listTunnelStretches(plan.structures);
-  const repeatDistanceM = Math.max(alertDistances.nearAlertDistanceM, DEFAULT_ALERT_DISTANCES.nearAlertDistanceM);
   const cues = [
     ...listStructureCues(targets, plan.convoy, alertDistances, tunnels),
     ...listLastJunctionCues(targets, tunnels),
@@ -39,7 +43,7 @@ export function prepareGuidanceRoute(
   ];
   return {
     plan,
-    line: indexLine(plan.geometry.coordinates),
+    line,
     alertDistances,
     targets,
     tunnels,
@@ -49,7 +53,7 @@ export function prepareGuidanceRoute(
     })),
     repeatedTargets: new StretchIndex(
       targets.filter(({ structure }) => structure.severity === 'red'),
-      ({ distanceAlongM }) => ({ startM: distanceAlongM - repeatDistanceM, endM: distanceAlongM }),
+      ({ distanceAlongM }) => ({ startM: distanceAlongM - alertDistances.nearAlertDistanceM, endM: distanceAlongM }),
     ),
     structureExits: new StretchIndex(plan.structures, ({ exitDistanceAlongM }) => ({
       startM: exitDistanceAlongM,

@@ -6,7 +6,7 @@ import { getBearingAlongDeg, getPositionAlong, measureLine } from '../geometry/m
 import { toLatLng, toPosition } from '../geometry/position';
 import type { LatLng, Position } from '../schemas/geometry';
 import type { RoutePlan, RoutePlanRequest } from '../schemas/routePlan';
-import type { GuidanceRoute } from './guidanceRoute';
+import type { PlannedRoute } from './guidanceRoute';
 import type { GuidanceState } from './guidanceState';
 
 /** The nearest target suits a wrong turn in a town; the farthest, a wrong exit from a motorway. */
@@ -35,7 +35,7 @@ export function shouldRequestReroute(
   return lastRequestAtMs === null || Math.abs(lastFix.timestampMs - lastRequestAtMs) >= REROUTE_INTERVAL_MS;
 }
 
-function getNextPointDistanceAlongM({ plan, line }: GuidanceRoute, progressM: number): number {
+function getNextPointDistanceAlongM({ plan, line }: PlannedRoute, progressM: number): number {
   const nextPoint = plan.snappedPoints.find(({ distanceAlongM }) => distanceAlongM > progressM);
   return Math.min(line.lengthM, nextPoint?.distanceAlongM ?? Infinity);
 }
@@ -44,7 +44,7 @@ function getNextPointDistanceAlongM({ plan, line }: GuidanceRoute, progressM: nu
  * The nearby point of the route that is closest to `position` and skips no via; otherwise the point where the
  * route was left. `leftAtM` is null for a vehicle that has not been on the route yet.
  */
-export function findReturnDistanceAlongM(route: GuidanceRoute, leftAtM: number | null, position: Position): number {
+export function findReturnDistanceAlongM(route: PlannedRoute, leftAtM: number | null, position: Position): number {
   const startM = leftAtM ?? 0;
   const endM = leftAtM === null ? Infinity : getNextPointDistanceAlongM(route, leftAtM);
   const isNearStart = leftAtM === null && getDistanceM(position, route.line.coordinates[0]) <= NEARBY_ROUTE_RADIUS_M;
@@ -56,7 +56,7 @@ export function findReturnDistanceAlongM(route: GuidanceRoute, leftAtM: number |
 }
 
 /** The distances along the planned route to which a rejoin route is requested. */
-export function listRejoinTargetsM(route: GuidanceRoute, leftAtM: number | null, location: LatLng): number[] {
+export function listRejoinTargetsM(route: PlannedRoute, leftAtM: number | null, location: LatLng): number[] {
   const returnM = findReturnDistanceAlongM(route, leftAtM, toPosition(location));
   const limitM = getNextPointDistanceAlongM(route, leftAtM ?? returnM);
   return [...new Set(REJOIN_LEADS_M.map((leadM) => Math.min(returnM + leadM, limitM)))];

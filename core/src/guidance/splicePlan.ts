@@ -3,7 +3,7 @@ import { toLineString } from '../geometry/position';
 import type { RouteStructure } from '../schemas/routeCheck';
 import type { Maneuver, RoutePlan } from '../schemas/routePlan';
 import { getRemainingDurationS } from './guidanceProgress';
-import type { GuidanceRoute } from './guidanceRoute';
+import type { PlannedRoute } from './guidanceRoute';
 import { getDurationAlongS } from './maneuverCues';
 import type { RejoinCandidate } from './rejoin';
 
@@ -71,7 +71,7 @@ function spliceManeuvers(rejoinPlan: RoutePlan, plan: RoutePlan, joint: Joint, d
 
 /** A new plan: the rejoin route, then the planned route from where they meet, with its vias and its check. */
 export function splicePlan(
-  { plan, line }: GuidanceRoute,
+  { plan, line }: PlannedRoute,
   { plan: rejoinPlan, targetDistanceAlongM }: RejoinCandidate,
 ): RoutePlan {
   const rejoinCoordinates = rejoinPlan.geometry.coordinates;

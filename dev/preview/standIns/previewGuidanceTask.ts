@@ -1,3 +1,11 @@
 import type { Services } from '@gabarit/mobile/src/services/createServices';
+import { deliverTripFixes } from '@gabarit/mobile/src/services/guidance/deliverTripFixes';
+import { simulator } from '../simulator';
 
-export function registerPreviewGuidanceTask(_services: Services): void {}
+/** Delivers the simulator's fixes as the system does: with the screen locked too, given both permissions. */
+export function registerPreviewGuidanceTask(services: Services): void {
+  simulator.subscribe(({ fix, hasLocationPermission, hasBackgroundLocationPermission }, previousState) => {
+    const isPermitted = hasLocationPermission && hasBackgroundLocationPermission;
+    if (isPermitted && fix !== previousState.fix) void deliverTripFixes(services, [fix]);
+  });
+}

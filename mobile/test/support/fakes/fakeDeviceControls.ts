@@ -1,3 +1,5 @@
+import { jest } from '@jest/globals';
+
 export function createFakeDeviceControls() {
-  return {};
+  return { setDrivingMode: jest.fn(async () => {}), vibrateAlert: jest.fn(), openSettings: jest.fn(async () => {}) };
 }

@@ -1,3 +1,9 @@
 export function createFakeNotifications() {
-  return {};
+  const notificationsById = new Map();
+  return {
+    listNotifications: () => [...notificationsById.values()],
+    requestPermission: async () => {},
+    showNotification: async (notification) => void notificationsById.set(notification.id, notification),
+    cancelNotification: async (id) => void notificationsById.delete(id),
+  };
 }

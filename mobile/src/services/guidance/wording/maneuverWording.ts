@@ -1,0 +1,70 @@
+import type { ManeuverPrompt } from '@gabarit/core/guidance/guidanceEvent';
+import type { Maneuver, TurnDirection } from '@gabarit/core/schemas/routePlan';
+import type { TFunction } from 'i18next';
+import { describeAhead, describeDistance, joinParts, type Wording } from './spokenQuantities';
+
+const EXIT_ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth'] as const;
+
+export const TURN_SIDES: Record<TurnDirection, 'left' | 'straight' | 'right'> = {
+  sharpLeft: 'left',
+  left: 'left',
+  slightLeft: 'left',
+  straight: 'straight',
+  slightRight: 'right',
+  right: 'right',
+  sharpRight: 'right',
+};
+
+function describeRoundabout(exitNumber: number | undefined, t: TFunction): string {
+  if (exitNumber === undefined) return t('voice.maneuvers.enterRoundabout');
+  const ordinal = EXIT_ORDINALS.at(exitNumber - 1);
+  return ordinal
+    ? t('voice.maneuvers.roundabout', { ordinal: t(`voice.ordinals.${ordinal}`) })
+    : t('voice.maneuvers.roundaboutByNumber', { exitNumber });
+}
+
+/** The instruction without its road, in lower case: "turn right". */
+export function describeInstruction(
+  { type, direction = 'straight', exitNumber, viaNumber }: Maneuver,
+  t: TFunction,
+): string {
+  switch (type) {
+    case 'depart':
+    case 'turn':
+      return t(`voice.maneuvers.turn.${direction}`);
+    case 'fork':
+    case 'onRamp':
+    case 'offRamp':
+      return t(`voice.maneuvers.${type}.${TURN_SIDES[direction]}`);
+    case 'roundabout':
+      return describeRoundabout(exitNumber, t);
+    case 'via':
+      return t('voice.maneuvers.via', { viaNumber });
+    default:
+      return t(`voice.maneuvers.${type}`);
+  }
+}
+
+/** A sign can list several numbers or towns. The first is enough to recognize it. */
+function getFirstItem(list: string | undefined): string | undefined {
+  return list?.split(/[;,]/)[0];
+}
+
+export function describeManeuverPrompt(
+  { stage, maneuver, chainedManeuver }: ManeuverPrompt,
+  distanceM: number,
+  wording: Wording,
+): string {
+  const { t } = wording;
+  if (stage === 'continue') return t('voice.maneuvers.continue', { distance: describeDistance(distanceM, wording) });
+  const destination = getFirstItem(maneuver.destination);
+  const hasRoad = maneuver.type !== 'via' && maneuver.type !== 'arrive';
+  const parts = [
+    describeInstruction(maneuver, t),
+    hasRoad && (getFirstItem(maneuver.roadNumber) ?? maneuver.roadName),
+    destination && t('voice.maneuvers.toward', { destination }),
+    chainedManeuver && t('voice.maneuvers.then', { instruction: describeInstruction(chainedManeuver, t) }),
+  ];
+  // The last prompt states its distance too: a convoy that turns one street early cannot back out.
+  return describeAhead(joinParts(parts, ', '), maneuver.type === 'via' ? 0 : distanceM, wording);
+}
