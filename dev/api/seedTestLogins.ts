@@ -1,11 +1,9 @@
 import type { Database } from '@gabarit/backend/database/database';
-import bcrypt from 'bcrypt';
+import { hashPassword } from '@gabarit/backend/services/passwordService';
 import { TEST_LOGINS, TEST_PASSWORD } from '../testLogins';
 
-const HASH_COST = 8;
-
 export async function seedTestLogins(database: Database): Promise<void> {
-  const passwordHash = await bcrypt.hash(TEST_PASSWORD, HASH_COST);
+  const passwordHash = await hashPassword(TEST_PASSWORD);
   for (const { email, alias, role } of TEST_LOGINS) {
     await database.query(
       `INSERT INTO users (email, alias, role, language, password_hash, disclaimer_accepted_at)

@@ -1,7 +1,10 @@
+import { passwordChangeSchema } from '@gabarit/core/schemas/auth';
 import { userSchema, userUpdateSchema } from '@gabarit/core/schemas/user';
 import type { Dependencies } from '../dependencies';
 import { defineEndpoint, type Endpoint } from '../http/endpoint';
-import { updateUser } from '../repositories/userRepository';
+import { getBearerToken } from '../middlewares/authMiddleware';
+import { deleteUser, updateUser } from '../repositories/userRepository';
+import { changePassword } from '../services/passwordService';
 
 export function createAccountEndpoints({ database }: Dependencies): Endpoint[] {
   return [
@@ -21,6 +24,23 @@ export function createAccountEndpoints({ database }: Dependencies): Endpoint[] {
       body: userUpdateSchema,
       response: userSchema,
       handleRequest: ({ user, body }) => updateUser(database, user.id, body),
+    }),
+    defineEndpoint({
+      method: 'put',
+      path: '/me/password',
+      summary: "Set or change the password, and end the account's other sessions",
+      access: 'user',
+      body: passwordChangeSchema,
+      response: userSchema,
+      handleRequest: ({ user, body, request }) =>
+        changePassword(database, { user, token: getBearerToken(request) }, body),
+    }),
+    defineEndpoint({
+      method: 'delete',
+      path: '/me',
+      summary: 'Delete the account, its routes, share codes and entitlements, and anonymize its contributions',
+      access: 'session',
+      handleRequest: ({ user }) => deleteUser(database, user),
     }),
   ];
 }

@@ -32,3 +32,7 @@ export async function findUserByToken(database: Queryable, token: string): Promi
 export async function deleteSession(database: Queryable, token: string): Promise<void> {
   await database.query('DELETE FROM sessions WHERE token_hash = $1', [hashToken(token)]);
 }
+
+export async function deleteOtherSessions(database: Queryable, userId: string, keptToken: string): Promise<void> {
+  await database.query('DELETE FROM sessions WHERE user_id = $1 AND token_hash <> $2', [userId, hashToken(keptToken)]);
+}

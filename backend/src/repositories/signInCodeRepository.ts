@@ -1,13 +1,13 @@
+import { SIGN_IN_CODE_LIFETIME_MINUTES } from '@gabarit/core/schemas/auth';
 import type { Queryable } from '../database/database';
 
-const CODE_LIFETIME_MINUTES = 10;
 const MAX_ATTEMPT_COUNT = 5;
 
 export async function replaceSignInCode(database: Queryable, email: string, codeHash: string): Promise<void> {
   await database.query(
     `INSERT INTO sign_in_codes (email, code_hash, expires_at) VALUES ($1, $2, now() + make_interval(mins => $3))
      ON CONFLICT (email) DO UPDATE SET code_hash = excluded.code_hash, attempt_count = 0, expires_at = excluded.expires_at`,
-    [email, codeHash, CODE_LIFETIME_MINUTES],
+    [email, codeHash, SIGN_IN_CODE_LIFETIME_MINUTES],
   );
 }
 

@@ -16,3 +16,16 @@ export async function incrementThrottle(database: Queryable, key: string, window
   );
   return rows[0];
 }
+
+export async function decrementThrottle(database: Queryable, key: string): Promise<void> {
+  // A window without a hit ends, so that the next hit starts a full one.
+  await database.query(
+    `UPDATE throttles SET hit_count = hit_count - 1, expires_at = CASE WHEN hit_count > 1 THEN expires_at ELSE now() END
+     WHERE key = $1`,
+    [key],
+  );
+}
+
+export async function deleteThrottle(database: Queryable, key: string): Promise<void> {
+  await database.query('DELETE FROM throttles WHERE key = $1', [key]);
+}

@@ -11,10 +11,17 @@ export const ALIAS_LENGTH_RANGE = { min: 3, max: 24 };
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
 
-export const aliasSchema = createTextSchema(ALIAS_LENGTH_RANGE.min, ALIAS_LENGTH_RANGE.max).refine(
-  (alias) => alias.toLowerCase() !== DELETED_ALIAS,
-  `The alias "${DELETED_ALIAS}" is reserved`,
-);
+/** Control, zero-width and text-direction characters, with which one alias can pass for another. */
+const INVISIBLE_CHARACTER_PATTERN = /[\0-\x1F\x7F-\x9F\xAD\u200B-\u200F\u202A-\u202E\u2060-\u206F]/;
+
+export function isReservedAlias(alias: string): boolean {
+  return alias.trim().normalize('NFKC').toLowerCase() === DELETED_ALIAS;
+}
+
+export const aliasSchema = createTextSchema(ALIAS_LENGTH_RANGE.min, ALIAS_LENGTH_RANGE.max)
+  .overwrite((alias) => alias.replace(/\s+/g, ' '))
+  .refine((alias) => !INVISIBLE_CHARACTER_PATTERN.test(alias), 'Expected visible characters only')
+  .refine((alias) => !isReservedAlias(alias), `The alias "${DELETED_ALIAS}" is reserved`);
 
 export const userSchema = z.object({
   id: idSchema,
