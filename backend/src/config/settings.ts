@@ -10,7 +10,7 @@ export const storageSettingsSchema = z.object({
     .transform((path) => resolve(path)),
 });
 
-export const httpSettingsSchema = z.object({
+export const serverSettingsSchema = storageSettingsSchema.extend({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(1_200),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),

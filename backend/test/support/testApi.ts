@@ -7,6 +7,7 @@ import supertest from 'supertest';
 import { afterAll, inject } from 'vitest';
 import winston from 'winston';
 import { createDiskPhotoStorage } from '../../src/adapters/diskPhotoStorage';
+import { createStoreReceiptVerifier } from '../../src/adapters/receiptVerifier';
 import { createApp } from '../../src/app';
 import { createLogger } from '../../src/config/logger';
 import { createDatabase } from '../../src/database/database';
@@ -52,7 +53,7 @@ export async function startTestApi({ storage, ...dependencyOverrides } = {}) {
     logger,
     routingEngine: await createRoutingEngine({ dataDirectory: storage.dataDirectory, logger, workerCount: 1 }),
     photoStorage: createDiskPhotoStorage(storage.dataDirectory),
-    receiptVerifier: { verifyReceipt: async () => null },
+    receiptVerifier: createStoreReceiptVerifier({}),
     codeDelivery: {
       async deliverCode(message) {
         deliveredCodes.push(message);
