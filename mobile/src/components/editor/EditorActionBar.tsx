@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING, TOUCH_SIZES } from '../../constants/theme';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useTheme } from '../../hooks/useTheme';
 import { useAppNavigation } from '../../navigators/screenParams';
 import { ScheduleDialog } from '../routes/ScheduleDialog';
@@ -41,6 +42,7 @@ export function EditorActionBar({ showsBlocker }: { showsBlocker: boolean }): Re
   const { t } = useTranslation();
   const { neutral } = useTheme().tones;
   const navigation = useAppNavigation();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const { openRoute } = useRouteEditor();
   const route = useRouteState((state) => state.route);
   const isPending = usePlanningState((state) => state.isPending);
@@ -57,7 +59,7 @@ export function EditorActionBar({ showsBlocker }: { showsBlocker: boolean }): Re
   }
 
   return (
-    <View>
+    <View style={isKeyboardVisible && styles.hidden}>
       {reason && showsBlocker && (
         <AppText
           variant="caption"
@@ -114,6 +116,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
   },
+  hidden: { display: 'none' },
   footer: { paddingTop: SPACING.sm, paddingLeft: SPACING.sm },
   barButton: {
     alignItems: 'center',

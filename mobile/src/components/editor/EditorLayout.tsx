@@ -2,7 +2,6 @@ import type { Position } from '@gabarit/core/schemas/geometry';
 import { use, useCallback, useState, type ReactElement } from 'react';
 import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TOUCH_SIZES } from '../../constants/theme';
-import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useTheme } from '../../hooks/useTheme';
 import { BannerHeightContext } from '../ui/BannerLayout';
 import { AdvisoryBanner } from './AdvisoryBanner';
@@ -19,7 +18,6 @@ import { getSheetHeights, SHEET_INDEXES } from './sheetLayout';
 export function EditorLayout(): ReactElement {
   const { colors } = useTheme();
   const { openRoute } = useRouteEditor();
-  const isKeyboardVisible = useIsKeyboardVisible();
   const [sheetArea, setSheetArea] = useState({ y: 0, height: useWindowDimensions().height / 2 });
   const [sheetIndex, setSheetIndex] = useState<number>(SHEET_INDEXES.half);
   const [focusedPositions, setFocusedPositions] = useState(() => listRoutePositions(openRoute.getState().route));
@@ -61,7 +59,7 @@ export function EditorLayout(): ReactElement {
           />
         </View>
       </View>
-      {!isKeyboardVisible && <EditorActionBar showsBlocker={sheetIndex > SHEET_INDEXES.collapsed} />}
+      <EditorActionBar showsBlocker={sheetIndex > SHEET_INDEXES.collapsed} />
       {selectedPointId && <PointDialog pointId={selectedPointId} onClose={() => setSelectedPointId(null)} />}
     </KeyboardAvoidingView>
   );

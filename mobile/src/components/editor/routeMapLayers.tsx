@@ -2,7 +2,7 @@ import { compareSeverities } from '@gabarit/core/conflicts/severity';
 import { containsPosition } from '@gabarit/core/geometry/boundingBox';
 import { toPosition } from '@gabarit/core/geometry/position';
 import { numberPoints } from '@gabarit/core/routes/numberPoints';
-import type { BoundingBox, Position } from '@gabarit/core/schemas/geometry';
+import type { BoundingBox, Point, Position } from '@gabarit/core/schemas/geometry';
 import type { RoutePoint } from '@gabarit/core/schemas/route';
 import type { AssessedStructure } from '@gabarit/core/schemas/routeCheck';
 import type { TFunction } from 'i18next';
@@ -42,23 +42,28 @@ export function buildPointMarkers(points: RoutePoint[], t: TFunction): MapMarker
   }));
 }
 
-/** Bounds the number of pins: the worst structure in each cell of a grid over `viewport`. */
-export function selectPinnedStructures<Item extends AssessedStructure>(
-  structures: Item[],
-  viewport: BoundingBox,
-): Item[] {
+/** Bounds the number of pins: keeps the first item in each cell of a grid over `viewport`. */
+export function selectOnePerCell<Item extends { location: Point }>(items: Item[], viewport: BoundingBox): Item[] {
   const [west, south, east, north] = viewport;
-  const worstByCell = new Map<string, Item>();
-  const structuresById = new Map(structures.map((structure) => [structure.id, structure]));
-  for (const structure of structures) {
-    // Every pass through one structure goes to the same cell, so that a structure gets one pin.
-    const position = structuresById.get(structure.id)!.location.coordinates;
+  const itemsByCell = new Map<string, Item>();
+  for (const item of items) {
+    const position = item.location.coordinates;
     if (!containsPosition(viewport, position)) continue;
     const columnIndex = Math.floor(((position[0] - west) / (east - west)) * PIN_GRID.columnCount);
     const rowIndex = Math.floor(((position[1] - south) / (north - south)) * PIN_GRID.rowCount);
     const cellKey = `${columnIndex}:${rowIndex}`;
-    const worst = worstByCell.get(cellKey);
-    if (!worst || compareSeverities(structure.severity, worst.severity) < 0) worstByCell.set(cellKey, structure);
+    if (!itemsByCell.has(cellKey)) itemsByCell.set(cellKey, item);
   }
-  return [...worstByCell.values()];
+  return [...itemsByCell.values()];
+}
+
+/** Where structures are too close for a pin each, the worst gets it. */
+export function selectPinnedStructures<Item extends AssessedStructure>(
+  structures: Item[],
+  viewport: BoundingBox,
+): Item[] {
+  return selectOnePerCell(
+    [...structures].sort((left, right) => compareSeverities(left.severity, right.severity)),
+    viewport,
+  );
 }

@@ -8,10 +8,10 @@ import type { MapMarker, MapViewport } from '../../platform/mapView';
 import { RoundPin } from '../map/RoundPin';
 import { buildStructureMarker } from '../map/StructurePin';
 import { buildReportMarker } from '../reports/ReportPin';
-import { hasDetailScreen } from './conflicts/conflictItems';
 import { usePlanningState, useRouteEditor, useRouteState } from './editorContext';
 import { UnroutablePointPin } from './PointPin';
-import { buildPointMarkers, selectPinnedStructures } from './routeMapLayers';
+import { buildPointMarkers, selectOnePerCell, selectPinnedStructures } from './routeMapLayers';
+import { useOpenStructure } from './useOpenStructure';
 
 /** Farther out, only red and amber structures get a pin. */
 const MIN_DETAIL_ZOOM = 12;
@@ -41,6 +41,7 @@ function useCheckMarkers(viewport: MapViewport | null): MapMarker[] {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const navigation = useAppNavigation();
+  const openStructure = useOpenStructure();
   const check = useRouteState((state) => state.check);
 
   return useMemo(() => {
@@ -51,17 +52,14 @@ function useCheckMarkers(viewport: MapViewport | null): MapMarker[] {
     return [
       ...selectPinnedStructures(structures, viewport.boundingBox).map((structure) => ({
         ...buildStructureMarker(structure, t, formatter),
-        onPress: () =>
-          hasDetailScreen(structure) && navigation.navigate('StructureDetail', { structure, convoy: check.convoy }),
+        onPress: () => openStructure(structure),
       })),
-      ...check.reports.map((report, index) => ({
+      ...selectOnePerCell(check.reports, viewport.boundingBox).map((report) => ({
         ...buildReportMarker(report, t),
-        // A route can pass one report twice.
-        id: `report:${index}`,
         onPress: () => navigation.navigate('ReportDetail', { reportId: report.id }),
       })),
     ];
-  }, [check, viewport, navigation, formatter, t]);
+  }, [check, viewport, navigation, openStructure, formatter, t]);
 }
 
 /** The route's draggable points, its structures and reports, and the locations that it avoids. */

@@ -1,9 +1,9 @@
+import type { ConflictItem, StructureGroup } from '@gabarit/core/routes/conflictItems';
 import { formatCoordinates } from '@gabarit/core/routes/coordinates';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../../hooks/useTheme';
-import { useAppNavigation } from '../../../navigators/screenParams';
 import { ConflictRow } from '../../conflicts/ConflictRow';
 import { Button } from '../../ui/Button';
 import { Icon, type IconName } from '../../ui/Icon';
@@ -12,7 +12,7 @@ import { ListRow } from '../../ui/ListRow';
 import { Row } from '../../ui/Stack';
 import { Touchable } from '../../ui/Touchable';
 import { useRouteEditor, useRouteState } from '../editorContext';
-import { hasDetailScreen, type ConflictItem, type StructureGroup } from './conflictItems';
+import { useOpenStructure } from '../useOpenStructure';
 import { DetourButton } from './DetourButton';
 
 const GROUP_ICONS: Record<StructureGroup, IconName> = {
@@ -35,8 +35,7 @@ export function StructureRow({
   onPress,
 }: RowProps<'routeStructure' | 'offRouteStructure'> & { isSelected: boolean }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const convoy = useRouteState(({ route }) => route.convoy);
+  const openStructure = useOpenStructure();
   const isOnRoute = item.type === 'routeStructure';
   return (
     <>
@@ -44,16 +43,15 @@ export function StructureRow({
       {(isSelected || (isOnRoute && item.structure.severity === 'red')) && (
         <Row gap="sm" isWrapping>
           {isOnRoute && <DetourButton hazard={item.structure} style={styles.action} />}
-          {hasDetailScreen(item.structure) && (
-            <Button
-              variant="tinted"
-              tone="neutral"
-              size="regular"
-              label={t('conflicts.details')}
-              style={styles.action}
-              onPress={() => navigation.navigate('StructureDetail', { structure: item.structure, convoy })}
-            />
-          )}
+
+          <Button
+            variant="tinted"
+            tone="neutral"
+            size="regular"
+            label={t('conflicts.details')}
+            style={styles.action}
+            onPress={() => openStructure(item.structure)}
+          />
         </Row>
       )}
     </>

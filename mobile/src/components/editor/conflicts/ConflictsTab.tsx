@@ -1,5 +1,6 @@
 import { getPositionAlong, measureLine } from '@gabarit/core/geometry/measuredLine';
 import { toPosition } from '@gabarit/core/geometry/position';
+import { listConflictItems, type ConflictItem, type StructureGroup } from '@gabarit/core/routes/conflictItems';
 import type { LineString, Position } from '@gabarit/core/schemas/geometry';
 import type { RouteCheck } from '@gabarit/core/schemas/routeCheck';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
@@ -11,7 +12,6 @@ import { Card } from '../../ui/Card';
 import { useRouteState, type MapFocusProps } from '../editorContext';
 import { MissingCheck } from '../MissingCheck';
 import { tabStyles } from '../sheetLayout';
-import { listConflictItems, type ConflictItem, type StructureGroup } from './conflictItems';
 import { AvoidLocationRow, GroupRow, StructureRow } from './ConflictRows';
 import { ConflictsFooter } from './ConflictsFooter';
 import { ConflictsHeader } from './ConflictsHeader';

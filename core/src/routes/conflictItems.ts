@@ -1,12 +1,7 @@
-import type { LatLng } from '@gabarit/core/schemas/geometry';
-import type { RouteContent } from '@gabarit/core/schemas/route';
-import type {
-  AssessedStructure,
-  RouteCheck,
-  RouteReport,
-  RouteStructure,
-  RouteWarning,
-} from '@gabarit/core/schemas/routeCheck';
+import { assessStructure } from '../conflicts/severity';
+import type { LatLng } from '../schemas/geometry';
+import type { RouteContent } from '../schemas/route';
+import type { AssessedStructure, RouteCheck, RouteReport, RouteStructure, RouteWarning } from '../schemas/routeCheck';
 
 /** Structures that start collapsed under one row. */
 export type StructureGroup = 'unknown' | 'levelCrossings' | 'others' | 'avoided' | 'adjacent';
@@ -19,11 +14,6 @@ export type ConflictItem = { key: string } & (
   | { type: 'report'; report: RouteReport }
   | { type: 'avoidLocation'; location: LatLng; number: number }
 );
-
-/** A prescription's limit exists only in a route's check. Its text is in the Network tab. */
-export function hasDetailScreen({ subtype }: AssessedStructure): boolean {
-  return subtype !== 'prescription';
-}
 
 function classifyStructure({ severity, subtype }: RouteStructure): StructureGroup | 'red' | 'amber' {
   if (severity !== 'none') return severity;
@@ -42,7 +32,7 @@ function listOffRouteStructures(structures: AssessedStructure[], group: Structur
 
 /** The rows of the Conflicts tab: the worst first, and each kind in route order. */
 export function listConflictItems(
-  route: RouteContent,
+  route: Pick<RouteContent, 'searchWarnings' | 'avoidLocations' | 'avoidedStructures'>,
   check: RouteCheck,
   expandedGroups: StructureGroup[],
 ): ConflictItem[] {
@@ -55,6 +45,10 @@ export function listConflictItems(
   const warnings = [...route.searchWarnings, ...check.warnings].sort(
     (left, right) => left.distanceAlongM - right.distanceAlongM,
   );
+  const avoidedStructures = route.avoidedStructures.map((structure) => ({
+    ...structure,
+    ...assessStructure(structure, check.convoy),
+  }));
   return [
     ...listRouteStructures(check, 'red'),
     ...listRouteStructures(check, 'amber'),
@@ -73,7 +67,7 @@ export function listConflictItems(
       location,
       number: index + 1,
     })),
-    ...listGroup('avoided', listOffRouteStructures(route.avoidedStructures, 'avoided')),
+    ...listGroup('avoided', listOffRouteStructures(avoidedStructures, 'avoided')),
     ...listGroup('adjacent', listOffRouteStructures(check.adjacentStructures, 'adjacent')),
   ];
 }
