@@ -37,7 +37,7 @@ function buildSnappedLinesQuery(finerZoom: number): string {
 
 /** Merges and simplifies `te_sections` for every zoom. An import calls it before it commits. */
 export async function refreshTeOverview(transaction: Queryable): Promise<void> {
-  await transaction.query('SET LOCAL jit = off; DELETE FROM te_overview_lines');
+  await transaction.query('DELETE FROM te_overview_lines');
   for (const [index, zoom] of OVERVIEW_ZOOMS.entries()) {
     await transaction.query(
       `INSERT INTO te_overview_lines (zoom, category, shared_with, geometry, source_updated_at)

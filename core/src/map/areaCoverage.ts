@@ -32,7 +32,7 @@ function subtractBox(box: BoundingBox, removedBox: BoundingBox): BoundingBox[] {
   return parts.filter(hasExtent);
 }
 
-export interface AreaCoverage {
+interface AreaCoverage {
   area: MapArea;
   /** The parts of the requested area that `area` supplies. No other coverage overlaps them. */
   boxes: BoundingBox[];
@@ -57,4 +57,12 @@ export function coverArea(requestedArea: MapArea, storedAreas: readonly MapArea[
     uncoveredBoxes = uncoveredBoxes.flatMap((box) => subtractBox(box, area.boundingBox));
   }
   return coverages;
+}
+
+export function isCovered(box: BoundingBox, coveringBoxes: readonly BoundingBox[]): boolean {
+  let uncoveredBoxes = [box];
+  for (const coveringBox of coveringBoxes) {
+    uncoveredBoxes = uncoveredBoxes.flatMap((uncoveredBox) => subtractBox(uncoveredBox, coveringBox));
+  }
+  return uncoveredBoxes.length === 0;
 }

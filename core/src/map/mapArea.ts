@@ -19,7 +19,7 @@ const GRID_SIZE_PX = 128;
 const DEFAULT_VIEWPORT_SIZE_PX = 1_024;
 const MAX_HALF_SPAN_DEG = Math.floor(MAX_VIEWPORT_SPAN_DEG / 2);
 
-function toZoomLevel(zoom: number): number {
+export function toZoomLevel(zoom: number): number {
   // A camera sent to zoom 14 can come to rest at 13.9999.
   return Math.max(0, Math.min(MAX_ZOOM, Math.floor(zoom + 0.01)));
 }

@@ -1,14 +1,18 @@
 // Web Mercator with 256 px tiles, as in Google Maps. Pixel coordinates grow eastward and northward from 0° N, 0° E.
-import { RADIANS_PER_DEGREE } from '../geometry/distance';
+import { getMetersPerLongitudeDegree, RADIANS_PER_DEGREE } from '../geometry/distance';
 import type { BoundingBox, Position } from '../schemas/geometry';
 
 const TILE_SIZE_PX = 256;
 const MAX_LATITUDE = 85;
 
-export type Pixel = [x: number, y: number];
+type Pixel = [x: number, y: number];
 
 export function getDegreesPerPixel(zoom: number): number {
   return 360 / (TILE_SIZE_PX * 2 ** zoom);
+}
+
+export function getMetersPerPixel(lat: number, zoom: number): number {
+  return getDegreesPerPixel(zoom) * getMetersPerLongitudeDegree(lat);
 }
 
 export function projectPosition([lng, lat]: Position, zoom: number): Pixel {

@@ -14,7 +14,7 @@ export interface Pin {
 }
 
 /** The least distance between two pins. Zoomed out, it exceeds a label's size, to leave the TE networks in view. */
-export function getPinSpacing(zoom: number): { widthPx: number; heightPx: number } {
+function getPinSpacing(zoom: number): { widthPx: number; heightPx: number } {
   if (zoom < 10) return { widthPx: 96, heightPx: 96 };
   return zoom <= 14 ? { widthPx: 84, heightPx: 64 } : { widthPx: 84, heightPx: 40 };
 }

@@ -1,11 +1,9 @@
 import { containsPosition } from '../geometry/boundingBox';
 import { toPoint } from '../geometry/position';
-import type { Position } from '../schemas/geometry';
 import type { StructureLayer } from '../schemas/mapLayers';
 import type { Structure } from '../schemas/structure';
 import type { LayerPart } from './mapArea';
-import { projectPosition, unprojectPixel, type Pixel } from './mercator';
-import { countStructures, getPinSpacing, groupOverlappingPins, MAX_CLUSTER_ZOOM, type Pin } from './pinGroups';
+import { countStructures, groupOverlappingPins, MAX_CLUSTER_ZOOM, type Pin } from './pinGroups';
 
 interface LayerPin extends Pin {
   structure?: Structure;
@@ -39,21 +37,4 @@ export function combineStructureLayers(parts: LayerPart<StructureLayer>[], zoom:
     combinedLayer.clusters.push(...layer.clusters.filter(isInside));
   }
   return mergeOverlappingPins(combinedLayer, zoom);
-}
-
-/** Moves each pin south until it overlaps no earlier one. A bridge and the underpass beneath it share a position. */
-export function stackPins(positions: readonly Position[], zoom: number): Position[] {
-  if (zoom <= MAX_CLUSTER_ZOOM) return [...positions];
-  const { widthPx, heightPx } = getPinSpacing(zoom);
-  const placedPixels: Pixel[] = [];
-  const isOccupied = (x: number, y: number): boolean =>
-    placedPixels.some((pixel) => Math.abs(pixel[0] - x) < widthPx && Math.round(Math.abs(pixel[1] - y)) < heightPx);
-
-  return positions.map((position) => {
-    const [x, originalY] = projectPosition(position, zoom);
-    let y = originalY;
-    while (isOccupied(x, y)) y -= heightPx / 4;
-    placedPixels.push([x, y]);
-    return y === originalY ? position : unprojectPixel([x, y], zoom);
-  });
 }

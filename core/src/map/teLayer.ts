@@ -1,7 +1,9 @@
 import { getBoundingBox } from '../geometry/boundingBox';
 import { toLineString } from '../geometry/position';
+import { projectOntoSegment } from '../geometry/segment';
 import type { Position } from '../schemas/geometry';
 import type { TeLayer, TeLine } from '../schemas/mapLayers';
+import { TE_CATEGORIES } from '../schemas/teSection';
 import { chainLines } from './chainLines';
 import { clipLine } from './clipLine';
 import type { LayerPart } from './mapArea';
@@ -65,4 +67,21 @@ export function combineTeLayers(parts: LayerPart<TeLayer>[]): TeLayer {
       })),
     ),
   );
+}
+
+/** The nearest line of each network within `radiusM` of `position`, from the lightest network to the heaviest. */
+export function findNearestLines(lines: readonly TeLine[], position: Position, radiusM: number): TeLine[] {
+  const nearbyLines = lines
+    .map((line) => ({ line, offsetM: getOffsetM(line.geometry.coordinates, position) }))
+    .filter(({ offsetM }) => offsetM <= radiusM)
+    .sort((left, right) => left.offsetM - right.offsetM);
+  return TE_CATEGORIES.flatMap((category) => nearbyLines.find(({ line }) => line.category === category)?.line ?? []);
+}
+
+function getOffsetM(coordinates: Position[], position: Position): number {
+  let offsetM = Infinity;
+  for (let index = 1; index < coordinates.length; index++) {
+    offsetM = Math.min(offsetM, projectOntoSegment(position, coordinates[index - 1], coordinates[index]).offsetM);
+  }
+  return offsetM;
 }

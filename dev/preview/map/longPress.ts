@@ -28,6 +28,8 @@ export function addPressListeners(
   for (const eventName of ['mouseup', 'touchend', 'touchcancel', 'dragstart', 'remove'] as const) {
     map.on(eventName, () => clearTimeout(timer));
   }
+  // Otherwise the browser sends a click to the marker that the long press has just put under the finger.
+  map.on('touchend', (event) => isLongPress && event.originalEvent.preventDefault());
   map.on('click', (event) => {
     if (!isLongPress && isOnCanvas(event)) onPress(event.lngLat.toArray());
   });

@@ -32,6 +32,7 @@ export interface MapCamera {
 }
 
 export interface MapViewport extends MapCamera {
+  /** Includes the edges that `padding` covers. */
   boundingBox: BoundingBox;
 }
 
@@ -43,6 +44,7 @@ export interface MapPadding {
 }
 
 export interface MapHandle {
+  /** A duration of 0 jumps. iOS replaces any other duration with its own. */
   moveCamera(camera: Partial<MapCamera>, durationMs?: number): void;
   fitBoundingBox(boundingBox: BoundingBox): void;
 }
@@ -54,7 +56,7 @@ export interface MapViewProps {
   markers: MapMarker[];
   /** The edges that other views cover. The camera centers on the remaining area. */
   padding?: MapPadding;
-  /** The map accepts camera moves from this call on. */
+  /** Called once. The map accepts camera moves from then on. */
   onReady?(): void;
   onPress?(position: Position): void;
   onLongPress?(position: Position): void;

@@ -9,10 +9,10 @@ import type { Formatter } from '../../services/i18n/formatter';
 import { DimensionIcon } from '../structures/DimensionIcon';
 import { SEVERITY_STYLES } from '../structures/severityStyle';
 import {
+  formatLimit,
   getDisplayedLimit,
   getStructureIcon,
   getStructureTitle,
-  type DisplayedLimit,
   type DisplayedStructure,
 } from '../structures/structureDisplay';
 import { AppText } from '../ui/AppText';
@@ -20,10 +20,6 @@ import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Stack';
 
 const Z_INDEXES = { red: 4, amber: 3, unknown: 1, none: 2 };
-
-function formatLimit({ dimension, limit, isUpperBound }: DisplayedLimit, formatter: Formatter): string {
-  return `${isUpperBound ? '<' : ''}${formatter.formatDimension(dimension, limit)}`;
-}
 
 /** A pill with the structure's limit, red or amber for a conflict. */
 function StructurePin({ structure }: { structure: DisplayedStructure }): ReactElement {

@@ -1,7 +1,7 @@
 import { getMapArea } from '@gabarit/core/map/mapArea';
 import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { MapViewport } from '../../platform/mapView';
-import type { LayerSource } from '../../services/api/responseCache';
+import type { LayerSource, LoadedLayer } from '../../services/api/responseCache';
 import { useAccount } from '../useServices';
 
 /** A layer can be large and is also on disk, so one that has left the screen soon leaves memory. */
@@ -11,14 +11,12 @@ const UNUSED_LAYER_LIFETIME_MS = 60_000;
 export function useMapLayer<Layer>(
   source: LayerSource<Layer> & { queryKey: string },
   viewport: MapViewport | null,
-): UseQueryResult<{ layer: Layer; zoom: number }> {
+): UseQueryResult<LoadedLayer<Layer>> {
   const { responseCache } = useAccount();
   const area = viewport && getMapArea(viewport);
   return useQuery({
     queryKey: [source.queryKey, 'layer', area],
-    queryFn: area
-      ? async ({ signal }) => ({ layer: await responseCache.fetchLayer(source, area, signal), zoom: area.zoom })
-      : skipToken,
+    queryFn: area ? ({ signal }) => responseCache.fetchLayer(source, area, signal) : skipToken,
     placeholderData: keepPreviousData,
     structuralSharing: false,
     gcTime: UNUSED_LAYER_LIFETIME_MS,

@@ -14,6 +14,21 @@ export const map: typeof englishMessages = {
   report: 'Melden',
   newRoute: 'Neue Route',
   layersLoading: 'Karte wird geladen',
-  layersFailed: 'Kartendaten nicht geladen. Zum Wiederholen tippen.',
-  layersNotSaved: 'Keine gespeicherten Daten für dieses Gebiet',
+  layersFailed: 'Daten fehlen. Neu laden',
+  layersNotSaved: 'Gebiet nicht ganz gespeichert: Bauwerke können fehlen',
+  clusters: {
+    structures: '{{total}} Bauwerke, vergrößern',
+    reports: '{{total}} Meldungen, vergrößern',
+  },
+  roadNetworks: 'Auf dieser Straße',
+  admittedConvoys: {
+    '1TE': 'Transporte der Kategorie 1',
+    '2TE48': 'Kategorien 1 und 2, bis 48 t',
+    TE72: 'Alle Kategorien, bis 72 t',
+    TE94: 'Alle Kategorien, bis 94 t',
+    TE120: 'Alle Kategorien, bis 120 t',
+  },
+  prescriptions: 'Auflagen',
+  noPrescription: 'Keine verzeichnet. Ihre Genehmigung kann welche enthalten.',
+  prescriptionsFailed: 'Die Auflagen konnten nicht geladen werden. Prüfen Sie Ihre Verbindung.',
 };

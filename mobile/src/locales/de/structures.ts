@@ -1,3 +1,68 @@
 import type { structures as englishMessages } from '../en/structures';
 
-export const structures: typeof englishMessages = {};
+export const structures: typeof englishMessages = {
+  unknownLimit: 'Unbekannt',
+  search: {
+    title: 'Bauwerke',
+    subtitle: 'Um die Kartenmitte',
+    minimums: 'Mindestwerte',
+    useConvoy: 'Mein Transport',
+    invalidMinimum: '0 bis {{max}}',
+    allTypes: 'Alle',
+    otherTypes: 'Sonstige',
+    clear: 'Filter löschen',
+    matchCount_one: '{{count}} Bauwerk',
+    matchCount_other: '{{count}} Bauwerke',
+    nearestCount: 'Die {{total}} nächsten',
+    unknownTitle: 'Grenzwert unbekannt',
+    unknownMessage:
+      'In den öffentlichen Daten fehlt ein gesuchter Wert. Diese Bauwerke reichen möglicherweise nicht aus.',
+    emptyTitle: 'Kein Bauwerk passt',
+    emptyMessage: 'Senken Sie einen Wert, vergrößern Sie den Umkreis oder verschieben Sie die Karte.',
+  },
+  fit: {
+    limit: 'Grenzwert',
+    measured: 'Gemessen',
+    convoy: 'Ihr Transport',
+    addConvoy: 'Mit Transport vergleichen',
+    unknownClearance: 'Durchfahrtshöhe nicht geprüft. Messen Sie vor der Durchfahrt.',
+    excess: {
+      height: 'Ihr Transport ist {{excess}} zu hoch',
+      width: 'Ihr Transport ist {{excess}} zu breit',
+      length: 'Ihr Transport ist {{excess}} zu lang',
+      weight: 'Ihr Transport ist {{excess}} zu schwer',
+      axleLoad: 'Ihre mittlere Achslast ist {{excess}} zu hoch',
+    },
+  },
+  laneHeights: 'Höhe je Fahrstreifen, von links: {{heights}}',
+  measuredValue: 'Messung der Community {{value}}',
+  flagMeasurement: 'Diese Messung beanstanden',
+  reports: 'Aktive Meldungen',
+  noReports: 'Keine aktive Meldung.',
+  history: {
+    title: 'Bisherige Transporte',
+    empty: 'Noch keine Durchfahrt erfasst. Erfassen Sie Ihre am Ende einer Fahrt.',
+    caution: 'Eine frühere Durchfahrt beweist nicht, dass Ihr Transport passt.',
+    showAll: 'Alle {{total}} anzeigen',
+    directions: {
+      forward: 'Hauptrichtung',
+      reverse: 'Gegenrichtung',
+      unknown: 'Richtung unbekannt',
+    },
+  },
+  sources: 'Quellen',
+  providers: {
+    osm: 'OpenStreetMap',
+    ignTe: 'IGN TE-Netze',
+    ignBdTopo: 'IGN BD TOPO',
+  },
+  origins: {
+    public: 'Öffentliche Daten',
+    community: 'Community',
+  },
+  undated: 'Ohne Datum',
+  noLimitStated: 'Kein Grenzwert angegeben',
+  detailFailed: 'Meldungen und bisherige Transporte konnten nicht geladen werden.',
+  removed: 'Dieses Bauwerk ist nicht mehr verzeichnet. Die Werte können veraltet sein.',
+  report: 'Meldung zum Bauwerk',
+};

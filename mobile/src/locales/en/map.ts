@@ -12,6 +12,21 @@ export const map = {
   report: 'Report',
   newRoute: 'New route',
   layersLoading: 'Loading the map',
-  layersFailed: 'Map data not loaded. Tap to retry.',
-  layersNotSaved: 'No saved data for this area',
+  layersFailed: 'Map data missing. Retry',
+  layersNotSaved: 'Area not fully saved: structures may be missing',
+  clusters: {
+    structures: '{{total}} structures, zoom in',
+    reports: '{{total}} reports, zoom in',
+  },
+  roadNetworks: 'On this road',
+  admittedConvoys: {
+    '1TE': 'Category 1 convoys',
+    '2TE48': 'Categories 1 and 2, up to 48 t',
+    TE72: 'All categories, up to 72 t',
+    TE94: 'All categories, up to 94 t',
+    TE120: 'All categories, up to 120 t',
+  },
+  prescriptions: 'Prescriptions',
+  noPrescription: 'None listed. Your permit may add some.',
+  prescriptionsFailed: 'The prescriptions could not be loaded. Check your connection.',
 };

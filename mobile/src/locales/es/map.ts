@@ -14,6 +14,21 @@ export const map: typeof englishMessages = {
   report: 'Avisar',
   newRoute: 'Nueva ruta',
   layersLoading: 'Cargando el mapa',
-  layersFailed: 'Datos no cargados. Toque para reintentar.',
-  layersNotSaved: 'Sin datos guardados para esta zona',
+  layersFailed: 'Faltan datos. Reintentar',
+  layersNotSaved: 'Zona no guardada por completo: pueden faltar estructuras',
+  clusters: {
+    structures: '{{total}} estructuras, acercar',
+    reports: '{{total}} avisos, acercar',
+  },
+  roadNetworks: 'En esta carretera',
+  admittedConvoys: {
+    '1TE': 'Convoyes de categoría 1',
+    '2TE48': 'Categorías 1 y 2, hasta 48 t',
+    TE72: 'Todas las categorías, hasta 72 t',
+    TE94: 'Todas las categorías, hasta 94 t',
+    TE120: 'Todas las categorías, hasta 120 t',
+  },
+  prescriptions: 'Prescripciones',
+  noPrescription: 'No consta ninguna. Su autorización puede añadir otras.',
+  prescriptionsFailed: 'No se han podido cargar las prescripciones. Compruebe su conexión.',
 };

@@ -1,3 +1,67 @@
 import type { structures as englishMessages } from '../en/structures';
 
-export const structures: typeof englishMessages = {};
+export const structures: typeof englishMessages = {
+  unknownLimit: 'Sin datos',
+  search: {
+    title: 'Estructuras',
+    subtitle: 'En torno al centro del mapa',
+    minimums: 'Límites mínimos',
+    useConvoy: 'Mi convoy',
+    invalidMinimum: 'De 0 a {{max}}',
+    allTypes: 'Todas',
+    otherTypes: 'Otras',
+    clear: 'Borrar filtros',
+    matchCount_one: '{{count}} estructura',
+    matchCount_other: '{{count}} estructuras',
+    nearestCount: 'Las {{total}} más cercanas',
+    unknownTitle: 'Límite desconocido',
+    unknownMessage: 'Falta un límite solicitado en los datos públicos. Pueden no ser suficientes.',
+    emptyTitle: 'Ninguna estructura coincide',
+    emptyMessage: 'Reduzca un mínimo, amplíe el radio o mueva el mapa.',
+  },
+  fit: {
+    limit: 'Límite',
+    measured: 'Medición',
+    convoy: 'Su convoy',
+    addConvoy: 'Comparar con mi convoy',
+    unknownClearance: 'Gálibo no verificado. Mídalo antes de pasar.',
+    excess: {
+      height: 'Su convoy excede la altura en {{excess}}',
+      width: 'Su convoy excede la anchura en {{excess}}',
+      length: 'Su convoy excede la longitud en {{excess}}',
+      weight: 'Su convoy excede el peso en {{excess}}',
+      axleLoad: 'Su carga media por eje excede en {{excess}}',
+    },
+  },
+  laneHeights: 'Altura por carril, desde la izquierda: {{heights}}',
+  measuredValue: 'Medición de la comunidad {{value}}',
+  flagMeasurement: 'Denunciar esta medición',
+  reports: 'Avisos activos',
+  noReports: 'Ningún aviso activo.',
+  history: {
+    title: 'Historial de convoyes',
+    empty: 'Aún no hay pasos registrados. Registre el suyo al final de un trayecto.',
+    caution: 'Un paso anterior no garantiza que su convoy quepa.',
+    showAll: 'Mostrar los {{total}}',
+    directions: {
+      forward: 'Sentido directo',
+      reverse: 'Sentido inverso',
+      unknown: 'Sentido desconocido',
+    },
+  },
+  sources: 'Fuentes',
+  providers: {
+    osm: 'OpenStreetMap',
+    ignTe: 'IGN Redes TE',
+    ignBdTopo: 'IGN BD TOPO',
+  },
+  origins: {
+    public: 'Datos públicos',
+    community: 'Comunidad',
+  },
+  undated: 'Sin fecha',
+  noLimitStated: 'Ningún límite indicado',
+  detailFailed: 'No se han podido cargar los avisos ni el historial.',
+  removed: 'Esta estructura ya no figura. Estos valores pueden estar desactualizados.',
+  report: 'Avisar sobre esta estructura',
+};

@@ -14,6 +14,21 @@ export const map: typeof englishMessages = {
   report: 'Signaler',
   newRoute: 'Nouvel itinéraire',
   layersLoading: 'Chargement de la carte',
-  layersFailed: 'Données non chargées. Touchez pour réessayer.',
-  layersNotSaved: 'Aucune donnée enregistrée pour cette zone',
+  layersFailed: 'Données manquantes. Réessayer',
+  layersNotSaved: 'Zone non enregistrée en entier : des ouvrages peuvent manquer',
+  clusters: {
+    structures: '{{total}} ouvrages, zoomer',
+    reports: '{{total}} signalements, zoomer',
+  },
+  roadNetworks: 'Sur cette route',
+  admittedConvoys: {
+    '1TE': 'Convois de 1re catégorie',
+    '2TE48': '1re et 2e catégories, jusqu’à 48 t',
+    TE72: 'Toutes catégories, jusqu’à 72 t',
+    TE94: 'Toutes catégories, jusqu’à 94 t',
+    TE120: 'Toutes catégories, jusqu’à 120 t',
+  },
+  prescriptions: 'Prescriptions',
+  noPrescription: 'Aucune n’est répertoriée. Votre autorisation peut en ajouter.',
+  prescriptionsFailed: 'Les prescriptions n’ont pas pu être chargées. Vérifiez votre connexion.',
 };

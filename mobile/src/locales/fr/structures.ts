@@ -1,3 +1,67 @@
 import type { structures as englishMessages } from '../en/structures';
 
-export const structures: typeof englishMessages = {};
+export const structures: typeof englishMessages = {
+  unknownLimit: 'Inconnu',
+  search: {
+    title: 'Ouvrages',
+    subtitle: 'Autour du centre de la carte',
+    minimums: 'Limites minimales',
+    useConvoy: 'Mon convoi',
+    invalidMinimum: 'De 0 à {{max}}',
+    allTypes: 'Tous',
+    otherTypes: 'Autres',
+    clear: 'Effacer les filtres',
+    matchCount_one: '{{count}} ouvrage',
+    matchCount_other: '{{count}} ouvrages',
+    nearestCount: 'Les {{total}} plus proches',
+    unknownTitle: 'Limite inconnue',
+    unknownMessage: 'Une limite demandée manque dans les données publiques. Ces ouvrages peuvent ne pas convenir.',
+    emptyTitle: 'Aucun ouvrage ne correspond',
+    emptyMessage: 'Baissez un minimum, élargissez le rayon ou déplacez la carte.',
+  },
+  fit: {
+    limit: 'Limite',
+    measured: 'Mesure',
+    convoy: 'Votre convoi',
+    addConvoy: 'Comparer à mon convoi',
+    unknownClearance: 'Hauteur libre non vérifiée. Mesurez-la avant de passer.',
+    excess: {
+      height: 'Votre convoi est trop haut de {{excess}}',
+      width: 'Votre convoi est trop large de {{excess}}',
+      length: 'Votre convoi est trop long de {{excess}}',
+      weight: 'Votre convoi est trop lourd de {{excess}}',
+      axleLoad: 'Votre charge moyenne à l’essieu dépasse de {{excess}}',
+    },
+  },
+  laneHeights: 'Hauteur par voie, depuis la gauche : {{heights}}',
+  measuredValue: 'Mesure de la communauté {{value}}',
+  flagMeasurement: 'Contester cette mesure',
+  reports: 'Signalements en cours',
+  noReports: 'Aucun signalement en cours.',
+  history: {
+    title: 'Historique des convois',
+    empty: 'Aucun passage enregistré. Ajoutez le vôtre en fin de trajet.',
+    caution: 'Un passage antérieur ne prouve pas que votre convoi passe.',
+    showAll: 'Afficher les {{total}}',
+    directions: {
+      forward: 'Sens direct',
+      reverse: 'Sens inverse',
+      unknown: 'Sens inconnu',
+    },
+  },
+  sources: 'Sources',
+  providers: {
+    osm: 'OpenStreetMap',
+    ignTe: 'IGN Réseaux TE',
+    ignBdTopo: 'IGN BD TOPO',
+  },
+  origins: {
+    public: 'Données publiques',
+    community: 'Communauté',
+  },
+  undated: 'Sans date',
+  noLimitStated: 'Aucune limite indiquée',
+  detailFailed: 'Les signalements et l’historique n’ont pas pu être chargés.',
+  removed: 'Cet ouvrage n’est plus répertorié. Ces valeurs peuvent être périmées.',
+  report: 'Signaler sur cet ouvrage',
+};

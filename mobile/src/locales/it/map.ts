@@ -14,6 +14,21 @@ export const map: typeof englishMessages = {
   report: 'Segnala',
   newRoute: 'Nuovo percorso',
   layersLoading: 'Caricamento della mappa',
-  layersFailed: 'Dati non caricati. Tocca per riprovare.',
-  layersNotSaved: 'Nessun dato salvato per questa zona',
+  layersFailed: 'Dati mancanti. Riprova',
+  layersNotSaved: 'Zona non salvata per intero: possono mancare opere',
+  clusters: {
+    structures: '{{total}} opere, ingrandisci',
+    reports: '{{total}} segnalazioni, ingrandisci',
+  },
+  roadNetworks: 'Su questa strada',
+  admittedConvoys: {
+    '1TE': 'Convogli di categoria 1',
+    '2TE48': 'Categorie 1 e 2, fino a 48 t',
+    TE72: 'Tutte le categorie, fino a 72 t',
+    TE94: 'Tutte le categorie, fino a 94 t',
+    TE120: 'Tutte le categorie, fino a 120 t',
+  },
+  prescriptions: 'Prescrizioni',
+  noPrescription: 'Nessuna registrata. La tua autorizzazione può aggiungerne.',
+  prescriptionsFailed: 'Impossibile caricare le prescrizioni. Controlla la connessione.',
 };

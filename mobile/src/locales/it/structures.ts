@@ -1,3 +1,67 @@
 import type { structures as englishMessages } from '../en/structures';
 
-export const structures: typeof englishMessages = {};
+export const structures: typeof englishMessages = {
+  unknownLimit: 'Non noto',
+  search: {
+    title: 'Opere',
+    subtitle: 'Attorno al centro della mappa',
+    minimums: 'Limiti minimi',
+    useConvoy: 'Il mio convoglio',
+    invalidMinimum: 'Da 0 a {{max}}',
+    allTypes: 'Tutte',
+    otherTypes: 'Altre',
+    clear: 'Cancella i filtri',
+    matchCount_one: '{{count}} opera',
+    matchCount_other: '{{count}} opere',
+    nearestCount: 'Le {{total}} più vicine',
+    unknownTitle: 'Limite non noto',
+    unknownMessage: 'Nei dati pubblici manca un limite richiesto. Potrebbero non bastare.',
+    emptyTitle: 'Nessuna opera corrisponde',
+    emptyMessage: 'Abbassa un minimo, allarga il raggio o sposta la mappa.',
+  },
+  fit: {
+    limit: 'Limite',
+    measured: 'Misura',
+    convoy: 'Il tuo convoglio',
+    addConvoy: 'Confronta con il mio convoglio',
+    unknownClearance: 'Altezza libera non verificata. Misurala prima di passare.',
+    excess: {
+      height: 'Il tuo convoglio è troppo alto di {{excess}}',
+      width: 'Il tuo convoglio è troppo largo di {{excess}}',
+      length: 'Il tuo convoglio è troppo lungo di {{excess}}',
+      weight: 'Il tuo convoglio è troppo pesante di {{excess}}',
+      axleLoad: 'Il tuo carico medio per asse eccede di {{excess}}',
+    },
+  },
+  laneHeights: 'Altezza per corsia, da sinistra: {{heights}}',
+  measuredValue: 'Misura della community {{value}}',
+  flagMeasurement: 'Contesta questa misura',
+  reports: 'Segnalazioni attive',
+  noReports: 'Nessuna segnalazione attiva.',
+  history: {
+    title: 'Storico dei convogli',
+    empty: 'Nessun passaggio registrato. Registra il tuo a fine viaggio.',
+    caution: 'Un passaggio precedente non prova che il tuo convoglio passi.',
+    showAll: 'Mostra tutti e {{total}}',
+    directions: {
+      forward: 'Senso diretto',
+      reverse: 'Senso inverso',
+      unknown: 'Senso non noto',
+    },
+  },
+  sources: 'Fonti',
+  providers: {
+    osm: 'OpenStreetMap',
+    ignTe: 'IGN Reti TE',
+    ignBdTopo: 'IGN BD TOPO',
+  },
+  origins: {
+    public: 'Dati pubblici',
+    community: 'Community',
+  },
+  undated: 'Senza data',
+  noLimitStated: 'Nessun limite indicato',
+  detailFailed: 'Impossibile caricare segnalazioni e storico.',
+  removed: 'Quest’opera non è più in elenco. Questi valori potrebbero essere superati.',
+  report: 'Segnala su quest’opera',
+};

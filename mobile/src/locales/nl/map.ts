@@ -14,6 +14,21 @@ export const map: typeof englishMessages = {
   report: 'Melden',
   newRoute: 'Nieuwe route',
   layersLoading: 'Kaart wordt geladen',
-  layersFailed: 'Kaartgegevens niet geladen. Tik om opnieuw te proberen.',
-  layersNotSaved: 'Geen opgeslagen gegevens voor dit gebied',
+  layersFailed: 'Gegevens ontbreken. Opnieuw',
+  layersNotSaved: 'Gebied niet volledig opgeslagen: er kunnen kunstwerken ontbreken',
+  clusters: {
+    structures: '{{total}} kunstwerken, inzoomen',
+    reports: '{{total}} meldingen, inzoomen',
+  },
+  roadNetworks: 'Op deze weg',
+  admittedConvoys: {
+    '1TE': 'Transporten van categorie 1',
+    '2TE48': 'Categorie 1 en 2, tot 48 t',
+    TE72: 'Alle categorieën, tot 72 t',
+    TE94: 'Alle categorieën, tot 94 t',
+    TE120: 'Alle categorieën, tot 120 t',
+  },
+  prescriptions: 'Voorschriften',
+  noPrescription: 'Geen vermeld. Uw ontheffing kan er wel bevatten.',
+  prescriptionsFailed: 'De voorschriften konden niet worden geladen. Controleer uw verbinding.',
 };

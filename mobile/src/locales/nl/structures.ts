@@ -1,3 +1,67 @@
 import type { structures as englishMessages } from '../en/structures';
 
-export const structures: typeof englishMessages = {};
+export const structures: typeof englishMessages = {
+  unknownLimit: 'Onbekend',
+  search: {
+    title: 'Kunstwerken',
+    subtitle: 'Rond het kaartmidden',
+    minimums: 'Minimumwaarden',
+    useConvoy: 'Mijn transport',
+    invalidMinimum: '0 tot {{max}}',
+    allTypes: 'Alle',
+    otherTypes: 'Overige',
+    clear: 'Filters wissen',
+    matchCount_one: '{{count}} kunstwerk',
+    matchCount_other: '{{count}} kunstwerken',
+    nearestCount: 'De {{total}} dichtstbijzijnde',
+    unknownTitle: 'Limiet onbekend',
+    unknownMessage: 'In de openbare gegevens ontbreekt een gevraagde limiet. Deze kunnen te krap zijn.',
+    emptyTitle: 'Geen kunstwerk gevonden',
+    emptyMessage: 'Verlaag een minimum, vergroot de straal of verschuif de kaart.',
+  },
+  fit: {
+    limit: 'Limiet',
+    measured: 'Gemeten',
+    convoy: 'Uw transport',
+    addConvoy: 'Vergelijk met mijn transport',
+    unknownClearance: 'Doorrijhoogte niet gecontroleerd. Meet deze voordat u passeert.',
+    excess: {
+      height: 'Uw transport is {{excess}} te hoog',
+      width: 'Uw transport is {{excess}} te breed',
+      length: 'Uw transport is {{excess}} te lang',
+      weight: 'Uw transport is {{excess}} te zwaar',
+      axleLoad: 'Uw gemiddelde aslast is {{excess}} te hoog',
+    },
+  },
+  laneHeights: 'Hoogte per rijstrook, van links: {{heights}}',
+  measuredValue: 'Meting van de community {{value}}',
+  flagMeasurement: 'Deze meting rapporteren',
+  reports: 'Actieve meldingen',
+  noReports: 'Geen actieve melding.',
+  history: {
+    title: 'Eerdere transporten',
+    empty: 'Nog geen passage vastgelegd. Leg de uwe vast aan het eind van een rit.',
+    caution: 'Een eerdere passage bewijst niet dat uw transport past.',
+    showAll: 'Alle {{total}} tonen',
+    directions: {
+      forward: 'Heenrichting',
+      reverse: 'Tegenrichting',
+      unknown: 'Richting onbekend',
+    },
+  },
+  sources: 'Bronnen',
+  providers: {
+    osm: 'OpenStreetMap',
+    ignTe: 'IGN TE-netwerken',
+    ignBdTopo: 'IGN BD TOPO',
+  },
+  origins: {
+    public: 'Openbare gegevens',
+    community: 'Community',
+  },
+  undated: 'Zonder datum',
+  noLimitStated: 'Geen limiet vermeld',
+  detailFailed: 'Meldingen en eerdere transporten konden niet worden geladen.',
+  removed: 'Dit kunstwerk staat niet meer vermeld. Deze waarden kunnen verouderd zijn.',
+  report: 'Melding over dit kunstwerk',
+};

@@ -1,4 +1,5 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { memo, useEffect, useState } from 'react';
+import { View } from 'react-native';
 import { Marker } from 'react-native-maps';
 import { useTheme } from '../../hooks/useTheme';
 import type { MapMarker } from '../mapView';
@@ -9,7 +10,7 @@ const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 /** Long enough for the content's layout and icon font. While tracked, a marker is redrawn every 40 ms. */
 const TRACKING_DURATION_MS = 500;
 
-export function GoogleMapMarker({ marker }: { marker: MapMarker }): ReactElement {
+export const GoogleMapMarker = memo(function GoogleMapMarker({ marker }: { marker: MapMarker }) {
   const bitmapKey = `${useTheme().isDark}:${marker.contentKey}`;
   const [renderedBitmapKey, setRenderedBitmapKey] = useState<string | null>(null);
 
@@ -30,7 +31,8 @@ export function GoogleMapMarker({ marker }: { marker: MapMarker }): ReactElement
       onPress={() => marker.onPress?.()}
       onDragEnd={(event) => marker.onDragEnd?.(fromGoogleCoordinate(event.nativeEvent.coordinate))}
     >
-      {marker.content}
+      {/* Android sizes the bitmap by the first native child, and React Native removes views that only lay out. */}
+      <View collapsable={false}>{marker.content}</View>
     </Marker>
   );
-}
+});

@@ -1,30 +1,14 @@
-import { memo, useImperativeHandle, useMemo, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import MapView, { Polyline, PROVIDER_GOOGLE, type Camera } from 'react-native-maps';
-import { CAMERA_ANIMATION_MS, computeFittingCamera, NO_PADDING } from '../../components/map/camera';
+import { useEffect, useEffectEvent, useImperativeHandle, useMemo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import MapView, { PROVIDER_GOOGLE } from 'react-native-maps';
+import { computeFittingCamera, computeVisibleBox, NO_PADDING, type MapSize } from '../../components/map/camera';
 import { useTheme } from '../../hooks/useTheme';
-import type { MapCamera, MapLine, MapViewProps } from '../mapView';
+import type { MapViewProps } from '../mapView';
 import { fromGoogleCoordinate, toGoogleCoordinate } from './googleCoordinates';
+import { GoogleMapLine } from './GoogleMapLine';
 import { GoogleMapMarker } from './GoogleMapMarker';
 import { buildGoogleMapStyle } from './googleMapStyle';
-
-const DASH_PATTERN = [12, 10];
-
-const GoogleMapLine = memo(function GoogleMapLine({ coordinates, color, widthPx, isDashed, zIndex }: MapLine) {
-  return (
-    <Polyline
-      coordinates={coordinates.map(toGoogleCoordinate)}
-      strokeColor={color}
-      strokeWidth={widthPx}
-      lineDashPattern={isDashed ? DASH_PATTERN : undefined}
-      zIndex={zIndex}
-    />
-  );
-});
-
-function toGoogleCamera({ center, zoom, headingDeg }: Partial<MapCamera>): Partial<Camera> {
-  return { center: center && toGoogleCoordinate(center), zoom, heading: headingDeg };
-}
+import { useGoogleCamera } from './useGoogleCamera';
 
 export function GoogleMapView({
   ref,
@@ -37,35 +21,37 @@ export function GoogleMapView({
   const theme = useTheme();
   const mapStyle = useMemo(() => buildGoogleMapStyle(theme), [theme]);
   const mapRef = useRef<MapView>(null);
-  const mapSizeRef = useRef({ width: 0, height: 0 });
+  // Android can report that the map is ready before its first layout.
+  const mapSizeRef = useRef<MapSize>(useWindowDimensions());
   const [isReady, setIsReady] = useState(false);
+  const [zoomLevel, setZoomLevel] = useState(Math.round(initialCamera.zoom));
+  const appliedPadding = isReady ? padding : NO_PADDING;
+  const moveCamera = useGoogleCamera(mapRef, appliedPadding);
 
-  useImperativeHandle(ref, () => {
-    const moveCamera = (camera: Partial<MapCamera>, durationMs = CAMERA_ANIMATION_MS): void => {
-      mapRef.current?.animateCamera(toGoogleCamera(camera), { duration: durationMs });
-    };
-    return {
-      moveCamera,
-      fitBoundingBox: (boundingBox) => moveCamera(computeFittingCamera(boundingBox, mapSizeRef.current, padding)),
-    };
-  });
+  useImperativeHandle(ref, () => ({
+    moveCamera,
+    fitBoundingBox: (boundingBox) => moveCamera(computeFittingCamera(boundingBox, mapSizeRef.current, padding)),
+  }));
 
+  /** Google's own bounds leave out the padded edges, where the map shows between the controls. */
   async function reportViewport(): Promise<void> {
-    const map = mapRef.current;
-    if (!map || !handlers.onViewportChange) return;
-    const [camera, { southWest, northEast }] = await Promise.all([map.getCamera(), map.getMapBoundaries()]);
-    handlers.onViewportChange({
-      center: fromGoogleCoordinate(camera.center),
-      zoom: camera.zoom ?? initialCamera.zoom,
-      boundingBox: [southWest.longitude, southWest.latitude, northEast.longitude, northEast.latitude],
-    });
+    // The call is rejected when the map unmounts before it returns.
+    const googleCamera = await mapRef.current?.getCamera().catch(() => undefined);
+    if (!googleCamera) return;
+    const { center, zoom = initialCamera.zoom, heading } = googleCamera;
+    const camera = { center: fromGoogleCoordinate(center), zoom, headingDeg: heading };
+    setZoomLevel(Math.round(zoom));
+    handlers.onViewportChange?.({ ...camera, boundingBox: computeVisibleBox(camera, mapSizeRef.current, padding) });
   }
 
-  function handleMapReady(): void {
-    setIsReady(true);
+  // Android repeats `onMapReady` at each return to the screen. The state reduces it to one call.
+  const reportReady = useEffectEvent(() => {
     handlers.onReady?.();
     void reportViewport();
-  }
+  });
+  useEffect(() => {
+    if (isReady) reportReady();
+  }, [isReady]);
 
   return (
     <MapView
@@ -74,21 +60,24 @@ export function GoogleMapView({
       provider={PROVIDER_GOOGLE}
       style={StyleSheet.absoluteFill}
       customMapStyle={mapStyle}
+      userInterfaceStyle={theme.isDark ? 'dark' : 'light'}
       initialCamera={{
         center: toGoogleCoordinate(initialCamera.center),
         zoom: initialCamera.zoom,
         heading: initialCamera.headingDeg ?? 0,
         pitch: 0,
       }}
-      mapPadding={isReady ? padding : undefined}
+      mapPadding={appliedPadding}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
+      poiClickEnabled={false}
       showsCompass={false}
       showsIndoors={false}
+      showsMyLocationButton={false}
       rotateEnabled={false}
       pitchEnabled={false}
       onLayout={(event) => (mapSizeRef.current = event.nativeEvent.layout)}
-      onMapReady={handleMapReady}
+      onMapReady={() => setIsReady(true)}
       onRegionChangeStart={(_region, { isGesture }) => isGesture && handlers.onUserPan?.()}
       onRegionChangeComplete={reportViewport}
       onPress={({ nativeEvent }) =>
@@ -96,10 +85,15 @@ export function GoogleMapView({
       }
       onLongPress={({ nativeEvent }) => handlers.onLongPress?.(fromGoogleCoordinate(nativeEvent.coordinate))}
     >
-      {/* iOS keeps drawing a polyline whose coordinates become empty, so such a line is unmounted. */}
-      {lines.map((line) => line.coordinates.length > 1 && <GoogleMapLine key={line.id} {...line} />)}
+      {/* A mounted polyline keeps its dash pattern, and on iOS its last coordinates, when they are removed. */}
+      {lines
+        .filter((line) => line.coordinates.length > 1)
+        .map((line) => (
+          <GoogleMapLine key={`${line.id}:${line.isDashed}`} {...line} dashZoom={line.isDashed ? zoomLevel : null} />
+        ))}
+      {/* Android reads a marker's z-index only when it creates the marker. */}
       {markers.map((marker) => (
-        <GoogleMapMarker key={marker.id} marker={marker} />
+        <GoogleMapMarker key={`${marker.id}:${marker.zIndex}`} marker={marker} />
       ))}
     </MapView>
   );

@@ -1,5 +1,6 @@
 import { coverArea } from '@gabarit/core/map/areaCoverage';
 import type { LayerPart, MapArea } from '@gabarit/core/map/mapArea';
+import type { BoundingBox } from '@gabarit/core/schemas/geometry';
 import type { AccountStorage } from '../storage/accountStorage';
 import type { ApiClient } from './apiClient';
 import { BoundedFileCache, type CacheLimits } from './BoundedFileCache';
@@ -16,11 +17,18 @@ export interface LayerSource<Layer> {
   combineParts(parts: LayerPart<Layer>[], zoom: number): Layer;
 }
 
+export interface LoadedLayer<Layer> {
+  layer: Layer;
+  zoom: number;
+  /** Set on a layer assembled from stored areas: the only parts of the map for which it has data. */
+  storedBoxes?: BoundingBox[];
+}
+
 export interface ResponseCache {
   /** Sends a GET request and stores its response. Returns the stored response when the API is unreachable. */
   fetchResponse<Result>(path: string, params?: Record<string, unknown>, signal?: AbortSignal): Promise<Result>;
   /** The same for a map layer, whose fallback is assembled from every stored area that overlaps `area`. */
-  fetchLayer<Layer>(source: LayerSource<Layer>, area: MapArea, signal?: AbortSignal): Promise<Layer>;
+  fetchLayer<Layer>(source: LayerSource<Layer>, area: MapArea, signal?: AbortSignal): Promise<LoadedLayer<Layer>>;
 }
 
 /** Whether the failure says nothing about the resource, so that a stored response still stands. */
@@ -42,7 +50,7 @@ async function readStoredLayer<Layer>(
   layers: BoundedFileCache,
   { path, combineParts }: LayerSource<Layer>,
   requestedArea: MapArea,
-): Promise<Layer | null> {
+): Promise<LoadedLayer<Layer> | null> {
   const storedAreas = (await layers.listKeys())
     .map((key) => JSON.parse(key) as MapArea & { path: string })
     .filter((storedArea) => storedArea.path === path);
@@ -51,7 +59,9 @@ async function readStoredLayer<Layer>(
     const layer = await layers.readValue<Layer>(getLayerKey(path, area));
     if (layer) parts.push({ layer, boxes });
   }
-  return parts.length > 0 ? combineParts(parts, requestedArea.zoom) : null;
+  if (parts.length === 0) return null;
+  const { zoom } = requestedArea;
+  return { layer: combineParts(parts, zoom), zoom, storedBoxes: parts.flatMap(({ boxes }) => boxes) };
 }
 
 export function createResponseCache(
@@ -93,11 +103,11 @@ export function createResponseCache(
     },
 
     fetchLayer<Layer>(source: LayerSource<Layer>, area: MapArea, signal?: AbortSignal) {
-      async function sendRequest(): Promise<Layer> {
+      async function sendRequest(): Promise<LoadedLayer<Layer>> {
         const params = { bbox: area.boundingBox.join(','), zoom: area.zoom };
         const layer = await api.get<Layer>(source.path, { params, signal });
         layers.writeValue(getLayerKey(source.path, area), layer).catch(logWriteError);
-        return layer;
+        return { layer, zoom: area.zoom };
       }
       return fetchWithFallback(sendRequest, () => readStoredLayer(layers, source, area));
     },

@@ -1,0 +1,42 @@
+import { isCovered } from '@gabarit/core/map/areaCoverage';
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { STRUCTURE_LAYER_SOURCE, TE_LAYER_SOURCE } from '../../hooks/map/layerSources';
+import { useMapLayer } from '../../hooks/map/useMapLayer';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import type { MapViewport } from '../../platform/mapView';
+import type { LoadedLayer } from '../../services/api/responseCache';
+import { Button } from '../ui/Button';
+import { StatusPill } from '../ui/StatusPill';
+
+function isIncomplete(
+  { data, isError, isPlaceholderData }: UseQueryResult<LoadedLayer<unknown>>,
+  viewport: MapViewport,
+): boolean {
+  if (!data) return isError;
+  return !isPlaceholderData && data.storedBoxes !== undefined && !isCovered(viewport.boundingBox, data.storedBoxes);
+}
+
+/** Says when the layers are missing, so that an empty map is never taken for a road without structures. */
+export function LayerStatus({ viewport }: { viewport: MapViewport | null }): ReactElement | null {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const queries = [useMapLayer(TE_LAYER_SOURCE, viewport), useMapLayer(STRUCTURE_LAYER_SOURCE, viewport)];
+
+  if (queries.some(({ isLoading }) => isLoading)) {
+    return <StatusPill tone="brand" icon="hourglass-outline" label={t('map.layersLoading')} />;
+  }
+  if (!viewport || !queries.some((query) => isIncomplete(query, viewport))) return null;
+  if (!isOnline) return <StatusPill tone="warning" icon="cloud-offline" label={t('map.layersNotSaved')} />;
+  return (
+    <Button
+      variant="floating"
+      tone="error"
+      size="regular"
+      icon="refresh"
+      label={t('map.layersFailed')}
+      onPress={() => queries.forEach((query) => void query.refetch())}
+    />
+  );
+}

@@ -1,0 +1,11 @@
+import type { Dataset } from '@gabarit/core/schemas/dataSource';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useAccount } from './useServices';
+
+export function useDatasets(): UseQueryResult<Dataset[]> {
+  const { responseCache } = useAccount();
+  return useQuery({
+    queryKey: ['datasets'],
+    queryFn: async () => (await responseCache.fetchResponse<{ datasets: Dataset[] }>('/datasets')).datasets,
+  });
+}
