@@ -53,9 +53,17 @@ export function MyRoutesScreen(): ReactElement {
       onPress={() => navigation.navigate('ArchivedRoutes')}
     />
   );
+  const importButton = (
+    <Button
+      variant="tinted"
+      icon="qr-code-outline"
+      label={t('routes.list.importCode')}
+      onPress={() => navigation.navigate('ImportRoute')}
+    />
+  );
 
   return (
-    <Screen title={t('routes.list.title')} action={newRouteAction} isScrollable={false}>
+    <Screen title={t('routes.list.title')} action={newRouteAction} footer={importButton} isScrollable={false}>
       <View style={styles.tabs}>
         <SegmentedTabs tabs={tabs} selectedValue={selectedTab} onSelect={selectTab} />
       </View>
@@ -69,13 +77,6 @@ export function MyRoutesScreen(): ReactElement {
         ListEmptyComponent={emptyScope === 'all' && pull.isLoading ? <LoadingState /> : emptyState}
         ListFooterComponent={groups.archived.length > 0 ? archiveLink : null}
       />
-      <Button
-        variant="floating"
-        icon="qr-code-outline"
-        label={t('routes.list.importCode')}
-        style={styles.importButton}
-        onPress={() => navigation.navigate('ImportRoute')}
-      />
     </Screen>
   );
 }
@@ -83,5 +84,4 @@ export function MyRoutesScreen(): ReactElement {
 const styles = StyleSheet.create({
   tabs: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg, paddingBottom: 6 },
   list: { flexGrow: 1 },
-  importButton: { marginHorizontal: SPACING.lg, marginTop: SPACING.sm, marginBottom: SPACING.md },
 });

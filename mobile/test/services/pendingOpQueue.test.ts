@@ -154,3 +154,27 @@ test('a queued operation survives a restart', async () => {
 
   expect(account.pendingOps.store.getState().operations).toMatchObject([{ payload: 'note' }]);
 });
+
+test("an old token's 401 that arrives after a new sign-in does not fail the operation", async () => {
+  const { platform, services, session, enqueueNote, listOperations } = await createQueueFixture();
+  platform.fakeApi.setHandler('POST /notes', async ({ headers }) => {
+    if (headers.Authorization !== `Bearer ${session.token}`) return {};
+    await services.startSession(buildSession({ id: session.user.id }));
+    throw createApiError('UNAUTHENTICATED');
+  });
+
+  await enqueueNote('first');
+
+  expect(listOperations()).toEqual([]);
+});
+
+test('discarding an operation in backoff sends the next one at once', async () => {
+  const { queue, enqueueNote, listSentTexts } = await createQueueFixture(rejectWith('INTERNAL_ERROR'));
+  await enqueueNote('first');
+  await enqueueNote('second');
+
+  await queue.discardOperation('first');
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(listSentTexts()).toEqual(['first', 'second']);
+});

@@ -125,13 +125,13 @@ export const routes: typeof englishMessages = {
   import: {
     title: 'Route importieren',
     codeLabel: 'Freigabecode',
-    codeHint: '8 Buchstaben und Ziffern, ohne I, O, 0 und 1',
+    codeHint: '8 Zeichen, ohne I, O, 0 und 1',
     find: 'Route suchen',
     sharedBy: 'Geteilt von {{alias}}',
     pointCount_one: '{{count}} Punkt',
     pointCount_other: '{{count}} Punkte',
     axles: 'Transport mit {{axles}} Achsen',
-    add: 'Zu meinen Routen hinzufügen',
+    add: 'Route hinzufügen',
     added: 'Route hinzugefügt',
   },
   scan: {

@@ -5,7 +5,7 @@ import type { RouteHeader, RouteList } from '@gabarit/core/schemas/routeSync';
 import type { AccountContext } from '../accountContext';
 import { getErrorCode } from '../api/RequestError';
 import { createSerialExecutor } from '../storage/serialExecutor';
-import { fetchRouteCheck } from './fetchRouteCheck';
+import { fetchDocumentCheck, fetchRouteCheck } from './routeChecks';
 import type { RouteDocumentPool } from './RouteDocumentPool';
 import type { RouteOperationPayload } from './routeOperations';
 import type { RouteSummaryStore } from './routeStorage';
@@ -40,6 +40,7 @@ export class RouteDownloader {
         if (summariesById.has(routeId)) await this.applyRemoteDeletion(routeId);
       }
       for (const header of routes) await this.pullRouteIfNewer(header);
+      await this.fetchMissingChecks();
     });
   }
 
@@ -54,7 +55,7 @@ export class RouteDownloader {
     }
   }
 
-  /** Stores the server's version with a fresh check. If the check fails, the route shows as "not checked". */
+  /** Stores the server's version with a fresh check. If the check fails, the next pull repeats it. */
   async storeRemoteRoute(route: Route): Promise<void> {
     const check = route.status === 'archived' ? null : await fetchRouteCheck(this.context.api, route).catch(() => null);
     const isKnownRoute = await this.pool.runWithDocument(route.id, (document) => {
@@ -64,6 +65,19 @@ export class RouteDownloader {
     });
     if (isKnownRoute || this.deletedRouteIds.has(route.id)) return;
     await this.pool.insertRoute({ route, check, changeSet: null, isDeleted: false });
+  }
+
+  /** Guidance works offline only with a stored check. A failure leaves the route "not checked". */
+  private async fetchMissingChecks(): Promise<void> {
+    const uncheckedRoutes = [...this.summaries.getState().summariesById.values()].filter(
+      ({ status, convoy, outline, conflictCounts }) => status !== 'archived' && convoy && outline && !conflictCounts,
+    );
+    for (const { id } of uncheckedRoutes) {
+      await this.pool.runWithDocument(id, async (document) => {
+        const check = await fetchDocumentCheck(this.context.api, document).catch(() => null);
+        if (check) document.applyChanges({ check });
+      });
+    }
   }
 
   private async applyRemoteDeletion(routeId: string): Promise<void> {

@@ -5,7 +5,7 @@ import { createStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import type { ReadonlyStore } from '../../stores/persistedStore';
 import type { AccountContext } from '../accountContext';
-import { fetchRouteCheck } from './fetchRouteCheck';
+import { fetchDocumentCheck } from './routeChecks';
 import type { RouteDocument } from './RouteDocument';
 import type { RouteDocumentPool } from './RouteDocumentPool';
 import { alignCheck, applyEdit } from './routeEdits';
@@ -83,9 +83,8 @@ export function createOpenRoute(document: RouteDocument, pool: RouteDocumentPool
     updateRoute: (changes, check) => applyChanges(applyEdit(document.getValue(), changes, check)),
     storeCheck: (check) => applyChanges({ check: alignCheck(check, document.getValue().route) }),
     async recheckRoute(signal) {
-      const { route } = document.getValue();
-      const check = await fetchRouteCheck(context.api, route, signal);
-      if (check && document.getValue().route.geometry === route.geometry) openRoute.storeCheck(check);
+      const check = await fetchDocumentCheck(context.api, document, signal);
+      if (check) applyChanges({ check });
     },
     async flushChanges() {
       await document.storeChanges();

@@ -45,6 +45,8 @@ export function registerRouteUploads(
       const body: RouteSave = { ...route, baseRevision: route.revision, changeSet };
       const { revision } = await api.put<RouteHeader>(`/routes/${route.id}`, body, { timeout: SAVE_TIMEOUT_MS });
       const latest = document.getValue();
+      // Edits discarded during the request are replaced by the next pull.
+      if (latest.changeSet?.id !== changeSet.id) return;
       document.applyChanges({
         route: { ...latest.route, revision },
         changeSet: latest.changeSet === changeSet ? null : latest.changeSet,
