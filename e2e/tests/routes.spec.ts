@@ -5,6 +5,9 @@ import { getCenterPoint } from '../support/Device';
 import { test } from '../support/fixtures';
 import { getRouteCard, saveRouteThroughApi, selectRouteAction } from '../support/routeSteps';
 
+/** Without a pause before the release, Chromium starts a fling and uses the next tap to stop it. */
+const SWIPE_HOLD_MS = 150;
+
 /** A phone on My routes, whose account has the saved route "Crane". */
 async function openSavedRoute(openDevice, positions = [LOW_BRIDGE_SCENARIO.start, LOW_BRIDGE_SCENARIO.end]) {
   const session = await createSession();
@@ -63,7 +66,7 @@ test('a route swiped away offline is deleted on the server after a restart and a
   await expect(device.getText('Offline. Showing saved data.')).toBeVisible();
   const center = await getCenterPoint(getRouteCard(device, 'Crane'));
 
-  await device.dragTouch(center, { ...center, x: center.x - 140 });
+  await device.dragTouch(center, { ...center, x: center.x - 140 }, SWIPE_HOLD_MS);
   await device.getButton('Delete').tap();
   await expect(device.getText('1 item waiting to be sent')).toBeVisible();
   await device.restartApp();

@@ -10,8 +10,8 @@ function DateInput({ mode, label, value, minimumDate, onChange }: DateInputProps
   const valueTexts = { date: format(value, 'yyyy-MM-dd'), time: format(value, 'HH:mm') };
 
   function handleChange(text: string): void {
-    const { date, time } = { ...valueTexts, [mode]: text };
-    const newValue = new Date(`${date}T${time}`);
+    const newTexts = { ...valueTexts, [mode]: text };
+    const newValue = new Date(`${newTexts.date}T${newTexts.time}`);
     if (isValid(newValue)) onChange(newValue);
   }
 
@@ -27,7 +27,7 @@ function DateInput({ mode, label, value, minimumDate, onChange }: DateInputProps
         padding: `0 ${SPACING.lg}px`,
         border: 'none',
         borderRadius: RADII.pill,
-        font: '600 16px system-ui, sans-serif',
+        font: '600 16px -apple-system, Roboto, sans-serif',
         color: tones.brand.text,
         background: tones.brand.tint,
         colorScheme: isDark ? 'dark' : 'light',

@@ -27,5 +27,13 @@ export function useOpenRoute(routeId?: string): OpenRouteResult {
     };
   }, [i18n, routes, routeId]);
 
+  useEffect(
+    () =>
+      result.openRoute?.subscribe(({ route }, previousState) => {
+        if (route.id !== previousState.route.id) showToast(i18n.t('routes.bothVersionsKept'), 'brand');
+      }),
+    [i18n, result],
+  );
+
   return result;
 }

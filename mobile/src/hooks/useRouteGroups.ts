@@ -12,7 +12,7 @@ function readGroups(summaries: RouteSummaryStore): RouteGroups {
   return groupRoutes([...summaries.getState().summariesById.values()], Date.now());
 }
 
-/** The phone's routes by status. It updates only while the screen has focus, so a covered list costs an autosave nothing. */
+/** The phone's routes by status. It updates only with focus, so an autosave does not sort a covered list. */
 export function useRouteGroups(): RouteGroups {
   const { routes, platform } = useAccount();
   const [groups, setGroups] = useState(() => readGroups(routes.summaries));

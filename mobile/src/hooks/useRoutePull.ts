@@ -3,7 +3,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useAccount } from './useServices';
 
-/** Fetches other devices' changes each time the screen gains focus. The routes themselves arrive in `routes.summaries`. */
+/** Fetches other devices' changes into `routes.summaries` each time the screen gains focus. */
 export function useRoutePull(): UseQueryResult<null> {
   const { routes } = useAccount();
   const query = useQuery({ queryKey: ['routePull'], queryFn: () => routes.pullRoutes().then(() => null) });

@@ -1,3 +1,4 @@
+import { hasCurrentGeometry } from '@gabarit/core/routes/routeGeometry';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -17,7 +18,7 @@ function ShareContent({ openRoute }: { openRoute: OpenRoute }): ReactElement {
   if (isDeleted) return <RouteUnavailable status="missing" />;
 
   // The importer's phone would route an out-of-date line itself, and could get another road.
-  const isShareable = route.geometry !== null && !route.isGeometryStale;
+  const isShareable = hasCurrentGeometry(route);
   return (
     <>
       <RouteCard route={summarizeRoute({ route, check })} />

@@ -19,7 +19,11 @@ import { createApiError } from '../support/fakes/fakeApi';
 import { renderScreen } from '../support/renderScreen';
 import { launchRouteServices } from '../support/routeFixtures';
 
-jest.mock('expo-clipboard', () => ({ setStringAsync: require('jest-mock').fn(async () => true) }));
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () => ({}));
 
 beforeEach(() => void jest.useFakeTimers({ now: Date.parse('2027-01-12T10:00Z') }));
 

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Linking } from 'react-native';
+import { Keyboard } from 'react-native';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useServices } from '../../hooks/useServices';
 import { Button } from '../ui/Button';
@@ -11,7 +11,7 @@ import { CodeScannerDialog } from './CodeScannerDialog';
 /** Asks for the camera only when the user chooses to scan. */
 export function CodeScannerCard({ onCode }: { onCode(code: string): void }): ReactElement {
   const { t } = useTranslation();
-  const { codeScanner } = useServices().platform;
+  const { codeScanner, deviceControls } = useServices().platform;
   const showErrorToast = useErrorToast();
   const [state, setState] = useState<'closed' | 'scanning' | 'denied'>('closed');
 
@@ -28,7 +28,7 @@ export function CodeScannerCard({ onCode }: { onCode(code: string): void }): Rea
             variant="floating"
             size="regular"
             label={t('common.openPhoneSettings')}
-            onPress={() => void Linking.openSettings()}
+            onPress={deviceControls.openSettings}
           />
         </Notice>
       )}

@@ -73,7 +73,7 @@ export function ScheduleDialog({ openRoute, onClose }: ScheduleDialogProps): Rea
   );
 
   return (
-    <Dialog icon="calendar" title={t('routes.schedule.title')} message={route.name} actions={actions} onClose={onClose}>
+    <Dialog icon="calendar" title={t('routes.schedule.title')} actions={actions} onClose={onClose}>
       {(['date', 'time'] as const).map((mode) => (
         <ListRow
           key={mode}

@@ -4,6 +4,7 @@ export const routes: typeof englishMessages = {
   defaultName: 'Route vom {{date}}, {{time}}',
   storageFailed:
     'Die Route konnte auf diesem Telefon nicht gespeichert werden. Geben Sie Speicher frei und versuchen Sie es erneut.',
+  bothVersionsKept: 'Auch auf einem anderen Gerät geändert. Beide Versionen bleiben erhalten.',
   queue: {
     saveRoute: 'Änderungen der Route',
     deleteRoute: 'Löschung der Route',
@@ -138,7 +139,6 @@ export const routes: typeof englishMessages = {
     title: 'Oder QR-Code scannen',
     subtitle: 'Das andere Telefon zeigt ihn unter „Teilen“.',
     start: 'QR-Code scannen',
-    stop: 'Kamera schließen',
     foreignCode: 'Dieser QR-Code ist keine Gabarit-Route.',
     denied:
       'Gabarit darf die Kamera nicht nutzen. Geben Sie den Code ein oder erlauben Sie den Zugriff in den Einstellungen.',

@@ -1,6 +1,7 @@
 export const routes = {
   defaultName: 'Route {{date}}, {{time}}',
   storageFailed: 'The route could not be saved on this phone. Free some space and try again.',
+  bothVersionsKept: 'Also changed on another device. Both versions are kept.',
   queue: {
     saveRoute: 'Route changes',
     deleteRoute: 'Route deletion',
@@ -131,7 +132,6 @@ export const routes = {
     title: 'Or scan the QR code',
     subtitle: 'It is on the other phone’s Share screen.',
     start: 'Scan QR code',
-    stop: 'Close the camera',
     foreignCode: 'This QR code is not a Gabarit route.',
     denied: 'Gabarit may not use the camera. Type the code, or allow the camera in the settings.',
     cameraFailed: 'The camera could not start. Type the code instead.',

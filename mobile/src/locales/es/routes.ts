@@ -3,6 +3,7 @@ import type { routes as englishMessages } from '../en/routes';
 export const routes: typeof englishMessages = {
   defaultName: 'Ruta del {{date}}, {{time}}',
   storageFailed: 'No se ha podido guardar la ruta en este teléfono. Libere espacio y vuelva a intentarlo.',
+  bothVersionsKept: 'También se modificó en otro dispositivo. Se conservan ambas versiones.',
   queue: {
     saveRoute: 'Cambios en la ruta',
     deleteRoute: 'Eliminación de la ruta',
@@ -60,7 +61,7 @@ export const routes: typeof englishMessages = {
   tabs: {
     draft: 'Borradores',
     saved: 'Guardadas',
-    scheduled: 'Programadas',
+    scheduled: 'Previstas',
   },
   empty: {
     all: {
@@ -137,7 +138,6 @@ export const routes: typeof englishMessages = {
     title: 'O escanee el código QR',
     subtitle: 'Está en la pantalla Compartir del otro teléfono.',
     start: 'Escanear código QR',
-    stop: 'Cerrar la cámara',
     foreignCode: 'Este código QR no es una ruta de Gabarit.',
     denied: 'Gabarit no tiene acceso a la cámara. Escriba el código o permita el acceso en los ajustes.',
     cameraFailed: 'No se ha podido iniciar la cámara. Escriba el código.',

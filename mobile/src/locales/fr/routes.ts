@@ -3,6 +3,7 @@ import type { routes as englishMessages } from '../en/routes';
 export const routes: typeof englishMessages = {
   defaultName: 'Itinéraire du {{date}}, {{time}}',
   storageFailed: 'L’itinéraire n’a pas pu être enregistré sur ce téléphone. Libérez de l’espace et réessayez.',
+  bothVersionsKept: 'Modifié aussi sur un autre appareil. Les deux versions sont conservées.',
   queue: {
     saveRoute: 'Modifications de l’itinéraire',
     deleteRoute: 'Suppression de l’itinéraire',
@@ -138,7 +139,6 @@ export const routes: typeof englishMessages = {
     title: 'Ou scannez le QR code',
     subtitle: 'Il s’affiche sur l’écran de partage de l’autre téléphone.',
     start: 'Scanner le QR code',
-    stop: 'Fermer l’appareil photo',
     foreignCode: 'Ce QR code n’est pas un itinéraire Gabarit.',
     denied: 'Gabarit n’a pas accès à l’appareil photo. Saisissez le code ou autorisez l’accès dans les réglages.',
     cameraFailed: 'L’appareil photo n’a pas pu démarrer. Saisissez le code.',

@@ -3,6 +3,7 @@ import type { routes as englishMessages } from '../en/routes';
 export const routes: typeof englishMessages = {
   defaultName: 'Percorso del {{date}}, {{time}}',
   storageFailed: 'Impossibile salvare il percorso su questo telefono. Libera spazio e riprova.',
+  bothVersionsKept: 'Modificato anche su un altro dispositivo. Restano entrambe le versioni.',
   queue: {
     saveRoute: 'Modifiche al percorso',
     deleteRoute: 'Eliminazione del percorso',
@@ -137,7 +138,6 @@ export const routes: typeof englishMessages = {
     title: 'Oppure scansiona il codice QR',
     subtitle: 'Si trova nella schermata Condividi dell’altro telefono.',
     start: 'Scansiona codice QR',
-    stop: 'Chiudi la fotocamera',
     foreignCode: 'Questo codice QR non è un percorso Gabarit.',
     denied: 'Gabarit non ha accesso alla fotocamera. Digita il codice o consenti l’accesso nelle impostazioni.',
     cameraFailed: 'Impossibile avviare la fotocamera. Digita il codice.',

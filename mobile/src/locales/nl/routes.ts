@@ -3,6 +3,7 @@ import type { routes as englishMessages } from '../en/routes';
 export const routes: typeof englishMessages = {
   defaultName: 'Route van {{date}}, {{time}}',
   storageFailed: 'De route kon niet op deze telefoon worden opgeslagen. Maak ruimte vrij en probeer het opnieuw.',
+  bothVersionsKept: 'Ook op een ander apparaat gewijzigd. Beide versies blijven bewaard.',
   queue: {
     saveRoute: 'Wijzigingen in de route',
     deleteRoute: 'Verwijdering van de route',
@@ -136,7 +137,6 @@ export const routes: typeof englishMessages = {
     title: 'Of scan de QR-code',
     subtitle: 'De andere telefoon toont hem onder ‘Delen’.',
     start: 'QR-code scannen',
-    stop: 'Camera sluiten',
     foreignCode: 'Deze QR-code is geen Gabarit-route.',
     denied: 'Gabarit heeft geen toegang tot de camera. Typ de code of geef toegang in de instellingen.',
     cameraFailed: 'De camera kon niet starten. Typ de code.',

@@ -1,5 +1,5 @@
 import { reassessCheck } from '@gabarit/core/conflicts/reassessCheck';
-import { CONVOY_FIELDS } from '@gabarit/core/schemas/convoy';
+import { areConvoysEqual } from '@gabarit/core/convoy/areConvoysEqual';
 import type { Route, RouteContent } from '@gabarit/core/schemas/route';
 import { routeCheckSchema, type RouteCheck } from '@gabarit/core/schemas/routeCheck';
 import type { ChangeSet } from '@gabarit/core/schemas/routeSync';
@@ -15,8 +15,7 @@ function extendChangeSet(changeSet: ChangeSet | null): ChangeSet {
 /** Assesses `check` for the route's convoy, and drops the other fields of a `RoutePlan`, which the route holds. */
 export function alignCheck(check: RouteCheck, { convoy, distanceM }: Route): RouteCheck {
   const checkFields = Object.fromEntries(CHECK_KEYS.map((key) => [key, check[key]])) as RouteCheck;
-  const hasSameConvoy = CONVOY_FIELDS.every((field) => check.convoy?.[field] === convoy?.[field]);
-  return hasSameConvoy ? checkFields : reassessCheck(checkFields, convoy, distanceM ?? 0);
+  return areConvoysEqual(check.convoy, convoy) ? checkFields : reassessCheck(checkFields, convoy, distanceM ?? 0);
 }
 
 /** A blank name keeps the previous one. A new geometry drops the previous check. */
