@@ -30,7 +30,12 @@ function createProject(platform, testPattern) {
       '/@react-native/babel-preset/',
       '/react-native-worklets/plugin/',
     ],
-    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts' },
+    // These libraries' `react-native` entries, which Metro takes. Their CommonJS builds contain no worklets.
+    moduleNameMapper: {
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     setupFilesAfterEnv: ['<rootDir>/test/support/nativeBindings.ts'],
   };
 }
