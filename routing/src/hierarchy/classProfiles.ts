@@ -26,13 +26,13 @@ const CONVOY_CLASSES: ConvoyClass[] = [
   { heightM: 3, weightT: 20, category: 1, networks: TE_CATEGORIES },
   { heightM: 4, weightT: 27, category: 1, networks: TE_CATEGORIES },
   { heightM: 4, weightT: 41, category: 2, networks: CATEGORY_2_NETWORKS },
-  { heightM: 4, weightT: 41, category: 3, networks: [] },
   { heightM: ABOVE_SIGNING_M, weightT: 27, category: 1, networks: TE_CATEGORIES },
   { heightM: ABOVE_SIGNING_M, weightT: 41, category: 2, networks: CATEGORY_2_NETWORKS },
   { heightM: ABOVE_MOTORWAY_M, weightT: 20, category: 1, networks: TE_CATEGORIES },
   { heightM: ABOVE_MOTORWAY_M, weightT: 41, category: 2, networks: CATEGORY_2_NETWORKS },
   { heightM: ABOVE_MOTORWAY_M, weightT: 41, category: 3, networks: CATEGORY_3_NETWORKS },
   { heightM: ABOVE_MOTORWAY_M, weightT: 41, category: 3, networks: [] },
+  { heightM: 5, weightT: 41, category: 3, networks: CATEGORY_3_NETWORKS },
 ];
 
 /** The distinct profiles to build a hierarchy for: 12 at most, the base profile first. */

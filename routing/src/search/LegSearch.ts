@@ -20,7 +20,7 @@ export interface SearchMemory {
 /** One attempt at a leg. A larger perimeter reveals what the estimate of the previous attempt missed. */
 export interface SearchRound {
   perimeterArcCount: number;
-  /** The round gives up after settling this many labels that came no closer to the targets. */
+  /** The round gives up after settling this many labels in a row that came no closer to the targets. */
   maxStalledCount: number;
 }
 
@@ -93,8 +93,9 @@ export class LegSearch {
       const label = heap.pop();
       if (!labels.settleLabel(label)) continue;
       const estimateS = key - labels.costsS[label];
-      if (estimateS < lowestEstimateS) lowestEstimateS = estimateS;
-      else if (++stalledCount > maxStalledCount) return false;
+      stalledCount = estimateS < lowestEstimateS ? 0 : stalledCount + 1;
+      if (stalledCount > maxStalledCount) return false;
+      lowestEstimateS = Math.min(lowestEstimateS, estimateS);
       this.expandState(labels.states[label], 0, labels.costsS[label], label);
     }
     return true;

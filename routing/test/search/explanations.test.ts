@@ -75,7 +75,10 @@ describe('an avoided location', () => {
 
 test('a search that reaches its limit returns the direct route, flagged and with a warning', async () => {
   const routerOptions = { heuristicWeight: 1, rounds: [{ perimeterArcCount: 0, maxStalledCount: 0 }] };
-  const definition = { ...createDetourMap({}), ways: { AB: {}, BM: { maxwidth: '3' }, MCD: {}, BE: {}, EFC: {} } };
+  const definition = {
+    ...createDetourMap({}, { gridSizeM: 5_000 }),
+    ways: { AB: {}, BM: { maxwidth: '3' }, MC: {}, CD: {}, BE: {}, EFC: {} },
+  };
 
   const route = await planRouteOnMap(definition, 'AD', { routerOptions });
 
