@@ -1,5 +1,5 @@
 import { toLatLng } from '@gabarit/core/geometry/position';
-import type { Position } from '@gabarit/core/schemas/geometry';
+import { MAX_LINE_VERTEX_COUNT, type Position } from '@gabarit/core/schemas/geometry';
 import type { RoutePlan, RoutePlanRequest } from '@gabarit/core/schemas/routePlan';
 import type { GraphStructure } from './graph/placedStructure';
 import { getRecord } from './graph/recordTable';
@@ -7,7 +7,12 @@ import { getEdge, getRoadName } from './graph/roadGraph';
 import type { RoutingSnapshot } from './hierarchy/hierarchy';
 import { buildManeuvers } from './maneuvers/buildManeuvers';
 import { buildRouteTrack, roundProgress } from './maneuvers/routeTrack';
-import { describeOffRoadPoint, describeUnreachableLeg, type RoutingFailure } from './routingFailure';
+import {
+  describeOffRoadPoint,
+  describeOversizedRoute,
+  describeUnreachableLeg,
+  type RoutingFailure,
+} from './routingFailure';
 import type { ArcCosts } from './search/ArcCosts';
 import { BASE_PROFILE } from './search/costProfile';
 import { findPath } from './search/findPath';
@@ -25,10 +30,10 @@ export interface RouterOptions {
 export const DEFAULT_ROUTER_OPTIONS: RouterOptions = {
   heuristicWeight: 1.1,
   rounds: [
-    { perimeterArcCount: 32, maxStalledCount: 2_000 },
-    { perimeterArcCount: 1_500, maxStalledCount: 6_000 },
-    { perimeterArcCount: 8_000, maxStalledCount: 60_000 },
-    { perimeterArcCount: 60_000, maxStalledCount: 400_000 },
+    { perimeterArcCount: 32, maxStalledCount: 1_500 },
+    { perimeterArcCount: 1_500, maxStalledCount: 4_000 },
+    { perimeterArcCount: 8_000, maxStalledCount: 30_000 },
+    { perimeterArcCount: 60_000, maxStalledCount: 200_000 },
     { perimeterArcCount: 400_000, maxStalledCount: 3_000_000 },
   ],
 };
@@ -77,6 +82,7 @@ export class Router {
     if (path.status !== 'found') return describeUnreachableLeg(graph, terminals, path.legIndex);
 
     const route = this.describeRoute(path.legs, costs);
+    if (route.coordinates.length > MAX_LINE_VERTEX_COUNT) return describeOversizedRoute(route.coordinates.length);
     if (isFallback) route.warnings.unshift({ code: 'SEARCH_LIMIT_REACHED', distanceAlongM: 0, roadName: null });
     return { ...route, avoidedStructures: this.findAvoidedStructures(terminals, path.legs, costs.arcCosts) };
   }

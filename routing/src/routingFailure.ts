@@ -1,12 +1,18 @@
+import { MAX_LINE_VERTEX_COUNT } from '@gabarit/core/schemas/geometry';
 import { ArcFlag, hasArcFlag, type RoadNetwork } from './graph/roadGraph';
 import type { Terminal } from './search/leg';
 import { MAX_SNAP_DISTANCE_M } from './search/snapPoint';
 
 /** Why a request has no route. It is a value, not an Error, so that it crosses a thread boundary whole. */
 export interface RoutingFailure {
-  code: 'POINT_OFF_ROAD' | 'NO_ROUTE';
+  code: 'POINT_OFF_ROAD' | 'NO_ROUTE' | 'INVALID_INPUT';
   message: string;
-  pointIndex: number;
+  pointIndex?: number;
+}
+
+export function describeOversizedRoute(vertexCount: number): RoutingFailure {
+  const message = `The route through points has ${vertexCount} vertices; expected at most ${MAX_LINE_VERTEX_COUNT}`;
+  return { code: 'INVALID_INPUT', message };
 }
 
 export function describeOffRoadPoint(pointIndex: number): RoutingFailure {

@@ -6,6 +6,7 @@ import { findNearbyEdges, getDistanceAlongArcM, type EdgeProjection } from '../g
 import {
   ArcFlag,
   getForwardArc,
+  getRoadClass,
   hasArcFlag,
   isForwardArc,
   listTraversableArcs,
@@ -18,10 +19,14 @@ import { PHYSICAL_LIMIT_PENALTY_S } from './penalties';
 export const MAX_SNAP_DISTANCE_M = 1_000;
 const SEARCH_RADII_M = [60, 250, MAX_SNAP_DISTANCE_M];
 
-/** Roads this much farther than the nearest are candidates too, such as the other carriageway. */
-const CANDIDATE_TOLERANCE_M = 20;
+/** A road this much farther than the nearest is a candidate too, at a cost that only a large detour outweighs. */
+const OTHER_ROAD_TOLERANCE_M = 20;
+const OTHER_ROAD_COST_S_PER_M2 = 10;
+/** The other carriageway is the same road to whoever placed the point, so it costs little. */
+const CARRIAGEWAY_TOLERANCE_M = 40;
+const CARRIAGEWAY_COST_S_PER_M = 2;
+const MIN_OPPOSITE_ANGLE_DEG = 150;
 const MAX_CANDIDATE_EDGE_COUNT = 4;
-const OFFSET_COST_S_PER_M = 2;
 
 /** A trip rarely starts or ends in a tunnel, so one counts as this much farther away. */
 const TUNNEL_OFFSET_M = 40;
@@ -33,6 +38,10 @@ const RECONNECTION_DISTANCE_M = 100;
 const RECONNECTION_COST_S = 10 * PHYSICAL_LIMIT_PENALTY_S;
 
 type RequestPoint = RoutePlanRequest['points'][number];
+
+interface CandidateEdge extends EdgeProjection {
+  costS: number;
+}
 
 /** The terminals at which a route can visit each point: none if no road is within `MAX_SNAP_DISTANCE_M`. */
 export function snapPoints(graph: RoadGraph, points: RequestPoint[]): Terminal[][] {
@@ -81,27 +90,50 @@ function listTerminals(graph: RoadGraph, projections: EdgeProjection[], { headin
   const candidates = selectEdges(graph, projections).flatMap((projection) =>
     listTraversableArcs(graph, projection.edge).map((arc) => ({ arc, projection })),
   );
-  const alignedCandidates = candidates.filter(({ arc, projection }) => {
-    const bearingDeg = projection.bearingDeg + (isForwardArc(arc) ? 0 : 180);
-    return headingDeg === undefined || Math.abs(getTurnAngleDeg(headingDeg, bearingDeg)) <= HEADING_TOLERANCE_DEG;
-  });
+  const alignedCandidates = candidates.filter(
+    ({ arc, projection }) =>
+      headingDeg === undefined ||
+      Math.abs(getTurnAngleDeg(headingDeg, getArcBearingDeg(arc, projection))) <= HEADING_TOLERANCE_DEG,
+  );
   return (alignedCandidates.length > 0 ? alignedCandidates : candidates).flatMap(({ arc, projection }) => {
     const distanceAlongM = getDistanceAlongArcM(graph, arc, projection.distanceAlongM);
-    const costS = (projection.offsetM - projections[0].offsetM) * OFFSET_COST_S_PER_M;
-    return listArcStates(graph, arc).map((state) => ({ state, arc, distanceAlongM, costS }));
+    return listArcStates(graph, arc).map((state) => ({ state, arc, distanceAlongM, costS: projection.costS }));
   });
 }
 
-/** An edge whose nearest point is one of its ends only leads away from a nearer edge, so it gets no tolerance. */
-function selectEdges(graph: RoadGraph, projections: EdgeProjection[]): EdgeProjection[] {
+function selectEdges(graph: RoadGraph, projections: EdgeProjection[]): CandidateEdge[] {
   return projections
-    .flatMap((projection) => {
-      const nodeDistanceM = [0, graph.edgeLengthsM[projection.edge]].find(
-        (distanceM) => Math.abs(distanceM - projection.distanceAlongM) <= NODE_TOLERANCE_M,
-      );
-      const toleranceM = nodeDistanceM === undefined ? CANDIDATE_TOLERANCE_M : NODE_TOLERANCE_M;
-      if (projection.offsetM > projections[0].offsetM + toleranceM) return [];
-      return { ...projection, distanceAlongM: nodeDistanceM ?? projection.distanceAlongM };
-    })
+    .flatMap((projection) => rateEdge(graph, projection, projections[0]) ?? [])
+    .sort((left, right) => left.costS - right.costS)
     .slice(0, MAX_CANDIDATE_EDGE_COUNT);
+}
+
+/** Undefined for an edge that is no candidate. */
+function rateEdge(graph: RoadGraph, projection: EdgeProjection, nearest: EdgeProjection): CandidateEdge | undefined {
+  const extraOffsetM = projection.offsetM - nearest.offsetM;
+  const nodeDistanceM = [0, graph.edgeLengthsM[projection.edge]].find(
+    (distanceM) => Math.abs(distanceM - projection.distanceAlongM) <= NODE_TOLERANCE_M,
+  );
+  // An edge whose nearest point is one of its ends only leads away from a nearer edge, so it gets no tolerance.
+  if (nodeDistanceM !== undefined) {
+    return extraOffsetM <= NODE_TOLERANCE_M ? { ...projection, distanceAlongM: nodeDistanceM, costS: 0 } : undefined;
+  }
+  if (extraOffsetM <= CARRIAGEWAY_TOLERANCE_M && areOppositeCarriageways(graph, projection, nearest)) {
+    return { ...projection, costS: CARRIAGEWAY_COST_S_PER_M * extraOffsetM };
+  }
+  if (extraOffsetM > OTHER_ROAD_TOLERANCE_M) return undefined;
+  return { ...projection, costS: OTHER_ROAD_COST_S_PER_M2 * extraOffsetM ** 2 };
+}
+
+function areOppositeCarriageways(graph: RoadGraph, left: EdgeProjection, right: EdgeProjection): boolean {
+  const [leftArcs, rightArcs] = [left, right].map(({ edge }) => listTraversableArcs(graph, edge));
+  if (leftArcs.length > 1 || rightArcs.length > 1) return false;
+  const angleDeg = getTurnAngleDeg(getArcBearingDeg(leftArcs[0], left), getArcBearingDeg(rightArcs[0], right));
+  return (
+    Math.abs(angleDeg) >= MIN_OPPOSITE_ANGLE_DEG && getRoadClass(graph, left.edge) === getRoadClass(graph, right.edge)
+  );
+}
+
+function getArcBearingDeg(arc: number, { bearingDeg }: EdgeProjection): number {
+  return isForwardArc(arc) ? bearingDeg : (bearingDeg + 180) % 360;
 }

@@ -9,6 +9,7 @@ test.each([
   ['3 M 05', 3.05],
   ['4 mètres', 4],
   ['380 cm', 3.8],
+  ['380', 3.8],
   [`11'6"`, 3.5],
   ['14 ft', 4.26],
 ])('reads the length %s as %s m', (text, expectedM) => {
@@ -20,6 +21,8 @@ test.each([
   ['12.0 T', 12],
   ['3t5', 3.5],
   ['7500 kg', 7.5],
+  ['7 500 kg', 7.5],
+  ['3500', 3.5],
   ['7.5 st', 6.8],
   ['10000 lbs', 4.53],
 ])('reads the weight %s as %s t', (text, expectedT) => {

@@ -33,6 +33,18 @@ test('a via 1 m nearer the wrong carriageway makes no loop', async () => {
   expect(route.distanceM).toBeCloseTo(402, 0);
 });
 
+test('a via on a frontage road 15 m from the main road stays on the frontage road', async () => {
+  const gap = ' '.repeat(30);
+  const map = `A   B   ${gap} ${gap}   C   D\n       E${gap}V${gap}F`;
+
+  const route = await planRouteOnMap(
+    { map, ways: { ABCD: {}, BEVFC: { highway: 'residential' } }, gridSizeM: 15 },
+    'AVD',
+  );
+
+  expect(route.path).toBe('ABEVFCD');
+});
+
 test('an end 5 m from a tunnel and 20 m from a street is on the street', async () => {
   const map = `
     A-----------T---------B

@@ -3,6 +3,10 @@ import { parseDecimal } from '@gabarit/core/text/parseDecimal';
 const METERS_PER_FOOT = 0.3048;
 const METERS_PER_INCH = 0.0254;
 
+/** A bare number from these values upwards can only be in centimeters, or in kilograms. */
+const MIN_BARE_CENTIMETERS = 150;
+const MIN_BARE_KILOGRAMS = 1_000;
+
 const METERS_PER_UNIT = new Map([
   ['', 1],
   ['m', 1],
@@ -30,21 +34,22 @@ export function parseLengthM(text: string): number | null {
   const imperial = /^(\d+(?:\.\d+)?) ?(?:'|′|ft) ?(?:(\d+(?:\.\d+)?) ?(?:"|″|''|in)?)?$/i.exec(text.trim());
   const lengthM = imperial
     ? Number(imperial[1]) * METERS_PER_FOOT + Number(imperial[2] ?? 0) * METERS_PER_INCH
-    : parseWithUnit(text, METERS_PER_UNIT);
+    : parseWithUnit(Number(text) >= MIN_BARE_CENTIMETERS ? `${text} cm` : text, METERS_PER_UNIT);
   return roundDown(lengthM);
 }
 
 /** Reads `7.5`, `3t5`, `7500 kg` or `7.5 st`, rounded down to 10 kg. Null unless it is positive. */
 export function parseWeightT(text: string): number | null {
-  return roundDown(parseWithUnit(text, TONNES_PER_UNIT));
+  return roundDown(parseWithUnit(Number(text) >= MIN_BARE_KILOGRAMS ? `${text} kg` : text, TONNES_PER_UNIT));
 }
 
 function parseWithUnit(text: string, factorsByUnit: Map<string, number>): number {
-  // French signs put the unit in place of the decimal separator.
+  // French signs put the unit in place of the decimal separator. In kilograms, a separator groups thousands.
   const normalizedText = text
     .toLowerCase()
     .trim()
-    .replace(/^(\d+) ?([mt]) ?(\d+)$/, '$1.$3$2');
+    .replace(/^(\d+) ?([mt]) ?(\d+)$/, '$1.$3$2')
+    .replace(/^(\d+)[ .,](\d{3} ?(?:kg|lbs?))$/, '$1$2');
   const [, numberText = '', unit = ''] = /^([\d.,]+)\s*(\p{L}*?)s?\.?$/u.exec(normalizedText) ?? [];
   return (parseDecimal(numberText) ?? 0) * (factorsByUnit.get(unit) ?? 0);
 }
