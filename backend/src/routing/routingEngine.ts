@@ -10,7 +10,9 @@ import { packCoordinates } from './packedCoordinates';
 import { startWorkerPool, type WorkerPool } from './workerPool';
 import type { PlannedRoute } from './workerTasks';
 
+const WORKER_URL = new URL('./worker.js', import.meta.url);
 const POLL_INTERVAL_MS = 1_000;
+const TASK_TIMEOUT_MS = 20_000;
 const QUEUE_LENGTH_PER_WORKER = 64;
 /** One core is left to the main thread, which can feed only about this many workers. */
 const MAX_DEFAULT_WORKER_COUNT = 4;
@@ -36,7 +38,13 @@ export async function createRoutingEngine({
   logger,
   workerCount = Math.min(Math.max(availableParallelism() - 1, 1), MAX_DEFAULT_WORKER_COUNT),
 }: RoutingEngineOptions): Promise<RoutingEngine> {
-  const poolOptions = { logger, workerCount, maxQueueLength: workerCount * QUEUE_LENGTH_PER_WORKER };
+  const poolOptions = {
+    logger,
+    workerUrl: WORKER_URL,
+    workerCount,
+    maxQueueLength: workerCount * QUEUE_LENGTH_PER_WORKER,
+    taskTimeoutMs: TASK_TIMEOUT_MS,
+  };
   let pool: WorkerPool | undefined;
   let attemptedVersion: string | null = null;
   let pendingReload = Promise.resolve();

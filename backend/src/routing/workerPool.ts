@@ -4,9 +4,6 @@ import { serializeError, type Logger } from '../config/logger';
 import { ApiError } from '../http/ApiError';
 import type * as tasks from './workerTasks';
 
-/** Includes the time in the queue. A worker that exceeds it is replaced. */
-const TASK_TIMEOUT_MS = 20_000;
-
 type Tasks = typeof tasks;
 
 export interface WorkerPool {
@@ -17,17 +14,20 @@ export interface WorkerPool {
 
 export interface WorkerPoolOptions {
   logger: Logger;
+  workerUrl: URL;
   workerCount: number;
   maxQueueLength: number;
+  /** Includes the time in the queue. A worker that exceeds it is replaced. */
+  taskTimeoutMs: number;
 }
 
 /** The workers share the snapshot's memory. One that crashes fails only its own task, and is replaced. */
 export async function startWorkerPool(
   snapshot: RoutingSnapshot,
-  { logger, workerCount, maxQueueLength }: WorkerPoolOptions,
+  { logger, workerUrl, workerCount, maxQueueLength, taskTimeoutMs }: WorkerPoolOptions,
 ): Promise<WorkerPool> {
   const pool = new Piscina({
-    filename: new URL('./worker.js', import.meta.url).href,
+    filename: workerUrl.href,
     name: 'confirmStart',
     workerData: snapshot,
     execArgv: [],
@@ -50,12 +50,12 @@ export async function startWorkerPool(
           `The routing queue is full (${maxQueueLength} requests). Retry later.`,
         );
       }
-      const signal = AbortSignal.timeout(TASK_TIMEOUT_MS);
+      const signal = AbortSignal.timeout(taskTimeoutMs);
       try {
         return await pool.run(input, { name, signal });
       } catch (error) {
         if (!signal.aborted) throw error;
-        throw new ApiError('SERVICE_UNAVAILABLE', `Routing took more than ${TASK_TIMEOUT_MS} ms`);
+        throw new ApiError('SERVICE_UNAVAILABLE', `Routing took more than ${taskTimeoutMs} ms`);
       }
     },
     close: () => pool.close(),
