@@ -1,7 +1,7 @@
 import { MAX_REPORT_PHOTO_COUNT } from '@gabarit/core/schemas/report';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../../hooks/useServices';
 import { Button } from '../../ui/Button';
 import { IconDisc } from '../../ui/IconDisc';
@@ -54,7 +54,7 @@ export function PhotoSection({
   removePhoto,
 }: DraftPhotos): ReactElement {
   const { t } = useTranslation();
-  const { photos } = useServices().platform;
+  const { photos, deviceControls } = useServices().platform;
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const buttonProps = { variant: 'tinted', size: 'regular', isLoading: isImporting, style: styles.button } as const;
 
@@ -89,7 +89,7 @@ export function PhotoSection({
               variant="floating"
               size="regular"
               label={t('common.openPhoneSettings')}
-              onPress={() => void Linking.openSettings()}
+              onPress={deviceControls.openSettings}
             />
           )}
         </Notice>
