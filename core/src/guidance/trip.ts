@@ -34,6 +34,9 @@ export function createTrip(route: Route, check: RouteCheck | null): Trip | null 
       snappedPoints,
       maneuvers,
       avoidedStructures,
+      warnings: [...route.searchWarnings, ...check.warnings].sort(
+        (left, right) => left.distanceAlongM - right.distanceAlongM,
+      ),
     },
     avoidLocations: route.avoidLocations,
   };
