@@ -50,6 +50,11 @@ function getFirstItem(list: string | undefined): string | undefined {
   return list?.split(/[;,]/)[0];
 }
 
+/** The signs "Toutes directions" and "Autres directions" are read as they are. */
+function describeDestination(destination: string, t: TFunction): string {
+  return /directions$/i.test(destination) ? destination : t('voice.maneuvers.toward', { destination });
+}
+
 export function describeManeuverPrompt(
   { stage, maneuver, chainedManeuver }: ManeuverPrompt,
   distanceM: number,
@@ -62,7 +67,7 @@ export function describeManeuverPrompt(
   const parts = [
     describeInstruction(maneuver, t),
     hasRoad && (getFirstItem(maneuver.roadNumber) ?? maneuver.roadName),
-    destination && t('voice.maneuvers.toward', { destination }),
+    destination && describeDestination(destination, t),
     chainedManeuver && t('voice.maneuvers.then', { instruction: describeInstruction(chainedManeuver, t) }),
   ];
   // The last prompt states its distance too: a convoy that turns one street early cannot back out.

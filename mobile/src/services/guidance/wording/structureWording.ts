@@ -51,7 +51,8 @@ function describeTarget(target: AlertTarget, progressM: number, wording: Wording
   const typeLabel = toInlineLabel(t(`common.structureTypes.${structure.subtype ?? structure.type}`), wording);
   const lengthM = target.exitDistanceAlongM - Math.max(progressM, target.distanceAlongM);
   const parts = [
-    target.isInsideLimit ? t('voice.bridgeOrTunnel') : typeLabel,
+    // The label "height limit" would only repeat the limit that follows it.
+    target.isInsideLimit ? t('voice.bridgeOrTunnel') : structure.subtype !== 'heightLimit' && typeLabel,
     describeLimits(structure, wording),
     lengthM >= MIN_SPOKEN_LENGTH_M && t('voice.overLength', { distance: describeDistance(lengthM, wording) }),
   ];
