@@ -1,10 +1,9 @@
-import { constants } from 'node:zlib';
-import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 import type { Dependencies } from './dependencies';
 import { createEndpoints } from './endpoints';
 import { requireAccess } from './middlewares/authMiddleware';
+import { createCompression } from './middlewares/compressionMiddleware';
 import { createErrorHandler, rejectUnknownPath } from './middlewares/errorMiddleware';
 import { createRequestLogger } from './middlewares/loggingMiddleware';
 import { createRateLimiter } from './middlewares/rateLimitMiddleware';
@@ -19,8 +18,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.set('etag', false);
   app.use(createRequestLogger(logger));
   app.use(helmet());
-  // The default levels take longer on a route's geometry than the search does.
-  app.use(compression({ level: constants.Z_BEST_SPEED, brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } } }));
+  app.use(createCompression());
 
   for (const endpoint of createEndpoints(dependencies)) {
     app[endpoint.method](

@@ -1,0 +1,15 @@
+import { constants } from 'node:zlib';
+import compression from 'compression';
+import type { RequestHandler } from 'express';
+
+/** Holds a compressed route, which then needs one trip to the thread pool. */
+const CHUNK_SIZE_BYTES = 131_072;
+
+/** Uses the fastest levels: the default ones take longer on a route's geometry than the search does. */
+export function createCompression(): RequestHandler {
+  return compression({
+    level: constants.Z_BEST_SPEED,
+    chunkSize: CHUNK_SIZE_BYTES,
+    brotli: { chunkSize: CHUNK_SIZE_BYTES, params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+  });
+}
