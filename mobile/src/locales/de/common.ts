@@ -55,7 +55,7 @@ export const common: typeof englishMessages = {
   reportTypes: {
     roadworks: 'Baustelle',
     obstacle: 'Hindernis',
-    pavement: 'Fahrbahnschaden',
-    structure_damage: 'Bauwerksschaden',
+    pavement: 'Beschädigte Fahrbahn',
+    structure_damage: 'Beschädigtes Bauwerk',
   },
 };
