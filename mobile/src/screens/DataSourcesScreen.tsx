@@ -1,6 +1,42 @@
+import { DATA_PROVIDERS } from '@gabarit/core/schemas/dataSource';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DataSourceCard } from '../components/settings/DataSourceCard';
+import { Button } from '../components/ui/Button';
+import { LoadingState } from '../components/ui/LoadingState';
+import { Notice } from '../components/ui/Notice';
 import { Screen } from '../components/ui/Screen';
+import { SectionCard } from '../components/ui/SectionCard';
+import { useDatasets } from '../hooks/account/useDatasets';
+import type { ScreenProps } from '../navigators/screenParams';
 
-export function DataSourcesScreen(): ReactElement {
-  return <Screen title="DataSources" />;
+export function DataSourcesScreen({ navigation }: ScreenProps<'DataSources'>): ReactElement {
+  const { t } = useTranslation();
+  const { data: datasets, isPending, isLoadingError, refetch } = useDatasets();
+
+  return (
+    <Screen title={t('settings.sources.title')} onBack={navigation.goBack}>
+      {isPending ? (
+        <LoadingState />
+      ) : (
+        <>
+          {isLoadingError && (
+            <Notice tone="neutral" icon="cloud-offline" message={t('settings.sources.datesUnavailable')}>
+              <Button variant="text" size="regular" label={t('common.retry')} onPress={refetch} />
+            </Notice>
+          )}
+          {DATA_PROVIDERS.map((provider) => (
+            <DataSourceCard key={provider} provider={provider} datasets={datasets} />
+          ))}
+          <SectionCard
+            icon="people"
+            tone="accent"
+            title={t('settings.sources.community.title')}
+            subtitle={t('settings.sources.community.content')}
+          />
+          <Notice tone="neutral" message={t('account.disclaimer.independence.text')} />
+        </>
+      )}
+    </Screen>
+  );
 }

@@ -1,6 +1,20 @@
+import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
-import { Screen } from '../components/ui/Screen';
+import { DisclaimerStep } from '../components/account/DisclaimerStep';
+import { ProfileStep } from '../components/account/ProfileStep';
+import { STEP_OPTIONS } from '../navigators/stepOptions';
+
+const Steps = createStackNavigator<{ Profile: undefined; Acceptance: { alias: string } }>();
 
 export function OnboardingScreen(): ReactElement {
-  return <Screen title="Onboarding" />;
+  return (
+    <Steps.Navigator screenOptions={STEP_OPTIONS}>
+      <Steps.Screen name="Profile">
+        {({ navigation }) => <ProfileStep onContinue={(alias) => navigation.navigate('Acceptance', { alias })} />}
+      </Steps.Screen>
+      <Steps.Screen name="Acceptance">
+        {({ navigation, route }) => <DisclaimerStep alias={route.params.alias} onBack={navigation.goBack} />}
+      </Steps.Screen>
+    </Steps.Navigator>
+  );
 }

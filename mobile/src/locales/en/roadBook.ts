@@ -1,1 +1,31 @@
-export const roadBook = {};
+export const roadBook = {
+  title: 'Road book',
+  departure: 'Departure: {{date}}',
+  noConvoy: 'No convoy was entered, so no limit was compared with it.',
+  noneKnown: 'None in the data for this route.',
+  sections: {
+    points: 'Route points',
+    conflicts: 'Conflicts and tight margins',
+    warnings: 'Warnings and reports',
+    unknownClearances: 'Clearances to measure',
+    levelCrossings: 'Level crossings',
+    otherStructures: 'Other structures',
+    teSections: 'TE sections',
+    turns: 'Turn by turn',
+  },
+  columns: {
+    prescriptions: 'Prescriptions',
+    km: 'km',
+    point: 'Point',
+    structure: 'Structure',
+    limits: 'Limits',
+    coordinates: 'Latitude, longitude',
+    measuredHeight: 'Measured height',
+    description: 'Description',
+    road: 'Road',
+    network: 'Network',
+    instruction: 'Instruction',
+    nextDistance: 'Then drive',
+  },
+  lastJunction: 'Last turn-off: {{position}}',
+};

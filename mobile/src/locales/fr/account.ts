@@ -1,3 +1,110 @@
 import type { account as englishMessages } from '../en/account';
 
-export const account: typeof englishMessages = {};
+export const account: typeof englishMessages = {
+  appName: 'Gabarit',
+  tagline: 'Itinéraires et gabarits pour convois exceptionnels',
+  title: 'Compte et sécurité',
+  createdOn: 'Compte créé le {{date}}',
+  retryLater: 'Trop de tentatives. Réessayez dans {{duration}}.',
+  signIn: {
+    sendCode: 'Recevoir un code',
+    submit: 'Se connecter',
+    usePassword: 'Utiliser un mot de passe',
+    useCode: 'Utiliser un code par e-mail',
+    newAccountHint: 'Nouveau sur Gabarit\u00A0? Votre premier code crée votre compte.',
+    renewalHint:
+      'Reconnectez-vous pour synchroniser. Vos itinéraires et vos envois en attente sont toujours sur ce téléphone.',
+    resetHint: 'Un code envoyé à cette adresse vous permet de choisir un nouveau mot de passe.',
+  },
+  email: {
+    label: 'Adresse e-mail',
+    example: 'nom@entreprise.fr',
+    invalid: 'Saisissez une adresse e-mail complète.',
+  },
+  code: {
+    title: 'Consultez vos e-mails',
+    sentTo: 'Nous avons envoyé un code à {{email}}',
+    label: 'Code à {{length}} chiffres',
+    incomplete: 'Saisissez tous les chiffres du code.',
+    hint: 'Le code est valable {{minutes}} minutes. Rien reçu\u00A0? Vérifiez vos courriers indésirables.',
+    resend: 'Renvoyer un code',
+    resendIn: 'Nouveau code possible dans {{seconds}} s',
+    resent: 'Nouveau code envoyé',
+  },
+  password: {
+    label: 'Mot de passe',
+    current: 'Mot de passe actuel',
+    new: 'Nouveau mot de passe',
+    show: 'Afficher le mot de passe',
+    hide: 'Masquer le mot de passe',
+    missing: 'Saisissez votre mot de passe.',
+    minLength: '{{min}} caractères au minimum.',
+    tooLong: '{{max}} caractères au maximum, moins avec des accents ou des émojis.',
+    forgotten: 'Mot de passe oublié\u00A0?',
+    create: 'Définir un mot de passe',
+    change: 'Changer de mot de passe',
+    purpose: 'Pour vous connecter sans attendre de code',
+    endsOtherSessions: 'Vos autres téléphones devront se reconnecter.',
+    save: 'Enregistrer',
+    saved: 'Mot de passe enregistré',
+  },
+  alias: {
+    label: 'Pseudo',
+    hint: 'Affiché sur vos signalements et itinéraires partagés. Votre adresse e-mail reste privée.',
+    invalid: 'Utilisez de {{min}} à {{max}} caractères courants.',
+    reserved: 'Ce pseudo est réservé. Choisissez-en un autre.',
+    change: 'Changer de pseudo',
+  },
+  onboarding: {
+    welcome: 'Bienvenue sur Gabarit',
+    step: 'Étape {{number}} sur {{total}}',
+    profile: 'Votre profil',
+    changeAddress: 'Utiliser une autre adresse',
+    continue: 'Continuer',
+    finish: 'Ouvrir la carte',
+  },
+  disclaimer: {
+    title: 'Avertissement',
+    accept: 'J’ai lu et j’accepte',
+    acceptedOn: 'Accepté le {{date}}',
+    privateAid: {
+      title: 'Une aide privée, sans valeur légale',
+      text: 'Gabarit ne remplace ni votre autorisation de transport exceptionnel ni les arrêtés. Ces textes et la signalisation priment.',
+    },
+    judgment: {
+      title: 'Votre jugement d’abord',
+      text: 'Vous restez responsable de la reconnaissance de l’itinéraire et de chaque franchissement. Ne manipulez pas le téléphone en conduisant.',
+    },
+    data: {
+      title: 'Les données peuvent être fausses ou incomplètes',
+      text: 'Un itinéraire sans conflit connu peut rester infranchissable. En cas de doute, mesurez le gabarit.',
+    },
+    independence: {
+      title: 'Une application indépendante',
+      text: 'Gabarit réutilise des données publiques et ne dépend d’aucun organisme de l’État.',
+    },
+  },
+  signOut: {
+    action: 'Se déconnecter',
+    title: 'Se déconnecter\u00A0?',
+    message:
+      'Vos données seront effacées de ce téléphone. Les itinéraires synchronisés reviendront à votre prochaine connexion.',
+    unsentItems_one: '{{count}} élément n’a pas été envoyé et sera perdu.',
+    unsentItems_other: '{{count}} éléments n’ont pas été envoyés et seront perdus.',
+    savedConvoys_one: '{{count}} convoi enregistré n’existe que sur ce téléphone et sera supprimé.',
+    savedConvoys_other: '{{count}} convois enregistrés n’existent que sur ce téléphone et seront supprimés.',
+    review: 'Voir les éléments',
+    confirmAnyway: 'Se déconnecter quand même',
+  },
+  deletion: {
+    action: 'Supprimer mon compte',
+    title: 'Supprimer votre compte\u00A0?',
+    removed:
+      'Vos itinéraires, vos codes de partage et votre accès Pro seront supprimés, et tous vos téléphones déconnectés.',
+    kept: 'Vos signalements, votes et passages restent visibles des autres conducteurs, sans lien avec vous.',
+    subscription: 'Cela ne résilie pas un abonnement. Résiliez-le dans votre boutique d’applications.',
+    acknowledge: 'Je comprends que c’est définitif',
+    confirm: 'Supprimer définitivement',
+    done: 'Votre compte a été supprimé',
+  },
+};

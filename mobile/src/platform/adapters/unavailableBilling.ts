@@ -1,5 +1,10 @@
 import type { Billing } from '../billing';
 
+/** For a build without a billing library. Nothing is on sale, so nothing is locked. */
 export function createUnavailableBilling(): Billing {
-  return {};
+  return {
+    listProducts: async () => [],
+    purchase: (productId) => Promise.reject(new Error(`Product "${productId}" is not on sale`)),
+    restore: async () => [],
+  };
 }

@@ -1,3 +1,5 @@
 export function createFakeDocuments() {
-  return {};
+  const sharedFiles = [];
+  const recordFile = async (path, content) => void sharedFiles.push({ path, content });
+  return { sharedFiles, sharePdf: recordFile, shareGpx: recordFile };
 }
