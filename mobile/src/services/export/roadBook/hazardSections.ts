@@ -7,7 +7,14 @@ import { getStructureTitle, getStructureTypeLabel } from '../../../components/st
 import type { ExportContext } from '../exportContext';
 import { describeLimit, describeLimits } from '../exportWording';
 import { markup, type Markup, type MarkupValue } from '../markup';
-import { formatKm, formatPrescriptionNumbers, renderTableSection, renderTitledText, type TableRow } from './layout';
+import {
+  formatKm,
+  formatPrescriptionNumbers,
+  renderSection,
+  renderTableSection,
+  renderTitledText,
+  type TableRow,
+} from './layout';
 
 /** A shorter limit reads as a point. */
 const MIN_PRINTED_LENGTH_M = 200;
@@ -57,8 +64,11 @@ function buildLimitRow(structure: RouteStructure, context: ExportContext): Table
 }
 
 export function renderConflicts(context: ExportContext): Markup {
-  const rows = context.check.structures.filter(isConflict).map((structure) => buildLimitRow(structure, context));
-  return renderTableSection(context.t('roadBook.sections.conflicts'), rows, context);
+  const { check, t } = context;
+  const title = t('roadBook.sections.conflicts');
+  if (!check.convoy) return renderSection(title, t('roadBook.noConvoy'));
+  const rows = check.structures.filter(isConflict).map((structure) => buildLimitRow(structure, context));
+  return renderTableSection(title, rows, context);
 }
 
 /** Each row has an empty box, to fill in during the route survey. */

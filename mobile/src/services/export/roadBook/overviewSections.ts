@@ -18,8 +18,8 @@ export function renderHeader({ route, check, t, formatter }: ExportContext): Mar
   return markup`<header><b>${t('account.appName')}</b> · ${t('roadBook.title')}<h1>${route.name}</h1>${details}</header>`;
 }
 
-export function renderConvoy({ check: { convoy }, t, formatter }: ExportContext): Markup {
-  if (!convoy) return markup`<p>${t('roadBook.noConvoy')}</p>`;
+export function renderConvoy({ check: { convoy }, t, formatter }: ExportContext): Markup | null {
+  if (!convoy) return null;
   const figures = [
     ['lengthM', formatter.formatDimension('length', convoy.lengthM)],
     ['widthM', formatter.formatDimension('width', convoy.widthM)],
