@@ -7,7 +7,7 @@ import { LoadingState } from '../components/ui/LoadingState';
 import { Notice } from '../components/ui/Notice';
 import { Screen } from '../components/ui/Screen';
 import { SectionCard } from '../components/ui/SectionCard';
-import { useDatasets } from '../hooks/account/useDatasets';
+import { useDatasets } from '../hooks/useDatasets';
 import type { ScreenProps } from '../navigators/screenParams';
 
 export function DataSourcesScreen({ navigation }: ScreenProps<'DataSources'>): ReactElement {

@@ -1,4 +1,3 @@
-import { routeContentSchema } from '@gabarit/core/schemas/route';
 import { LANGUAGES } from '@gabarit/core/schemas/user';
 import { buildReport, buildRoutePlan, buildRouteStructure } from '@gabarit/core/testing/builders';
 import { buildRouteContent } from '@gabarit/core/testing/routeBuilders';
@@ -49,7 +48,7 @@ async function exportFile(format, { plan: planOverrides = FULL_PLAN, route: rout
   const { platform, account } = await launchSignedInServices();
   await account.settings.saveState({ language });
   const plan = buildRoutePlan(planOverrides);
-  const route = routeContentSchema.parse(buildRouteContent(routeFields, plan));
+  const route = buildRouteContent(routeFields, plan);
   await exportRoute(account, { route, geometry: plan.geometry, check: plan }, format);
   return { ...platform.documents.sharedFiles[0], account };
 }

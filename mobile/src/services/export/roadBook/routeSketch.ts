@@ -1,7 +1,7 @@
 import { getBoundingBox } from '@gabarit/core/geometry/boundingBox';
 import { getPositionAlong, measureLine, type MeasuredLine } from '@gabarit/core/geometry/measuredLine';
 import { toPosition } from '@gabarit/core/geometry/position';
-import { getFittingZoom, projectPosition, type Pixel } from '@gabarit/core/map/mercator';
+import { getFittingZoom, projectPosition } from '@gabarit/core/map/mercator';
 import type { Position } from '@gabarit/core/schemas/geometry';
 import { LIGHT_THEME } from '../../../constants/theme';
 import type { ExportContext } from '../exportContext';
@@ -20,6 +20,7 @@ const MAX_DISTANCE_MARK_COUNT = 8;
 const { colors, tones, map } = LIGHT_THEME;
 const POINT_COLORS = { start: tones.success.solid, via: tones.brand.solid, end: tones.neutral.solid };
 
+type Pixel = [x: number, y: number];
 type Projection = (position: Position) => Pixel;
 
 /** North up, with the line centered in the sketch. */
