@@ -11,6 +11,6 @@ export interface Billing {
   listProducts(): Promise<Product[]>;
   /** Resolves to null when the user cancels, and rejects when the payment fails. */
   purchase(productId: ProProductId): Promise<Receipt | null>;
-  /** The receipts of the store account's earlier purchases. */
+  /** The current receipts of the store account. It must show no prompt, because it also runs when Pro expires. */
   restore(): Promise<Receipt[]>;
 }

@@ -121,6 +121,18 @@ describe('Pro', () => {
     await waitFor(() => expect(hasPro(account)).toBe(true));
   });
 
+  test('continues by itself when the app store has renewed it', async () => {
+    const { platform, services } = await launchWithPro(-1);
+    services.closeAccount();
+    platform.billing.restore = async () => [TEST_RECEIPT];
+    platform.fakeApi.setHandler('GET /entitlements', () => ({ entitlements: [] }));
+    platform.fakeApi.setHandler('POST /entitlements/verify', () => buildProEntitlements());
+
+    const { account } = await launchServices(platform);
+
+    await waitFor(() => expect(hasPro(account)).toBe(true));
+  });
+
   test('queues no receipt that the server has refused', async () => {
     const { platform, account } = await launchSignedInServices();
     platform.fakeApi.setHandler('POST /entitlements/verify', () => Promise.reject(createApiError('INVALID_RECEIPT')));
@@ -136,8 +148,9 @@ describe('Pro', () => {
     platform.fakeApi.setHandler('POST /entitlements/verify', ({ body }) =>
       body.signedTransaction === 'refused' ? Promise.reject(createApiError('INVALID_RECEIPT')) : buildProEntitlements(),
     );
+    platform.billing.restore = async () => [refusedReceipt, TEST_RECEIPT];
 
-    await Promise.allSettled([account.entitlements.restoreReceipts([refusedReceipt, TEST_RECEIPT])]);
+    await Promise.allSettled([account.entitlements.restorePurchases()]);
 
     expect(hasPro(account)).toBe(true);
   });

@@ -30,9 +30,7 @@ export function usePurchases(): Purchases {
       if (receipt) await entitlements.redeemReceipt(receipt);
     },
   });
-  const restore = useMutation({
-    mutationFn: async () => entitlements.restoreReceipts(await platform.billing.restore()),
-  });
+  const restore = useMutation({ mutationFn: entitlements.restorePurchases });
 
   function getNotice(): Purchases['notice'] {
     const error = purchase.error ?? restore.error;

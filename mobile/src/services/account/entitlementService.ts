@@ -15,8 +15,8 @@ export interface EntitlementService {
   store: ReadonlyStore<EntitlementList>;
   /** Rejects when the server refuses the receipt. One that cannot reach the server is queued, since it is paid for. */
   redeemReceipt(receipt: Receipt): Promise<void>;
-  /** Verifies every receipt, then rejects with the first failure, if any. */
-  restoreReceipts(receipts: Receipt[]): Promise<void>;
+  /** Verifies every receipt that the app store holds, then rejects with the first failure, if any. */
+  restorePurchases(): Promise<void>;
 }
 
 function isReceiptRefusal(error: unknown): boolean {
@@ -24,7 +24,7 @@ function isReceiptRefusal(error: unknown): boolean {
 }
 
 export async function createEntitlementService(context: AccountContext): Promise<EntitlementService> {
-  const { api, i18n, pendingOps, storage } = context;
+  const { api, i18n, pendingOps, platform, storage } = context;
   const store = createPersistedStore(storage.keyValues, FORMAT, { entitlements: [] });
   await store.loadState();
   const runSerially = createSerialExecutor();
@@ -38,11 +38,25 @@ export async function createEntitlementService(context: AccountContext): Promise
     return storeEntitlements(() => api.post('/entitlements/verify', receipt));
   }
 
+  async function restorePurchases(): Promise<void> {
+    const receipts = await platform.billing.restore();
+    const results = await Promise.allSettled(receipts.map(verifyReceipt));
+    const failure = results.find((result) => result.status === 'rejected');
+    if (failure) throw failure.reason;
+  }
+
+  async function refreshEntitlements(): Promise<void> {
+    const hadEntitlement = store.getState().entitlements.length > 0;
+    await storeEntitlements(() => api.get('/entitlements'));
+    // The server learns of a renewal only from its receipt.
+    if (hadEntitlement && store.getState().entitlements.length === 0) await restorePurchases();
+  }
+
   pendingOps.registerHandler<Receipt>(RECEIPT_OPERATION_KIND, {
     sendPayload: verifyReceipt,
     describePayload: () => ({ title: i18n.t('store.queuedPurchase') }),
   });
-  scheduleRefresh(context, () => storeEntitlements(() => api.get('/entitlements')));
+  scheduleRefresh(context, refreshEntitlements);
 
   return {
     store,
@@ -54,10 +68,6 @@ export async function createEntitlementService(context: AccountContext): Promise
         await pendingOps.enqueueOperation({ id: randomUUID(), kind: RECEIPT_OPERATION_KIND, payload: receipt });
       }
     },
-    async restoreReceipts(receipts) {
-      const results = await Promise.allSettled(receipts.map(verifyReceipt));
-      const failure = results.find((result) => result.status === 'rejected');
-      if (failure) throw failure.reason;
-    },
+    restorePurchases,
   };
 }
