@@ -32,7 +32,7 @@ export interface RoutePointer {
 
 export function createDetour(plannedRoute: PlannedRoute, candidate: RejoinCandidate, leftAtM: number | null): Detour {
   const lengthM = measureDetourLengthM(plannedRoute.line, candidate.plan);
-  return { plan: splicePlan(plannedRoute, candidate), lengthM, leftAtM };
+  return { plan: splicePlan(plannedRoute, candidate, lengthM), lengthM, leftAtM };
 }
 
 /** The last known distance along the planned route. `state` refers to the detour's plan, if there is one. */

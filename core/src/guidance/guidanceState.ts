@@ -17,7 +17,7 @@ export const guidanceStateSchema = z.object({
   /** The last position matched onto the route, and its time. */
   distanceAlongM: z.number(),
   matchedAtMs: z.number().nullable(),
-  /** Never decreases while on the route, so that jitter cannot repeat a cue. */
+  /** The furthest confirmed position. Cues follow it, so that jitter cannot repeat one. */
   furthestDistanceAlongM: z.number(),
   /** The stretch that the vehicle is known to have driven without interruption. */
   drivenStretch: z.object({ startM: z.number(), endM: z.number() }),
@@ -45,3 +45,7 @@ export const INITIAL_GUIDANCE_STATE: GuidanceState = {
   lastRedAlertAtMs: null,
   silencedTargetKeys: [],
 };
+
+export function isPositionConfirmed({ distanceAlongM, furthestDistanceAlongM }: GuidanceState): boolean {
+  return distanceAlongM <= furthestDistanceAlongM;
+}

@@ -13,11 +13,12 @@ const OFF_ROUTE_DISTANCE_M = 50;
 const REJOIN_DISTANCE_M = 30;
 const MAX_REJOIN_HEADING_ERROR_DEG = 50;
 
-const MAX_SPEED_MPS = 40;
+export const MAX_SPEED_MPS = 40;
 const PROGRESS_TOLERANCE_M = 250;
 
-/** Backing up this far is a maneuver. Farther, the vehicle is driving the route the wrong way. */
+/** Backing up is a maneuver. Farther and faster than this, the vehicle is driving the route the wrong way. */
 export const MAX_REVERSE_DISTANCE_M = 100;
+const MAX_REVERSE_SPEED_MPS = 4;
 const MIN_REVERSE_HEADING_ERROR_DEG = 120;
 
 /** A trip that begins this near the start begins on the first stretch, even if the route also ends there. */
@@ -52,6 +53,7 @@ function listReachableCandidates(line: IndexedLine, state: GuidanceState, fix: L
   const reachM = PROGRESS_TOLERANCE_M + elapsedTimeS * MAX_SPEED_MPS;
   return findProjections(line, toPosition(fix), radiusM).filter((candidate) => {
     const isWrongWay =
+      state.motion.speedMps > MAX_REVERSE_SPEED_MPS &&
       candidate.distanceAlongM < state.furthestDistanceAlongM - MAX_REVERSE_DISTANCE_M &&
       getHeadingErrorDeg(line, state, candidate) >= MIN_REVERSE_HEADING_ERROR_DEG;
     return !isWrongWay && Math.abs(candidate.distanceAlongM - state.distanceAlongM) <= reachM;

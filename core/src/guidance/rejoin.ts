@@ -13,6 +13,9 @@ import type { GuidanceState } from './guidanceState';
 const REJOIN_LEADS_M = [400, 3_000, 20_000];
 const NEARBY_ROUTE_RADIUS_M = 2_000;
 
+/** Just past the start, where the route has a direction. */
+const START_TARGET_M = 10;
+
 const MIN_MOVING_SPEED_MPS = 0.6;
 const REROUTE_INTERVAL_MS = 15_000;
 
@@ -58,6 +61,7 @@ export function findReturnDistanceAlongM(route: PlannedRoute, leftAtM: number | 
 /** The distances along the planned route to which a rejoin route is requested. */
 export function listRejoinTargetsM(route: PlannedRoute, leftAtM: number | null, location: LatLng): number[] {
   const returnM = findReturnDistanceAlongM(route, leftAtM, toPosition(location));
+  if (leftAtM === null && returnM === 0) return [Math.min(START_TARGET_M, route.line.lengthM)];
   const limitM = getNextPointDistanceAlongM(route, leftAtM ?? returnM);
   return [...new Set(REJOIN_LEADS_M.map((leadM) => Math.min(returnM + leadM, limitM)))];
 }

@@ -15,6 +15,8 @@ interface Joint {
   plannedM: number;
   /** Converts a distance along the planned route into one along the spliced route. */
   shiftM: number;
+  /** From this distance along the spliced route, it runs on the planned line. */
+  detourLengthM: number;
 }
 
 function shiftRemainingEntries<Entry extends { distanceAlongM: number; exitDistanceAlongM?: number }>(
@@ -36,7 +38,7 @@ function spliceStructures(
   plannedStructures: RouteStructure[],
   joint: Joint,
 ): RouteStructure[] {
-  const { plannedM, shiftM } = joint;
+  const { plannedM, shiftM, detourLengthM } = joint;
   const structures = rejoinStructures.map((structure) => ({ ...structure }));
   const openPasses = structures.filter((pass) => pass.exitDistanceAlongM >= plannedM + shiftM - JOINT_TOLERANCE_M);
   for (const structure of shiftRemainingEntries(plannedStructures, joint)) {
@@ -49,7 +51,8 @@ function spliceStructures(
       openPass.exitDistanceAlongM = structure.exitDistanceAlongM;
       openPass.overheadDistancesAlongM = [...openPass.overheadDistancesAlongM, ...overheadDistancesAlongM];
     } else {
-      const lastJunctionDistanceAlongM = junctionM !== null && junctionM >= plannedM ? junctionM + shiftM : null;
+      const lastJunctionDistanceAlongM =
+        junctionM !== null && junctionM + shiftM >= detourLengthM ? junctionM + shiftM : null;
       structures.push({ ...structure, overheadDistancesAlongM, lastJunctionDistanceAlongM });
     }
   }
@@ -73,11 +76,13 @@ function spliceManeuvers(rejoinPlan: RoutePlan, plan: RoutePlan, joint: Joint, d
 export function splicePlan(
   { plan, line }: PlannedRoute,
   { plan: rejoinPlan, targetDistanceAlongM }: RejoinCandidate,
+  detourLengthM: number,
 ): RoutePlan {
   const rejoinCoordinates = rejoinPlan.geometry.coordinates;
   const joint = {
     plannedM: targetDistanceAlongM,
     shiftM: measureLine(rejoinCoordinates).lengthM - targetDistanceAlongM,
+    detourLengthM,
   };
   const durationS = rejoinPlan.durationS + getRemainingDurationS(plan, targetDistanceAlongM);
   const prescriptions = [...rejoinPlan.prescriptions, ...plan.prescriptions];

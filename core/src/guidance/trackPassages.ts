@@ -1,12 +1,12 @@
 import type { LocationFix } from '../schemas/locationFix';
 import type { GuidanceUpdate, StructurePassed } from './guidanceEvent';
 import type { GuidanceRoute } from './guidanceRoute';
-import type { GuidanceState } from './guidanceState';
+import { isPositionConfirmed, type GuidanceState } from './guidanceState';
 import { isWeakFix } from './matchFix';
 import type { Stretch } from './stretch';
 
 /** A convoy that stops in front of a bridge must not be logged through it by GPS noise. */
-const PASSED_MARGIN_M = 40;
+const PASSED_MARGIN_M = 60;
 
 /** Over a longer distance without a fix, outside tunnels, the vehicle may have taken another road. */
 const MAX_UNOBSERVED_DISTANCE_M = 1_500;
@@ -21,7 +21,8 @@ function getOpenAirLengthM(tunnels: Stretch[], startM: number, endM: number): nu
 export function trackPassages(route: GuidanceRoute, state: GuidanceState, fix: LocationFix): GuidanceUpdate {
   const { startM, endM: previousEndM } = state.drivenStretch;
   const endM = state.distanceAlongM - (state.status === 'arrived' ? 0 : PASSED_MARGIN_M);
-  if (state.matchedAtMs !== fix.timestampMs || isWeakFix(fix) || endM <= previousEndM) return { state, events: [] };
+  const isReliable = state.matchedAtMs === fix.timestampMs && !isWeakFix(fix) && isPositionConfirmed(state);
+  if (!isReliable || endM <= previousEndM) return { state, events: [] };
   if (getOpenAirLengthM(route.tunnels, previousEndM, endM) > MAX_UNOBSERVED_DISTANCE_M) {
     return { state: { ...state, drivenStretch: { startM: endM, endM } }, events: [] };
   }

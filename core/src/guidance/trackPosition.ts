@@ -1,14 +1,16 @@
 import type { LocationFix } from '../schemas/locationFix';
 import type { GuidanceUpdate } from './guidanceEvent';
 import type { GuidanceRoute } from './guidanceRoute';
-import type { GuidanceState } from './guidanceState';
-import { isWeakFix, matchFix, MAX_REVERSE_DISTANCE_M } from './matchFix';
+import { isPositionConfirmed, type GuidanceState } from './guidanceState';
+import { isWeakFix, matchFix, MAX_REVERSE_DISTANCE_M, MAX_SPEED_MPS } from './matchFix';
 
 /** The fix counts keep two stray fixes, one at each end of a tunnel, from changing the status. */
 const OFF_ROUTE_CONFIRMATION = { durationMs: 10_000, fixCount: 3 };
 const REJOIN_CONFIRMATION = { durationMs: 2_000, fixCount: 2 };
 
-const ARRIVAL_DISTANCE_M = 30;
+/** Within this distance of an end of the route, the vehicle is at that end. */
+const END_TOLERANCE_M = 30;
+const JITTER_M = 15;
 
 /** Counts a fix that contradicts the status, and applies the transition once enough of them agree. */
 function confirmTransition(
@@ -38,20 +40,28 @@ export function joinRoute(state: GuidanceState, distanceAlongM: number, timestam
   };
 }
 
+/** A leap that no vehicle could make may be a reflected signal. It counts once the next fix agrees. */
+function isUnconfirmedLeap(state: GuidanceState, fix: LocationFix, distanceAlongM: number): boolean {
+  const elapsedTimeS = (fix.timestampMs - (state.matchedAtMs ?? -Infinity)) / 1_000;
+  const maxAdvanceM = JITTER_M + elapsedTimeS * Math.max(MAX_SPEED_MPS, fix.speedMps ?? 0);
+  return distanceAlongM - state.distanceAlongM > maxAdvanceM && isPositionConfirmed(state);
+}
+
 function followRoute(
   route: GuidanceRoute,
   state: GuidanceState,
   fix: LocationFix,
   distanceAlongM: number,
 ): GuidanceUpdate {
-  const hasArrived = !isWeakFix(fix) && route.line.lengthM - distanceAlongM <= ARRIVAL_DISTANCE_M;
+  const isLeap = isUnconfirmedLeap(state, fix, distanceAlongM);
+  const hasArrived = !isLeap && !isWeakFix(fix) && route.line.lengthM - distanceAlongM <= END_TOLERANCE_M;
   return {
     state: {
       ...state,
       status: hasArrived ? 'arrived' : 'onRoute',
       distanceAlongM,
       matchedAtMs: fix.timestampMs,
-      furthestDistanceAlongM: Math.max(state.furthestDistanceAlongM, distanceAlongM),
+      furthestDistanceAlongM: Math.max(state.furthestDistanceAlongM, isLeap ? 0 : distanceAlongM),
       pendingTransition: null,
     },
     events: hasArrived ? [{ type: 'arrival' }] : [],
@@ -72,7 +82,11 @@ export function trackPosition(route: GuidanceRoute, state: GuidanceState, fix: L
   }
   if (state.status === 'onRoute') return followRoute(route, state, fix, match.distanceAlongM);
 
-  const joinedState = joinRoute(state, match.distanceAlongM, fix.timestampMs);
+  const joinedState = joinRoute(
+    state,
+    match.distanceAlongM <= END_TOLERANCE_M ? 0 : match.distanceAlongM,
+    fix.timestampMs,
+  );
   if (state.status === 'locating') return { state: joinedState, events: [] };
   const skippedDistanceM = state.matchedAtMs === null ? 0 : Math.max(0, match.distanceAlongM - state.distanceAlongM);
   return confirmTransition(state, fix, REJOIN_CONFIRMATION, {

@@ -3,7 +3,7 @@ import type { LocationFix } from '../schemas/locationFix';
 import { announceCues } from './announceCues';
 import type { GuidanceEvent, GuidanceUpdate } from './guidanceEvent';
 import type { GuidanceRoute } from './guidanceRoute';
-import type { GuidanceState } from './guidanceState';
+import { isPositionConfirmed, type GuidanceState } from './guidanceState';
 import { isWeakFix } from './matchFix';
 import { estimateMotion } from './motion';
 import { trackPassages } from './trackPassages';
@@ -51,7 +51,7 @@ function applyFix(route: GuidanceRoute, state: GuidanceState, fix: LocationFix):
 
 /**
  * Applies a batch of fixes. Every fix moves the position, but only the last one announces, so that a late batch gives
- * one alert with the true distance. An empty batch announces what a changed `route` has made due.
+ * one alert with the true distance.
  */
 export function updateGuidanceState(
   route: GuidanceRoute,
@@ -65,7 +65,7 @@ export function updateGuidanceState(
     state = update.state;
     events.push(...update.events);
   }
-  if (state.status !== 'onRoute' || !state.lastFix) return { state, events };
+  if (state.status !== 'onRoute' || !state.lastFix || !isPositionConfirmed(state)) return { state, events };
   const announcements = announceCues(route, state, state.lastFix.timestampMs);
   return { state: announcements.state, events: [...events, ...announcements.events] };
 }

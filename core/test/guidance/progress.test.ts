@@ -99,6 +99,15 @@ describe('poor reception', () => {
     expect(drive.events).toMatchObject([{ type: 'weakSignal' }]);
   });
 
+  test('one stray fix 120 m ahead of a stopped convoy is no deviation', () => {
+    const drive = startDrive().followRoute({ toM: 500, ...POSITION_ONLY });
+
+    drive.deliverBatch([drive.buildFix(buildPosition(620), POSITION_ONLY)]);
+    drive.deliverEach(drive.buildStationaryFixes(buildPosition(500), 30, POSITION_ONLY));
+
+    expect(drive.listEvents('offRoute')).toEqual([]);
+  });
+
   test('a fix delivered late does not move the position back', () => {
     const drive = startDrive();
     const lateFix = drive.buildFix(buildPosition(0));
@@ -168,6 +177,14 @@ describe('leaving the route', () => {
     drive.followPath([buildPosition(900), buildPosition(500)]);
 
     expect(drive.state.status).toBe('offRoute');
+  });
+
+  test('backing up 300 m at walking pace is no deviation', () => {
+    const drive = startDrive().followRoute({ toM: 900 });
+
+    drive.followPath([buildPosition(900), buildPosition(600)], { stepM: 2 });
+
+    expect(drive.listEvents('offRoute')).toEqual([]);
   });
 
   test('parking beyond the destination is an arrival and no deviation', () => {
