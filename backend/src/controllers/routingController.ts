@@ -24,6 +24,7 @@ export function createRoutingEndpoints({ database, routingEngine }: Dependencies
 }
 
 /** Adds the geometry, which a worker has already serialized, as the last property. */
-function serializePlan(plan: Omit<RoutePlan, 'geometry'>, geometryJson: string): string {
-  return `${JSON.stringify(plan).slice(0, -1)},"geometry":${geometryJson}}`;
+function serializePlan(plan: Omit<RoutePlan, 'geometry'>, geometryJson: Uint8Array): Buffer {
+  const openObject = JSON.stringify(plan).slice(0, -1);
+  return Buffer.concat([Buffer.from(openObject), Buffer.from(',"geometry":'), geometryJson, Buffer.from('}')]);
 }

@@ -4,6 +4,9 @@ import { serializeError, type Logger } from '../config/logger';
 import { ApiError } from '../http/ApiError';
 import type * as tasks from './workerTasks';
 
+/** Large enough for a route's short-lived objects to die before a garbage collection copies them. */
+const YOUNG_GENERATION_SIZE_MB = 192;
+
 type Tasks = typeof tasks;
 
 export interface WorkerPool {
@@ -31,6 +34,7 @@ export async function startWorkerPool(
     name: 'confirmStart',
     workerData: snapshot,
     execArgv: [],
+    resourceLimits: { maxYoungGenerationSizeMb: YOUNG_GENERATION_SIZE_MB },
     minThreads: workerCount,
     maxThreads: workerCount,
   });

@@ -1,5 +1,4 @@
 import { assessStructure } from '@gabarit/core/conflicts/severity';
-import { toLineString } from '@gabarit/core/geometry/position';
 import type { Convoy } from '@gabarit/core/schemas/convoy';
 import type { RoutePlan, RoutePlanRequest } from '@gabarit/core/schemas/routePlan';
 import type { CheckData } from '@gabarit/routing/check/checkData';
@@ -8,6 +7,7 @@ import type { RoutingSnapshot } from '@gabarit/routing/hierarchy/hierarchy';
 import { Router } from '@gabarit/routing/Router';
 import type { RoutingFailure } from '@gabarit/routing/routingFailure';
 import { workerData } from 'piscina';
+import { encodeLineString } from './encodeLineString';
 import { packCoordinates, unpackCoordinates } from './packedCoordinates';
 
 const snapshot: RoutingSnapshot<CheckData> = workerData;
@@ -19,7 +19,7 @@ export interface PlannedRoute extends Pick<
 > {
   packedCoordinates: Float64Array;
   /** The geometry is most of a response, so it is serialized here, off the main thread. */
-  geometryJson: string;
+  geometryJson: Uint8Array;
   graphCheck: GraphCheck;
 }
 
@@ -42,7 +42,7 @@ export function planRoute(request: RoutePlanRequest): PlannedRoute | RoutingFail
       updatedAt: snapshot.extension.builtAt,
     })),
     packedCoordinates: packCoordinates(coordinates),
-    geometryJson: JSON.stringify(toLineString(coordinates)),
+    geometryJson: encodeLineString(coordinates),
     graphCheck: checkGeometry(snapshot, coordinates, request.convoy),
   };
 }

@@ -2,7 +2,7 @@ import { MinHeap } from '../graph/MinHeap';
 import { INCOMING_WEIGHT, LINK_SIZE, NO_ARC_WEIGHT, OUTGOING_WEIGHT, type ContractionGraph } from './ContractionGraph';
 
 /** A witness search that stops early only adds a superfluous shortcut. */
-const MAX_SETTLED_NODES_PER_NEIGHBOR = 16;
+const MAX_SETTLED_NODES_PER_NEIGHBOR = 64;
 
 export interface Shortcut {
   tail: number;

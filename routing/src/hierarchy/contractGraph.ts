@@ -5,8 +5,9 @@ import { NumberList } from '../graph/NumberList';
 import { INCOMING_WEIGHT, LINK_SIZE, NO_ARC_WEIGHT, OUTGOING_WEIGHT, type ContractionGraph } from './ContractionGraph';
 import { ShortcutFinder, type Shortcut } from './ShortcutFinder';
 
-/** Weighs a sparse hierarchy against a shallow one in a node's priority. */
-const SHORTCUT_PRIORITY_FACTOR = 4;
+/** A node is contracted late if it is deep in the hierarchy, needs many shortcuts for its arcs, or has many arcs. */
+const SHORTCUT_RATIO_PRIORITY = 4;
+const ARC_PRIORITY = 0.5;
 
 /** The links from each node to higher nodes, laid out as in `ContractionGraph`. */
 export interface UpwardGraph {
@@ -59,9 +60,9 @@ class Contraction {
     }
   }
 
-  /** An estimate that saves a witness search for every node. */
+  /** An estimate, exact in the middle of a two-way road, that saves a witness search for every node. */
   private getInitialPriority(node: number): number {
-    return this.depths[node] + this.graph.countNeighbors(node);
+    return this.depths[node] + 2 * this.graph.countNeighbors(node);
   }
 
   private getPriority(node: number, shortcutCount: number): number {
@@ -71,7 +72,8 @@ class Contraction {
       if (links[link + OUTGOING_WEIGHT] !== NO_ARC_WEIGHT) arcCount++;
       if (links[link + INCOMING_WEIGHT] !== NO_ARC_WEIGHT) arcCount++;
     }
-    return this.depths[node] + Math.round((SHORTCUT_PRIORITY_FACTOR * shortcutCount) / Math.max(arcCount, 1));
+    const shortcutRatio = shortcutCount / Math.max(arcCount, 1);
+    return this.depths[node] + Math.round(SHORTCUT_RATIO_PRIORITY * shortcutRatio + ARC_PRIORITY * arcCount);
   }
 
   private contractNode(node: number, shortcuts: Shortcut[]): void {
