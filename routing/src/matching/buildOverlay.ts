@@ -5,8 +5,9 @@ import type { IgnData } from './ignData';
 import { buildEdgeNetworkMasks, matchTeSections } from './matchTeSections';
 import { createMergedStructure, type MergedStructure } from './mergedStructure';
 import { mergeRoadLimits } from './mergeRoadLimits';
-import { listTePoints, mergeTeStructures } from './mergeTeStructures';
+import { mergeTeStructures } from './mergeTeStructures';
 import { placeRoadLimit } from './placeRoadLimit';
+import { listTePoints } from './tePoints';
 
 export interface MergedOverlay extends Overlay<CheckData> {
   structures: MergedStructure[];

@@ -31,9 +31,10 @@ function getExtensionM(spans: StructureSpan[], addedSpans: StructureSpan[]): num
   return getRoadLengthM(uniteSpans([...spans, ...addedSpans])) - getRoadLengthM(spans);
 }
 
-function shareDimension(left: GraphStructure, right: GraphStructure): boolean {
-  if (hasHeightLimit(left) && hasHeightLimit(right)) return true;
-  return LIMIT_FIELD_NAMES.some((field) => left[field] !== null && right[field] !== null);
+/** A height joins only another height: inside a traffic order, it would no longer count as a physical limit. */
+function shareDimension(roadLimit: GraphStructure, target: GraphStructure): boolean {
+  if (hasHeightLimit(roadLimit)) return hasHeightLimit(target);
+  return LIMIT_FIELD_NAMES.some((field) => roadLimit[field] !== null && target[field] !== null);
 }
 
 /** Two limits that merely meet end to end are two structures. */

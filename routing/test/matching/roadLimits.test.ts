@@ -183,6 +183,13 @@ describe('merging with OSM', () => {
     expect(structures).toMatchObject([{ maxWeightT: null }, { maxHeightM: null }]);
   });
 
+  test('a height limit does not become part of a traffic order', async () => {
+    const roadLimits = [{ nodes: 'AB', maxHeightM: 3.8, maxWeightT: 3.5 }];
+    const { structures } = await buildCheckedMap({ map: 'AB', ways: { AB: { maxweight: '3.5' } }, roadLimits });
+
+    expect(structures).toMatchObject([{ subtype: 'trafficOrder', maxHeightM: null }, { subtype: 'heightLimit' }]);
+  });
+
   test('a low tunnel does not lower the limit of the road that leads to it', async () => {
     const ways = { AB: {}, BC: { tunnel: 'yes', maxheight: '3.2' } };
     const roadLimits = [{ nodes: 'AB', maxHeightM: 4.8 }];

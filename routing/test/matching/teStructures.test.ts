@@ -128,6 +128,33 @@ describe('a point that OSM also knows', () => {
     expect(checkRoute('EF').structures).toContainEqual(expect.objectContaining({ severity: 'unknown' }));
   });
 
+  test('still governs the direction that the OSM limit leaves out', async () => {
+    const ways = { AB: {}, BC: { 'maxheight:forward': '4.4' }, CD: {} };
+    const { checkRoute } = await buildCheckedMap({ map: 'A B1C D', ways, teStructures });
+
+    expect(checkRoute('DCBA').structures).toMatchObject([{ severity: 'red' }]);
+  });
+
+  test("still governs its own bridge beside a side road's limited bridge", async () => {
+    const map = `
+      A   B1C   D
+           E
+           F`;
+    const ways = { AB: {}, BC: DECK, CD: {}, EF: { ...DECK, maxweight: '3.5' } };
+    const bridge = { node: '1', type: 'bridge', maxWeightT: 48 };
+    const { checkRoute } = await buildCheckedMap({ map, gridSizeM: 20, ways, teStructures: [bridge] });
+
+    expect(checkRoute('ABCD').structures).toMatchObject([{ maxWeightT: 48, severity: 'red' }]);
+  });
+
+  test('marks where the bridge is inside a long height limit', async () => {
+    const ways = { AB: { maxheight: '4.3' } };
+    const bridge = { position: buildPosition(900), maxHeightM: 4.4 };
+    const { checkRoute } = await buildCheckedMap({ map: 'A           B', ways, teStructures: [bridge] });
+
+    expect(checkRoute('AB').structures).toMatchObject([{ distanceAlongM: 0, overheadDistancesAlongM: [900] }]);
+  });
+
   test('of another kind does not make an underpass known', async () => {
     const gantry = { node: '1', type: 'other', subtype: 'gantry', maxHeightM: 6 };
     const { checkRoute } = await buildCheckedMap({ ...CROSSING, teStructures: [gantry] });
