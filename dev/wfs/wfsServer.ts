@@ -2,7 +2,7 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import express, { type Response } from 'express';
-import { queryFeatures, type WfsLayerData } from './queryFeatures';
+import { queryFeatures, type WfsFeature, type WfsLayerData } from './queryFeatures';
 import { buildCapabilities, buildExceptionReport, buildFeatureTypeSchema } from './wfsDocuments';
 
 type WfsQuery = Record<string, string | undefined>;

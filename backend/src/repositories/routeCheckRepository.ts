@@ -41,6 +41,7 @@ const RECORD_QUERIES: Record<keyof CorridorRecords, string> = {
   datasets: SELECT_DATASETS,
 };
 
+/** The boxes are JSON: given an array, whose length it can read, PostgreSQL plans the statement anew on every call. */
 const SELECT_CORRIDOR_RECORDS = `
   WITH corridor AS MATERIALIZED (
     SELECT ST_MakeEnvelope((box->0)::float8, (box->1)::float8, (box->2)::float8, (box->3)::float8, 4326) AS box

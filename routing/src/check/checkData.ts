@@ -8,8 +8,8 @@ import { buildRecordTable, type RecordTable } from '../graph/recordTable';
 import { getEdge, isForwardArc, type RoadNetwork } from '../graph/roadGraph';
 import type { IgnTeSection } from '../matching/ignData';
 import { getOppositeRange } from '../matching/matchLine';
-import type { TeSpanTable } from '../matching/matchTeSections';
 import { hasLimit, type MergedStructure } from '../matching/mergedStructure';
+import type { TeLine, TeSpanTable } from '../matching/teLines';
 import { buildShapeTable, type ShapeTable } from './shapeTable';
 
 export const FootprintKind = {
@@ -33,8 +33,10 @@ export interface FootprintTable extends ShapeTable {
 /** What consecutive TE sections have in common when the check lists them as one. */
 export type TeItinerary = Omit<IgnTeSection, 'id' | 'coordinates'>;
 
-/** Shape `i` is section `i`. */
+/** Shape `i` is TE line `i`. */
 export interface TeSectionTable extends ShapeTable, TeSpanTable {
+  /** The sections of `line` are `firstSections[line]` to `firstSections[line + 1]`, exclusive. */
+  firstSections: Uint32Array;
   sectionIds: RecordTable<string>;
   sectionItineraries: Uint32Array;
   itineraries: RecordTable<TeItinerary>;
@@ -89,14 +91,18 @@ function buildFootprintTable(graph: RoadNetwork, structures: MergedStructure[]):
   };
 }
 
-function buildTeSectionTable(sections: IgnTeSection[], spans: TeSpanTable): TeSectionTable {
+function buildTeSectionTable(teLines: TeLine[], spans: TeSpanTable): TeSectionTable {
+  const sections = teLines.flatMap((line) => line.sections);
+  const firstSections = new Uint32Array(teLines.length + 1);
+  teLines.forEach((line, index) => (firstSections[index + 1] = firstSections[index] + line.sections.length));
   const itineraries = new RecordInterner<TeItinerary>();
   const sectionItineraries = Uint32Array.from(sections, ({ category, roadName, prescriptionIds, sourceUpdatedAt }) =>
     itineraries.internRecord({ category, roadName, prescriptionIds: prescriptionIds.toSorted(), sourceUpdatedAt }),
   );
   return {
-    ...buildShapeTable(sections.map(({ coordinates }) => coordinates)),
+    ...buildShapeTable(teLines.map(({ coordinates }) => coordinates)),
     ...spans,
+    firstSections,
     sectionIds: buildRecordTable(sections.map(({ id }) => id)),
     sectionItineraries,
     itineraries: buildRecordTable(itineraries.records),
@@ -116,13 +122,13 @@ function getCoverageBox({ vertexCoordinates }: RoadNetwork): BoundingBox {
 export function buildCheckData(
   graph: RoadNetwork,
   structures: MergedStructure[],
-  teSections: IgnTeSection[],
+  teLines: TeLine[],
   teSpans: TeSpanTable,
 ): CheckData {
   return {
     builtAt: new Date().toISOString(),
     coverageBox: getCoverageBox(graph),
     footprints: buildFootprintTable(graph, structures),
-    teSections: buildTeSectionTable(teSections, teSpans),
+    teSections: buildTeSectionTable(teLines, teSpans),
   };
 }

@@ -7,7 +7,7 @@ import type { BoundingBox, Position } from '@gabarit/core/schemas/geometry';
 import type { RouteCheck, RouteStructure } from '@gabarit/core/schemas/routeCheck';
 import type { Structure } from '@gabarit/core/schemas/structure';
 import { getRecord } from '../graph/recordTable';
-import { segmentTouchesBox } from '../matching/sampleLine';
+import { segmentTouchesBox } from '../matching/planarSegment';
 import type { Snapshot } from '../snapshot/snapshot';
 import type { CheckData } from './checkData';
 import { matchRoute } from './matchRoute';

@@ -23,7 +23,7 @@ import {
 import { searchSpatialIndex } from '../graph/spatialIndex';
 import { getOverlapM, mergeIntervals, type Interval } from '../matching/interval';
 import { matchLine, type LineMatch, type MatchedRange } from '../matching/matchLine';
-import { segmentTouchesBox } from '../matching/sampleLine';
+import { segmentTouchesBox } from '../matching/planarSegment';
 
 /** Both admit a geometry whose coordinates were rounded to six decimals. */
 const MAX_EXACT_OFFSET_M = 0.15;

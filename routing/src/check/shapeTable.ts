@@ -1,12 +1,11 @@
 import { getBoundingBox, padBoundingBox } from '@gabarit/core/geometry/boundingBox';
-import { getBearingDeg, getTurnAngleDeg } from '@gabarit/core/geometry/distance';
-import { projectOntoLineSegment, type MeasuredLine } from '@gabarit/core/geometry/measuredLine';
-import { interpolatePosition, projectOntoSegment } from '@gabarit/core/geometry/segment';
+import { getMetersPerLongitudeDegree, RADIANS_PER_DEGREE } from '@gabarit/core/geometry/distance';
+import type { MeasuredLine } from '@gabarit/core/geometry/measuredLine';
 import type { BoundingBox, Position } from '@gabarit/core/schemas/geometry';
 import { COORDINATE_UNITS_PER_DEGREE, getEdgeCoordinates } from '../graph/edgeGeometry';
 import { buildSpatialIndex, searchSpatialIndex } from '../graph/spatialIndex';
 import type { Interval } from '../matching/interval';
-import { segmentTouchesBox } from '../matching/sampleLine';
+import { segmentTouchesBox, toAxisFrame, toPlanarSegment, type PlanarSegment } from '../matching/planarSegment';
 
 /** Lines with a spatial index, stored like the graph's edges. */
 export interface ShapeTable {
@@ -63,59 +62,58 @@ export function searchShapes(table: ShapeTable, chunk: LineChunk): number[] {
   return searchSpatialIndex(table.shapeIndex, chunk.box);
 }
 
-function getSide(position: Position, start: Position, end: Position): number {
-  return (end[0] - start[0]) * (position[1] - start[1]) - (end[1] - start[1]) * (position[0] - start[0]);
+function clampToLength(distanceM: number, lengthM: number): number {
+  return Math.max(0, Math.min(lengthM, distanceM));
 }
 
 /** Two segments are nearest at an end of one of them, or where they cross. */
-function listNearestPointCandidates(start: Position, end: Position, lineEnds: Position[]): Position[] {
-  const ratios = [0, 1, ...lineEnds.map((position) => projectOntoSegment(position, start, end).ratio)];
-  const startSide = getSide(start, lineEnds[0], lineEnds[1]);
-  const endSide = getSide(end, lineEnds[0], lineEnds[1]);
-  if (startSide * endSide < 0) ratios.push(startSide / (startSide - endSide));
-  return ratios.map((ratio) => interpolatePosition(start, end, ratio));
-}
-
 function findApproach(
-  line: MeasuredLine,
-  segmentIndex: number,
-  [start, end]: Position[],
+  lineSegment: PlanarSegment,
+  lineStartM: number,
+  shapeSegment: PlanarSegment,
   radiusM: number,
 ): Approach | null {
-  const lineEnds = line.coordinates.slice(segmentIndex, segmentIndex + 2);
-  const approach: Approach = { startM: Infinity, endM: -Infinity, offsetM: Infinity, angleDeg: 0 };
-  for (const position of listNearestPointCandidates(start, end, lineEnds)) {
-    const { offsetM, distanceAlongM } = projectOntoLineSegment(line, segmentIndex, position);
-    if (offsetM > radiusM) continue;
-    approach.startM = Math.min(approach.startM, distanceAlongM);
-    approach.endM = Math.max(approach.endM, distanceAlongM);
-    approach.offsetM = Math.min(approach.offsetM, offsetM);
+  const { x, y, directionX, directionY, lengthM } = toAxisFrame(shapeSegment, lineSegment);
+  const nearestToStartM = -x * directionX - y * directionY;
+  const nearestToEndM = nearestToStartM + lineSegment.lengthM * directionX;
+  const crossingM = directionY === 0 ? 0 : -y / directionY;
+
+  let startM = Infinity;
+  let endM = -Infinity;
+  let offsetM = Infinity;
+  for (const distanceM of [0, lengthM, nearestToStartM, nearestToEndM, crossingM]) {
+    const pointX = x + directionX * clampToLength(distanceM, lengthM);
+    const pointY = y + directionY * clampToLength(distanceM, lengthM);
+    const alongM = clampToLength(pointX, lineSegment.lengthM);
+    const pointOffsetM = Math.sqrt((pointX - alongM) * (pointX - alongM) + pointY * pointY);
+    if (pointOffsetM > radiusM) continue;
+    startM = Math.min(startM, lineStartM + alongM);
+    endM = Math.max(endM, lineStartM + alongM);
+    offsetM = Math.min(offsetM, pointOffsetM);
   }
-  if (approach.offsetM > radiusM) return null;
-  const turnAngleDeg = Math.abs(getTurnAngleDeg(getBearingDeg(start, end), getBearingDeg(lineEnds[0], lineEnds[1])));
-  approach.angleDeg = Math.min(turnAngleDeg, 180 - turnAngleDeg);
-  return approach;
+  if (offsetM > radiusM) return null;
+  return { startM, endM, offsetM, angleDeg: Math.atan(Math.abs(directionY / directionX)) / RADIANS_PER_DEGREE };
 }
 
-/** Where `chunk` of `line` comes within `radiusM` of a shape. */
-export function findApproaches(
+/** Yields each place where `chunk` of `line` comes within `radiusM` of a shape. */
+export function* findApproaches(
   table: ShapeTable,
   shape: number,
-  line: MeasuredLine,
+  { coordinates, distancesAlongM }: MeasuredLine,
   chunk: LineChunk,
   radiusM: number,
-): Approach[] {
-  const coordinates = getEdgeCoordinates(table, shape);
-  const approaches: Approach[] = [];
-  for (let vertex = 1; vertex < coordinates.length; vertex++) {
-    if (!segmentTouchesBox(coordinates[vertex - 1], coordinates[vertex], chunk.box)) continue;
-    const shapeSegment = coordinates.slice(vertex - 1, vertex + 1);
-    const box = padBoundingBox(getBoundingBox(shapeSegment), radiusM);
+): Generator<Approach> {
+  const vertices = getEdgeCoordinates(table, shape);
+  for (let vertex = 1; vertex < vertices.length; vertex++) {
+    if (!segmentTouchesBox(vertices[vertex - 1], vertices[vertex], chunk.box)) continue;
+    const metersPerLongitudeDegree = getMetersPerLongitudeDegree(vertices[vertex][1]);
+    const shapeSegment = toPlanarSegment(vertices[vertex - 1], vertices[vertex], metersPerLongitudeDegree);
+    const box = padBoundingBox(getBoundingBox([vertices[vertex - 1], vertices[vertex]]), radiusM);
     for (let index = chunk.firstVertex; index < chunk.lastVertex; index++) {
-      if (!segmentTouchesBox(line.coordinates[index], line.coordinates[index + 1], box)) continue;
-      const approach = findApproach(line, index, shapeSegment, radiusM);
-      if (approach) approaches.push(approach);
+      if (!segmentTouchesBox(coordinates[index], coordinates[index + 1], box)) continue;
+      const lineSegment = toPlanarSegment(coordinates[index], coordinates[index + 1], metersPerLongitudeDegree);
+      const approach = findApproach(lineSegment, distancesAlongM[index], shapeSegment, radiusM);
+      if (approach) yield approach;
     }
   }
-  return approaches;
 }

@@ -2,11 +2,11 @@ import { buildCheckData, type CheckData } from '../check/checkData';
 import type { BaseGraph, Overlay } from '../snapshot/snapshot';
 import { groupRoadLimits } from './groupRoadLimits';
 import type { IgnData } from './ignData';
-import { buildEdgeNetworkMasks, matchTeSections } from './matchTeSections';
 import { createMergedStructure, type MergedStructure } from './mergedStructure';
 import { mergeRoadLimits } from './mergeRoadLimits';
 import { mergeTeStructures } from './mergeTeStructures';
 import { placeRoadLimit } from './placeRoadLimit';
+import { buildEdgeNetworkMasks, listTeLines, matchTeLines } from './teLines';
 import { listTePoints } from './tePoints';
 
 export interface MergedOverlay extends Overlay<CheckData> {
@@ -21,11 +21,12 @@ export function buildOverlay({ graph, osmStructures }: BaseGraph, ignData: IgnDa
     groupRoadLimits(ignData.roadLimits).map((group) => placeRoadLimit(graph, group)),
   );
   const structures = mergeTeStructures(graph, roadStructures, listTePoints(ignData.teStructures));
-  const teSpans = matchTeSections(graph, ignData.teSections);
+  const teLines = listTeLines(ignData.teSections);
+  const teSpans = matchTeLines(graph, teLines);
   return {
     structures,
-    edgeNetworkMasks: buildEdgeNetworkMasks(graph, ignData.teSections, teSpans),
-    extension: buildCheckData(graph, structures, ignData.teSections, teSpans),
+    edgeNetworkMasks: buildEdgeNetworkMasks(graph, teLines, teSpans),
+    extension: buildCheckData(graph, structures, teLines, teSpans),
   };
 }
 

@@ -1,16 +1,12 @@
 import { getBoundingBox, padBoundingBox } from '@gabarit/core/geometry/boundingBox';
-import {
-  getDistanceM,
-  getMetersPerLongitudeDegree,
-  METERS_PER_LATITUDE_DEGREE,
-  RADIANS_PER_DEGREE,
-} from '@gabarit/core/geometry/distance';
+import { getDistanceM, getMetersPerLongitudeDegree, RADIANS_PER_DEGREE } from '@gabarit/core/geometry/distance';
 import { getPositionAlong, type MeasuredLine } from '@gabarit/core/geometry/measuredLine';
 import type { BoundingBox, Position } from '@gabarit/core/schemas/geometry';
 import { getEdgeCoordinates } from '../graph/edgeGeometry';
 import { getForwardArc, getOppositeArc, type RoadNetwork } from '../graph/roadGraph';
 import { searchSpatialIndex } from '../graph/spatialIndex';
 import type { Interval } from './interval';
+import { segmentTouchesBox, toAxisFrame, toPlanarSegment, type PlanarSegment } from './planarSegment';
 
 export interface SamplingOptions {
   stepM: number;
@@ -32,15 +28,6 @@ export interface Sample extends Interval {
   candidates: Candidate[];
 }
 
-/** A segment in meters east and north, with its unit direction. */
-interface PlanarSegment {
-  x: number;
-  y: number;
-  directionX: number;
-  directionY: number;
-  lengthM: number;
-}
-
 interface EdgeSegment {
   edge: number;
   distanceAlongEdgeM: number;
@@ -49,24 +36,6 @@ interface EdgeSegment {
 
 /** Consecutive samples share one query of the spatial index. */
 const SAMPLES_PER_WINDOW = 16;
-
-export function segmentTouchesBox(start: Position, end: Position, box: BoundingBox): boolean {
-  return (
-    Math.max(start[0], end[0]) >= box[0] &&
-    Math.max(start[1], end[1]) >= box[1] &&
-    Math.min(start[0], end[0]) <= box[2] &&
-    Math.min(start[1], end[1]) <= box[3]
-  );
-}
-
-function toPlanarSegment(start: Position, end: Position, metersPerLongitudeDegree: number): PlanarSegment {
-  const x = start[0] * metersPerLongitudeDegree;
-  const y = start[1] * METERS_PER_LATITUDE_DEGREE;
-  const deltaX = end[0] * metersPerLongitudeDegree - x;
-  const deltaY = end[1] * METERS_PER_LATITUDE_DEGREE - y;
-  const lengthM = Math.sqrt(deltaX * deltaX + deltaY * deltaY);
-  return { x, y, directionX: deltaX / (lengthM || 1), directionY: deltaY / (lengthM || 1), lengthM };
-}
 
 function listEdgeSegments(graph: RoadNetwork, box: BoundingBox, metersPerLongitudeDegree: number): EdgeSegment[] {
   const edgeSegments: EdgeSegment[] = [];
@@ -95,12 +64,10 @@ function findCandidates(
   const halfLengthM = chord.lengthM / 2;
   const candidates: Candidate[] = [];
   for (const { edge, distanceAlongEdgeM, segment } of edgeSegments) {
-    const deltaX = chord.x + chord.directionX * halfLengthM - segment.x;
-    const deltaY = chord.y + chord.directionY * halfLengthM - segment.y;
-    const alongM = deltaX * segment.directionX + deltaY * segment.directionY;
+    const { x, y, directionX: cosine, directionY: sine } = toAxisFrame(chord, segment);
+    const alongM = x + cosine * halfLengthM;
     if (alongM <= -halfLengthM || alongM >= segment.lengthM + halfLengthM) continue;
-    const offsetM = Math.abs(deltaX * segment.directionY - deltaY * segment.directionX);
-    const cosine = chord.directionX * segment.directionX + chord.directionY * segment.directionY;
+    const offsetM = Math.abs(y + sine * halfLengthM);
     if (offsetM > options.maxOffsetM || Math.abs(cosine) < minCosine) continue;
 
     const forwardDistanceM = distanceAlongEdgeM + alongM;
