@@ -1,7 +1,7 @@
 import { getBoundingBoxAround } from '@gabarit/core/geometry/boundingBox';
 import { measureLine } from '@gabarit/core/geometry/measuredLine';
 import { toPoint } from '@gabarit/core/geometry/position';
-import { buildPosition, buildReport } from '@gabarit/core/testing/builders';
+import { buildPosition, buildReport, buildStructure } from '@gabarit/core/testing/builders';
 import { afterEach, beforeEach, describe, expect, jest, test } from '@jest/globals';
 import { createApiError } from '../support/fakes/fakeApi';
 import { launchServices, launchSignedInServices } from '../support/testServices';
@@ -186,6 +186,16 @@ describe('the markers', () => {
 
     expect(listReports()).toHaveLength(2);
   });
+});
+
+test("a new report on a structure makes the structure's queries stale", async () => {
+  await watchViewedBox();
+  const { id: structureId } = buildStructure();
+  account.queryClient.setQueryData(['structures', structureId], {});
+
+  getSocket().emitMessage({ type: 'report.created', report: buildReport({ structureId }) });
+
+  expect(account.queryClient.getQueryState(['structures', structureId]).isInvalidated).toBe(true);
 });
 
 describe('the route ahead', () => {

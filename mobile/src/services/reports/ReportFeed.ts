@@ -29,7 +29,7 @@ export class ReportFeed {
   private readonly connection: LiveConnection;
 
   constructor(
-    private readonly context: Pick<AccountContext, 'platform' | 'connection' | 'session' | 'api'>,
+    private readonly context: AccountContext,
     private readonly store: ReportStore,
   ) {
     this.connection = new LiveConnection(context, {
@@ -116,7 +116,13 @@ export class ReportFeed {
   }
 
   private applyEvent(event: ReportEvent): void {
-    if (event.type === 'report.removed') this.store.removeReports([{ id: event.reportId, revision: event.revision }]);
+    const isRemoval = event.type === 'report.removed';
+    const report = isRemoval ? this.store.getState().reportsById.get(event.reportId) : event.report;
+    if (isRemoval) this.store.removeReports([{ id: event.reportId, revision: event.revision }]);
     else this.store.putReports([event.report]);
+    // A structure's pin and detail show its measurements and reports.
+    if (report?.structureId && event.type !== 'report.updated') {
+      void this.context.queryClient.invalidateQueries({ queryKey: ['structures'] });
+    }
   }
 }
