@@ -1,5 +1,5 @@
 import { buildRouteStructure, TEST_CONVOY } from '@gabarit/core/testing/builders';
-import { describe, expect, test } from '@jest/globals';
+import { describe, expect, jest, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
 import { Marker } from 'react-native-maps';
 import { getCheckSummary } from '../../src/components/conflicts/conflictWording';
@@ -7,6 +7,9 @@ import { ConvoyProfilesScreen } from '../../src/screens/ConvoyProfilesScreen';
 import { longPressMap, openEditor, pressButton, pressText, typeConvoy, typeText } from '../support/editorSteps';
 import { renderScreen } from '../support/renderScreen';
 import { launchServices, launchSignedInServices } from '../support/testServices';
+
+// Otherwise the autosave fires in the middle of a slow test.
+jest.useFakeTimers();
 
 const PROFILE = { id: 'lowLoader', name: 'Low loader', convoy: TEST_CONVOY };
 

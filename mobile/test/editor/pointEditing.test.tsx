@@ -1,5 +1,5 @@
 import { buildPosition } from '@gabarit/core/testing/builders';
-import { describe, expect, test } from '@jest/globals';
+import { describe, expect, jest, test } from '@jest/globals';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { LIGHT_THEME } from '../../src/constants/theme';
 import {
@@ -14,6 +14,9 @@ import {
 } from '../support/editorSteps';
 import { createApiError } from '../support/fakes/fakeApi';
 import { fireCoordinateEvent } from '../support/mapEvents';
+
+// Otherwise the autosave fires in the middle of a slow test.
+jest.useFakeTimers();
 
 /** Holds each `POST /route` response until its function in the returned list is called. */
 function deferPlans(fakeApi) {

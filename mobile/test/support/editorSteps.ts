@@ -3,11 +3,15 @@ import { measureLine } from '@gabarit/core/geometry/measuredLine';
 import { toPosition } from '@gabarit/core/geometry/position';
 import { buildPosition, buildRoutePlan } from '@gabarit/core/testing/builders';
 import { fireEventAsync, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { Marker, Polyline } from 'react-native-maps';
 import { RouteEditorScreen } from '../../src/screens/RouteEditorScreen';
 import { fireCoordinateEvent, fireMapReady } from './mapEvents';
 import { renderScreen } from './renderScreen';
 import { launchSignedInServices } from './testServices';
+
+// The sortable list reads its scroll offset through a native tag, which React Native's mock of ScrollView lacks.
+ScrollView.prototype.getScrollableNode.mockReturnValue(1);
 
 /** Straight legs through the request's points. Each point's road is named after its distance east, such as "Road 500". */
 export function buildStraightPlan({ points, convoy }, overrides = {}) {

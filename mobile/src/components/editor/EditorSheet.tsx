@@ -79,7 +79,6 @@ export function EditorSheet({
     <Sheet
       snapPoints={heights}
       index={index}
-      animateOnMount={false}
       // A drag in the content scrolls or reorders at every height of the sheet.
       enableContentPanningGesture={false}
       handleComponent={SheetHandle}
