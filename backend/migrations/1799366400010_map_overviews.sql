@@ -22,6 +22,6 @@ CREATE TABLE structure_pins (
 CREATE INDEX ON structure_pins USING gist (zooms, location);
 
 -- A search for a rare limit or type reads these instead of every structure in its radius.
-CREATE INDEX ON structures (type, max_height_m) WHERE is_active;
-CREATE INDEX ON structures (type, max_width_m) WHERE is_active;
+CREATE INDEX ON structures (type, max_height_m, max_width_m, max_weight_t) WHERE is_active;
+CREATE INDEX ON structures (type, max_width_m, max_weight_t) WHERE is_active;
 CREATE INDEX ON structures (type, max_weight_t) WHERE is_active;

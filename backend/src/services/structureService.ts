@@ -1,8 +1,9 @@
 import type { StructureDetail } from '@gabarit/core/schemas/structureDetail';
-import type {
-  NearbyStructure,
-  StructureSearchQuery,
-  StructureSearchResult,
+import {
+  MINIMUM_FIELDS,
+  type NearbyStructure,
+  type StructureSearchQuery,
+  type StructureSearchResult,
 } from '@gabarit/core/schemas/structureSearch';
 import type { Queryable } from '../database/database';
 import { ApiError } from '../http/ApiError';
@@ -13,7 +14,7 @@ import { listNearestStructures, type SearchGroup } from '../repositories/structu
 const MAX_DETAIL_ENTRY_COUNT = 50;
 
 /** The nearest structures usually lie well inside the requested radius, so these smaller ones are tried first. */
-const TRIAL_RADII_M = [3_000, 10_000, 32_000];
+const TRIAL_RADII_M = [4_000, 16_000];
 
 async function searchGroup(
   database: Queryable,
@@ -32,9 +33,10 @@ export async function searchStructures(
   query: StructureSearchQuery,
 ): Promise<StructureSearchResult> {
   const { limit } = query;
+  const hasMinimum = MINIMUM_FIELDS.some((field) => query[field] !== undefined);
   const [structures, unknownStructures] = await Promise.all([
     searchGroup(database, { ...query, limit: limit + 1 }, 'matching'),
-    searchGroup(database, { ...query, limit: limit + 1 }, 'unknown'),
+    hasMinimum ? searchGroup(database, { ...query, limit: limit + 1 }, 'unknown') : [],
   ]);
   return {
     structures: structures.slice(0, limit),

@@ -1,15 +1,11 @@
 import { runTransaction } from '../../src/database/database';
 import { replaceTeData } from '../../src/repositories/ignRepository';
 import { syncPublicStructures } from '../../src/repositories/publicStructureRepository';
-import { refreshStructurePins } from '../../src/repositories/structurePinRepository';
-import { refreshTeOverview } from '../../src/repositories/teOverviewRepository';
 
 /** Makes `structures` the active public structures, as an import does. */
 export function storeStructures(database, structures) {
   const mergedStructures = structures.map(({ absorbedIds = [], ...structure }) => ({ structure, absorbedIds }));
-  return runTransaction(database, (transaction) =>
-    syncPublicStructures(transaction, mergedStructures).then(() => refreshStructurePins(transaction)),
-  );
+  return runTransaction(database, (transaction) => syncPublicStructures(transaction, mergedStructures));
 }
 
 /** Replaces the TE sections and prescriptions, as an import does. */
@@ -19,7 +15,5 @@ export function storeTeData(database, { teSections = [], prescriptions = [] }) {
     prescriptions: prescriptions.map((prescription) => ({ kind: 'particular', ...prescription })),
     teStructures: [],
   };
-  return runTransaction(database, (transaction) =>
-    replaceTeData(transaction, data).then(() => refreshTeOverview(transaction)),
-  );
+  return runTransaction(database, (transaction) => replaceTeData(transaction, data));
 }

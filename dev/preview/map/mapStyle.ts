@@ -92,11 +92,14 @@ export function buildMapStyle(theme: Theme): StyleSpecification {
       'line-dasharray': ['case', ['get', 'isDashed'], ['literal', [1, 2]], ['literal', [1, 0]]],
     },
   };
+  const layers = buildBaseLayers(theme);
+  // Beneath the last base layer, the town names.
+  layers.splice(-1, 0, overlayLayer);
   return {
     version: 8,
     transition: { duration: 0 },
     sources: { roads: { type: 'geojson', data: EMPTY_COLLECTION }, lines: { type: 'geojson', data: EMPTY_COLLECTION } },
-    layers: [...buildBaseLayers(theme), overlayLayer],
+    layers,
   };
 }
 

@@ -23,13 +23,13 @@ const Z_INDEXES = { red: 4, amber: 3, unknown: 1, none: 2 };
 
 /** A pill with the structure's limit, red or amber for a conflict. */
 function StructurePin({ structure }: { structure: DisplayedStructure }): ReactElement {
-  const { colors, tones, map, shadows } = useTheme();
+  const { colors, tones, map, shadows, isDark } = useTheme();
   const formatter = useFormatter();
   const limit = getDisplayedLimit(structure);
   const { tone } = SEVERITY_STYLES[structure.severity ?? 'none'];
   const { color, ...surfaceStyle } =
     tone === 'neutral'
-      ? { color: colors.text, backgroundColor: colors.surface, borderColor: colors.border }
+      ? { color: colors.text, backgroundColor: colors.surface, borderColor: isDark ? colors.mutedText : colors.border }
       : { color: tones[tone].onSolid, backgroundColor: tones[tone].solid, borderColor: map.markerBorder };
 
   return (

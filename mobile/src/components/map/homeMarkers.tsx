@@ -34,7 +34,7 @@ interface MarkerContext {
 function buildClusterMarker(
   kind: keyof typeof CLUSTER_STYLES,
   { location, count, expansionZoom }: StructureCluster,
-  { t, moveCamera }: MarkerContext,
+  { zoom, t, moveCamera }: MarkerContext,
 ): SizedMarker {
   const { tone, zIndex } = CLUSTER_STYLES[kind];
   const label = count < 1_000 ? String(count) : `${Math.round(count / 1_000)}k`;
@@ -47,13 +47,14 @@ function buildClusterMarker(
     accessibilityLabel: t(`map.clusters.${kind}`, { total: count }),
     zIndex,
     widthPx,
-    onPress: () => moveCamera({ center: location.coordinates, zoom: expansionZoom }),
+    // Offline, a cluster stored for a lower zoom can be past its expansion zoom.
+    onPress: () => moveCamera({ center: location.coordinates, zoom: Math.max(zoom, expansionZoom) }),
   };
 }
 
 function groupReports(reports: DisplayedReport[], zoom: number): DisplayedReport[][] {
   if (zoom > MAX_CLUSTER_ZOOM || (zoom >= MIN_REPORT_PIN_ZOOM && reports.length <= MAX_REPORT_PIN_COUNT)) {
-    return reports.map((report) => [report]);
+    return reports.slice(0, MAX_REPORT_PIN_COUNT).map((report) => [report]);
   }
   const pins = reports.map((report) => ({ report, position: report.location.coordinates, count: 1 }));
   return groupOverlappingPins(pins, zoom).map((group) => group.map(({ report }) => report));

@@ -27,7 +27,10 @@ export function useHomeCamera(userPosition: Position | null): HomeCamera {
   const isPositionedRef = useRef(false);
   const [initialCamera] = useState(mapPreferences.getState().camera);
   const [viewport, setViewport] = useState<MapViewport | null>(null);
-  const moveCamera = useCallback((camera: MapCamera) => mapRef.current?.moveCamera(camera), []);
+  const moveCamera = useCallback((camera: MapCamera) => {
+    isPositionedRef.current = true;
+    mapRef.current?.moveCamera(camera);
+  }, []);
 
   useEffect(() => {
     if (!viewport || !userPosition || isPositionedRef.current) return;

@@ -3,7 +3,6 @@ import type { Position } from '@gabarit/core/schemas/geometry';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { useStore } from 'zustand';
 import { showToast } from '../../components/ui/Toast';
 import type { PermissionStatus } from '../../platform/location';
@@ -21,7 +20,7 @@ interface UserPosition {
 /** Follows the phone's position while the screen is visible. `shouldPrompt` asks a user who has never been asked. */
 export function useUserPosition({ shouldPrompt = false } = {}): UserPosition {
   const { t } = useTranslation();
-  const { location, deviceStatus } = useServices().platform;
+  const { location, deviceStatus, deviceControls } = useServices().platform;
   const isForeground = useStore(deviceStatus, (status) => status.isForeground);
   const isVisible = useIsFocused() && isForeground;
   const [permission, setPermission] = useState<PermissionStatus | null>(null);
@@ -51,7 +50,7 @@ export function useUserPosition({ shouldPrompt = false } = {}): UserPosition {
     const status = await location.requestPermission();
     setPermission(status);
     if (status !== 'granted') {
-      const action = { label: t('map.openSettings'), onPress: () => void Linking.openSettings() };
+      const action = { label: t('map.openSettings'), onPress: () => void deviceControls.openSettings() };
       showToast(t('map.locationDenied'), 'neutral', action);
       return null;
     }

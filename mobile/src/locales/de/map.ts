@@ -31,4 +31,5 @@ export const map: typeof englishMessages = {
   prescriptions: 'Auflagen',
   noPrescription: 'Keine verzeichnet. Ihre Genehmigung kann welche enthalten.',
   prescriptionsFailed: 'Die Auflagen konnten nicht geladen werden. Prüfen Sie Ihre Verbindung.',
+  zoomIn: 'Für alle Abschnitte vergrößern',
 };

@@ -56,10 +56,7 @@ export const structures: typeof englishMessages = {
     ignTe: 'IGN TE-Netze',
     ignBdTopo: 'IGN BD TOPO',
   },
-  origins: {
-    public: 'Öffentliche Daten',
-    community: 'Community',
-  },
+  communitySource: 'Von der Community ergänzt',
   undated: 'Ohne Datum',
   noLimitStated: 'Kein Grenzwert angegeben',
   detailFailed: 'Meldungen und bisherige Transporte konnten nicht geladen werden.',

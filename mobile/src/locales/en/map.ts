@@ -29,4 +29,5 @@ export const map = {
   prescriptions: 'Prescriptions',
   noPrescription: 'None listed. Your permit may add some.',
   prescriptionsFailed: 'The prescriptions could not be loaded. Check your connection.',
+  zoomIn: 'Zoom in to see every section',
 };

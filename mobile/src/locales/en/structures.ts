@@ -53,10 +53,7 @@ export const structures = {
     ignTe: 'IGN TE networks',
     ignBdTopo: 'IGN BD TOPO',
   },
-  origins: {
-    public: 'Public data',
-    community: 'Community',
-  },
+  communitySource: 'Added by the community',
   undated: 'Undated',
   noLimitStated: 'No limit stated',
   detailFailed: 'Reports and convoy history could not be loaded.',

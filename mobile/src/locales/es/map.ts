@@ -31,4 +31,5 @@ export const map: typeof englishMessages = {
   prescriptions: 'Prescripciones',
   noPrescription: 'No consta ninguna. Su autorización puede añadir otras.',
   prescriptionsFailed: 'No se han podido cargar las prescripciones. Compruebe su conexión.',
+  zoomIn: 'Acerque para ver todos los tramos',
 };

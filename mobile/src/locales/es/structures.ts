@@ -55,10 +55,7 @@ export const structures: typeof englishMessages = {
     ignTe: 'IGN Redes TE',
     ignBdTopo: 'IGN BD TOPO',
   },
-  origins: {
-    public: 'Datos públicos',
-    community: 'Comunidad',
-  },
+  communitySource: 'Añadida por la comunidad',
   undated: 'Sin fecha',
   noLimitStated: 'Ningún límite indicado',
   detailFailed: 'No se han podido cargar los avisos ni el historial.',

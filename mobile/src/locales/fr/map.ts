@@ -31,4 +31,5 @@ export const map: typeof englishMessages = {
   prescriptions: 'Prescriptions',
   noPrescription: 'Aucune n’est répertoriée. Votre autorisation peut en ajouter.',
   prescriptionsFailed: 'Les prescriptions n’ont pas pu être chargées. Vérifiez votre connexion.',
+  zoomIn: 'Zoomez pour voir tous les tronçons',
 };

@@ -55,10 +55,7 @@ export const structures: typeof englishMessages = {
     ignTe: 'IGN Réseaux TE',
     ignBdTopo: 'IGN BD TOPO',
   },
-  origins: {
-    public: 'Données publiques',
-    community: 'Communauté',
-  },
+  communitySource: 'Ajouté par la communauté',
   undated: 'Sans date',
   noLimitStated: 'Aucune limite indiquée',
   detailFailed: 'Les signalements et l’historique n’ont pas pu être chargés.',

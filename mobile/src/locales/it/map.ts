@@ -31,4 +31,5 @@ export const map: typeof englishMessages = {
   prescriptions: 'Prescrizioni',
   noPrescription: 'Nessuna registrata. La tua autorizzazione può aggiungerne.',
   prescriptionsFailed: 'Impossibile caricare le prescrizioni. Controlla la connessione.',
+  zoomIn: 'Ingrandisci per vedere tutti i tratti',
 };

@@ -55,10 +55,7 @@ export const structures: typeof englishMessages = {
     ignTe: 'IGN Reti TE',
     ignBdTopo: 'IGN BD TOPO',
   },
-  origins: {
-    public: 'Dati pubblici',
-    community: 'Community',
-  },
+  communitySource: 'Aggiunta dalla community',
   undated: 'Senza data',
   noLimitStated: 'Nessun limite indicato',
   detailFailed: 'Impossibile caricare segnalazioni e storico.',

@@ -31,4 +31,5 @@ export const map: typeof englishMessages = {
   prescriptions: 'Voorschriften',
   noPrescription: 'Geen vermeld. Uw ontheffing kan er wel bevatten.',
   prescriptionsFailed: 'De voorschriften konden niet worden geladen. Controleer uw verbinding.',
+  zoomIn: 'Zoom in om alle wegvakken te zien',
 };

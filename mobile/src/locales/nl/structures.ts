@@ -55,10 +55,7 @@ export const structures: typeof englishMessages = {
     ignTe: 'IGN TE-netwerken',
     ignBdTopo: 'IGN BD TOPO',
   },
-  origins: {
-    public: 'Openbare gegevens',
-    community: 'Community',
-  },
+  communitySource: 'Toegevoegd door de community',
   undated: 'Zonder datum',
   noLimitStated: 'Geen limiet vermeld',
   detailFailed: 'Meldingen en eerdere transporten konden niet worden geladen.',

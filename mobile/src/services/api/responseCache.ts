@@ -1,5 +1,6 @@
 import { coverArea } from '@gabarit/core/map/areaCoverage';
 import type { LayerPart, MapArea } from '@gabarit/core/map/mapArea';
+import { MAX_CLUSTER_ZOOM } from '@gabarit/core/map/pinGroups';
 import type { BoundingBox } from '@gabarit/core/schemas/geometry';
 import type { AccountStorage } from '../storage/accountStorage';
 import type { ApiClient } from './apiClient';
@@ -20,8 +21,11 @@ export interface LayerSource<Layer> {
 export interface LoadedLayer<Layer> {
   layer: Layer;
   zoom: number;
-  /** Set on a layer assembled from stored areas: the only parts of the map for which it has data. */
-  storedBoxes?: BoundingBox[];
+  /**
+   * Set on a layer assembled from stored areas. Outside these boxes it has no data, or that of a lower zoom, where a
+   * structure can be counted in a cluster that is off screen.
+   */
+  completeBoxes?: BoundingBox[];
 }
 
 export interface ResponseCache {
@@ -54,14 +58,16 @@ async function readStoredLayer<Layer>(
   const storedAreas = (await layers.listKeys())
     .map((key) => JSON.parse(key) as MapArea & { path: string })
     .filter((storedArea) => storedArea.path === path);
+  const { zoom } = requestedArea;
   const parts: LayerPart<Layer>[] = [];
+  const completeBoxes: BoundingBox[] = [];
   for (const { area, boxes } of coverArea(requestedArea, storedAreas)) {
     const layer = await layers.readValue<Layer>(getLayerKey(path, area));
-    if (layer) parts.push({ layer, boxes });
+    if (!layer) continue;
+    parts.push({ layer, boxes });
+    if (area.zoom >= Math.min(zoom, MAX_CLUSTER_ZOOM + 1)) completeBoxes.push(...boxes);
   }
-  if (parts.length === 0) return null;
-  const { zoom } = requestedArea;
-  return { layer: combineParts(parts, zoom), zoom, storedBoxes: parts.flatMap(({ boxes }) => boxes) };
+  return parts.length > 0 ? { layer: combineParts(parts, zoom), zoom, completeBoxes } : null;
 }
 
 export function createResponseCache(

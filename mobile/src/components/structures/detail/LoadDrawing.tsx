@@ -51,7 +51,7 @@ function Gauge({ margin: { limit, convoyValue, severity } }: { margin: Margin })
         width={4}
         height={GAUGE.height + 10}
         rx={2}
-        fill={colors.tire}
+        fill={colors.mark}
       />
     </G>
   );

@@ -32,7 +32,7 @@ export function StructureHeader({ structure }: { structure: AssessedStructure })
           {joinDetails([
             ...listStructureQualifiers(structure, t),
             exemptionText,
-            t(`structures.origins.${structure.source}`),
+            structure.source === 'community' && t('structures.communitySource'),
           ])}
         </AppText>
       </View>
@@ -53,16 +53,14 @@ export function MeasurementCard({ measurement }: { measurement: Measurement }): 
   const { t } = useTranslation();
   const formatter = useFormatter();
   const [isFlagging, setIsFlagging] = useState(false);
+  const methodText = t(`conflicts.measurements.${measurement.method}`);
   return (
     <Card>
       <ListRow
         icon="people"
         tone="accent"
         title={formatMeasurement(measurement, t, formatter)}
-        subtitle={joinDetails([
-          t(`conflicts.measurements.${measurement.method}`),
-          formatter.formatAge(measurement.measuredAt),
-        ])}
+        subtitle={`${methodText}\n${formatter.formatAge(measurement.measuredAt)}`}
         trailing={
           <IconButton
             variant="plain"
@@ -96,7 +94,7 @@ export function SourcesCard({ sources }: Pick<Structure, 'sources'>): ReactEleme
             icon="layers"
             tone="neutral"
             title={t(`structures.providers.${source.provider}`)}
-            subtitle={joinDetails([limitsText, dateText])}
+            subtitle={`${limitsText}\n${dateText}`}
           />
         );
       })}

@@ -5,7 +5,7 @@ export const DRAWING_SIZE = { width: 220, height: 140 };
 export const DRAWING_VIEW_BOX = `0 0 ${DRAWING_SIZE.width} ${DRAWING_SIZE.height}`;
 export const LOAD_OPACITY = 0.45;
 
-type DrawingPart = 'structure' | 'ground' | 'water' | 'vehicle' | 'glass' | 'tire';
+type DrawingPart = 'structure' | 'ground' | 'water' | 'vehicle' | 'glass' | 'tire' | 'mark';
 
 /** The severities color the part of the convoy that exceeds, or nearly reaches, a limit. */
 export function getDrawingColors({ colors, tones, map }: Theme): Record<DrawingPart | Margin['severity'], string> {
@@ -15,7 +15,8 @@ export function getDrawingColors({ colors, tones, map }: Theme): Record<DrawingP
     water: map.water,
     vehicle: map.route,
     glass: tones.brand.tint,
-    tire: colors.text,
+    tire: tones.neutral.solid,
+    mark: colors.text,
     red: tones.error.solid,
     amber: tones.warning.solid,
     none: map.route,

@@ -7,13 +7,17 @@ import { SPACING } from '../../../constants/theme';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useAppNavigation } from '../../../navigators/screenParams';
 import { joinDetails } from '../../conflicts/conflictWording';
+import { formatMeasurement } from '../../reports/reportDisplay';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListRow } from '../../ui/ListRow';
+import { StatusPill } from '../../ui/StatusPill';
 import { StructureSign } from '../LimitSign';
 import { SectionHeading } from '../SectionHeading';
 import { getStructureTitle, listLimitTexts, listStructureQualifiers } from '../structureDisplay';
+
+const SIGN_SIZE = 52;
 
 type SearchRow = { key: string } & (
   | { kind: 'heading'; title: string; note?: string }
@@ -58,14 +62,11 @@ function StructureCard({ structure }: { structure: NearbyStructure }): ReactElem
   const subtitleLines = [
     joinDetails(listStructureQualifiers(structure, t)),
     joinDetails(listLimitTexts(structure, t, formatter)),
-    ...structure.measurements.map(({ dimension, valueM }) =>
-      t('structures.measuredValue', { value: formatter.formatDimension(dimension, valueM) }),
-    ),
   ];
   return (
     <Card style={styles.card} onPress={() => navigation.navigate('StructureDetail', { structure })}>
       <ListRow
-        leading={<StructureSign structure={structure} />}
+        leading={<StructureSign structure={structure} size={SIGN_SIZE} />}
         title={getStructureTitle(structure, t)}
         subtitle={subtitleLines.filter(Boolean).join('\n')}
         trailing={
@@ -74,6 +75,22 @@ function StructureCard({ structure }: { structure: NearbyStructure }): ReactElem
           </AppText>
         }
       />
+      {structure.measurements.map((measurement) => {
+        const label = joinDetails([
+          formatMeasurement(measurement, t, formatter),
+          t(`reports.methods.${measurement.method}`),
+        ]);
+        return (
+          <View key={measurement.id} style={styles.measurement}>
+            <StatusPill
+              tone="accent"
+              icon="people"
+              label={label}
+              accessibilityLabel={t('structures.measuredValue', { value: label })}
+            />
+          </View>
+        );
+      })}
     </Card>
   );
 }
@@ -101,6 +118,7 @@ export function SearchResultRow({ row }: { row: SearchRow }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { marginBottom: SPACING.sm, paddingVertical: SPACING.md },
+  measurement: { alignItems: 'flex-start', paddingLeft: SIGN_SIZE + SPACING.md },
+  card: { gap: SPACING.xs, marginBottom: SPACING.sm, paddingVertical: SPACING.md },
   heading: { paddingTop: SPACING.lg, paddingBottom: SPACING.sm, paddingHorizontal: SPACING.xs },
 });
