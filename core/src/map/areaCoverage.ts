@@ -4,6 +4,10 @@ import type { MapArea } from './mapArea';
 /** Bounds the files that one camera move reads. */
 const MAX_COVERING_AREA_COUNT = 24;
 
+/** Lines simplified for a lower zoom than this lie visibly off their road once enlarged by more than a few levels. */
+const MIN_ACCURATE_ZOOM = 11;
+const MAX_ENLARGEMENT_LEVELS = 3;
+
 function hasExtent([west, south, east, north]: BoundingBox): boolean {
   return west < east && south < north;
 }
@@ -44,9 +48,10 @@ interface AreaCoverage {
  */
 export function coverArea(requestedArea: MapArea, storedAreas: readonly MapArea[]): AreaCoverage[] {
   const getZoomGap = ({ zoom }: MapArea): number => Math.abs(zoom - requestedArea.zoom);
-  const rankedAreas = [...storedAreas].sort(
-    (left, right) => getZoomGap(left) - getZoomGap(right) || right.zoom - left.zoom,
-  );
+  const minZoom = Math.min(MIN_ACCURATE_ZOOM, requestedArea.zoom - MAX_ENLARGEMENT_LEVELS);
+  const rankedAreas = storedAreas
+    .filter(({ zoom }) => zoom >= minZoom)
+    .sort((left, right) => getZoomGap(left) - getZoomGap(right) || right.zoom - left.zoom);
   const coverages: AreaCoverage[] = [];
   let uncoveredBoxes = [requestedArea.boundingBox];
   for (const area of rankedAreas) {

@@ -25,13 +25,17 @@ describe('coverArea', () => {
   const requestedArea = { boundingBox: [0, 0, 4, 4], zoom: 12 };
 
   test('fills from a distant zoom only what the nearest zoom leaves', () => {
-    const wideArea = { boundingBox: [-9, -9, 9, 9], zoom: 8 };
+    const wideArea = { boundingBox: [-9, -9, 9, 9], zoom: 9 };
     const westArea = { boundingBox: [-1, 0, 1, 4], zoom: 13 };
 
     expect(coverArea(requestedArea, [wideArea, westArea])).toEqual([
       { area: westArea, boxes: [[0, 0, 1, 4]] },
       { area: wideArea, boxes: [[1, 0, 4, 4]] },
     ]);
+  });
+
+  test('does not enlarge a view of the whole country to a town', () => {
+    expect(coverArea(requestedArea, [{ boundingBox: [-9, -9, 9, 9], zoom: 5 }])).toEqual([]);
   });
 
   test('ignores an area that lies elsewhere', () => {

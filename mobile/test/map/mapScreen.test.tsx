@@ -12,6 +12,7 @@ import { fireCameraIdle, fireCoordinateEvent, fireMapReady } from '../support/ma
 import { renderScreen } from '../support/renderScreen';
 import { launchSignedInServices } from '../support/testServices';
 
+jest.useFakeTimers();
 const animateCamera = jest.spyOn(MapView.prototype, 'animateCamera').mockImplementation(() => {});
 const setCamera = jest.spyOn(MapView.prototype, 'setCamera').mockImplementation(() => {});
 beforeEach(() => jest.clearAllMocks());
@@ -52,8 +53,9 @@ function listLineWidths(category) {
   return lines.filter((line) => line.strokeColor === LIGHT_THEME.teColors[category]).map((line) => line.strokeWidth);
 }
 
-function pressControl(role, name) {
-  return act(async () => fireEvent.press(screen.getByRole(role, { name })));
+async function pressControl(role, name) {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
 }
 
 function denyLocation({ platform }) {

@@ -1,11 +1,13 @@
 import { buildMeasurement, buildReport, buildStructure, TEST_CONVOY } from '@gabarit/core/testing/builders';
-import { describe, expect, test } from '@jest/globals';
+import { describe, expect, jest, test } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { StructureDetailScreen } from '../../src/screens/StructureDetailScreen';
 import { StructureSearchScreen } from '../../src/screens/StructureSearchScreen';
 import { createApiError } from '../support/fakes/fakeApi';
 import { renderScreen } from '../support/renderScreen';
 import { launchSignedInServices } from '../support/testServices';
+
+jest.useFakeTimers();
 
 describe('Structure search', () => {
   const MATCH = { ...buildStructure({ name: 'Pont Neuf', maxHeightM: 4.3 }), distanceM: 2_500 };
