@@ -1,5 +1,6 @@
 import { STRUCTURE_BUFFER_M } from '../conflicts/severity';
-import type { RouteStructure } from '../schemas/routeCheck';
+import { compareRouteOrder } from '../routes/routeOrder';
+import type { Margin, RouteStructure } from '../schemas/routeCheck';
 
 /** A point that the driver is alerted to: the start of a structure, or an underpass or tunnel inside a height limit. */
 export interface AlertTarget {
@@ -12,6 +13,15 @@ export interface AlertTarget {
 
 export function isConflict({ severity }: Pick<RouteStructure, 'severity'>): boolean {
   return severity === 'red' || severity === 'amber';
+}
+
+/** The worst limit of each dimension that gives a conflict its severity; for any other structure, its first limit. */
+export function listDecisiveMargins({ severity, margins }: RouteStructure): Margin[] {
+  if (severity === 'none') return margins.slice(0, 1);
+  return margins.filter(
+    (margin) =>
+      margin.severity === severity && margin === margins.find(({ dimension }) => dimension === margin.dimension),
+  );
 }
 
 /** Keys each entry of a list in route order by its ID and the number of its pass. */
@@ -44,5 +54,5 @@ function listPassTargets(passKey: string, structure: RouteStructure): AlertTarge
 export function listAlertTargets(structures: RouteStructure[]): AlertTarget[] {
   return [...indexByPass(structures)]
     .flatMap(([passKey, structure]) => listPassTargets(passKey, structure))
-    .sort((left, right) => left.distanceAlongM - right.distanceAlongM);
+    .sort(compareRouteOrder);
 }

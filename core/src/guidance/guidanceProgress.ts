@@ -81,6 +81,6 @@ export function getGuidanceProgress(route: GuidanceRoute, state: GuidanceState):
     isFeaturedTargetRepeating: repeatingTarget !== undefined,
     structuresAhead: plan.structures.filter(({ exitDistanceAlongM }) => exitDistanceAlongM >= progressM),
     reportsAhead: plan.reports.filter(({ distanceAlongM }) => distanceAlongM >= progressM),
-    currentPrescriptions: listCurrentPrescriptions(plan, progressM),
+    currentPrescriptions: state.status === 'offRoute' ? [] : listCurrentPrescriptions(plan, progressM),
   };
 }

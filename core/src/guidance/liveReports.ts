@@ -1,12 +1,9 @@
 import { assessStructure, STRUCTURE_BUFFER_M } from '../conflicts/severity';
 import { findPasses, type IndexedLine } from '../geometry/indexedLine';
+import { compareRouteOrder } from '../routes/routeOrder';
 import type { Report } from '../schemas/report';
 import { routeStructureSchema, type RouteReport, type RouteStructure } from '../schemas/routeCheck';
 import type { RoutePlan } from '../schemas/routePlan';
-
-function sortInRouteOrder<Entry extends { distanceAlongM: number }>(entries: Entry[]): Entry[] {
-  return entries.sort((left, right) => left.distanceAlongM - right.distanceAlongM);
-}
 
 /** A report counts on each pass within 25 m. One made farther away counts where the route meets its structure. */
 function placeReport(plan: RoutePlan, line: IndexedLine, report: Report): RouteReport[] {
@@ -38,7 +35,7 @@ function createCommunityStructure(report: RouteReport): RouteStructure {
  * is added to its structure, where it can only worsen the severity.
  */
 export function applyLiveReports(plan: RoutePlan, line: IndexedLine, reports: Report[]): RoutePlan {
-  const routeReports = sortInRouteOrder(reports.flatMap((report) => placeReport(plan, line, report)));
+  const routeReports = reports.flatMap((report) => placeReport(plan, line, report)).sort(compareRouteOrder);
   const measuredReports = routeReports.filter(
     (report) => report.measurements.length > 0 && !plan.reports.some(({ id }) => id === report.id),
   );
@@ -47,7 +44,7 @@ export function applyLiveReports(plan: RoutePlan, line: IndexedLine, reports: Re
     .filter((report) => !knownIds.has(getMeasuredStructureId(report)))
     .map(createCommunityStructure);
 
-  const structures = sortInRouteOrder([...plan.structures, ...newStructures]).map((structure) => {
+  const structures = [...plan.structures, ...newStructures].sort(compareRouteOrder).map((structure) => {
     const ownReports = measuredReports.filter((report) => getMeasuredStructureId(report) === structure.id);
     if (ownReports.length === 0) return structure;
     const measurements = [...ownReports.flatMap((report) => report.measurements), ...structure.measurements];

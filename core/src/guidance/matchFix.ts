@@ -7,7 +7,7 @@ import { toPosition } from '../geometry/position';
 import type { LocationFix } from '../schemas/locationFix';
 import type { GuidanceState } from './guidanceState';
 
-const OFF_ROUTE_DISTANCE_M = 50;
+export const OFF_ROUTE_DISTANCE_M = 50;
 
 /** Smaller than `OFF_ROUTE_DISTANCE_M`, so that a vehicle parked near that threshold does not alternate. */
 const REJOIN_DISTANCE_M = 30;
@@ -64,7 +64,8 @@ function listCandidates(line: IndexedLine, state: GuidanceState, fix: LocationFi
   const candidates =
     state.status === 'offRoute' ? listRejoinCandidates(line, state, fix) : listReachableCandidates(line, state, fix);
   const isAtStart =
-    state.matchedAtMs === null && getDistanceM(line.coordinates[0], toPosition(fix)) <= START_AREA.radiusM;
+    state.furthestDistanceAlongM <= START_AREA.radiusM &&
+    getDistanceM(line.coordinates[0], toPosition(fix)) <= START_AREA.radiusM;
   return isAtStart ? candidates.filter(({ distanceAlongM }) => distanceAlongM <= START_AREA.lengthM) : candidates;
 }
 

@@ -8,6 +8,7 @@ import type { LatLng, Position } from '../schemas/geometry';
 import type { RoutePlan, RoutePlanRequest } from '../schemas/routePlan';
 import type { PlannedRoute } from './guidanceRoute';
 import type { GuidanceState } from './guidanceState';
+import { OFF_ROUTE_DISTANCE_M } from './matchFix';
 
 /** The nearest target suits a wrong turn in a town; the farthest, a wrong exit from a motorway. */
 const REJOIN_LEADS_M = [400, 3_000, 20_000];
@@ -79,6 +80,11 @@ export function buildRejoinPoints(
       headingDeg: getBearingAlongDeg(line, targetDistanceAlongM - 1),
     },
   ];
+}
+
+/** In a yard or a lay-by that the map lacks, the router starts from the nearest road, which the vehicle is not on. */
+export function startsAtVehicle({ geometry }: RoutePlan, location: LatLng): boolean {
+  return getDistanceM(geometry.coordinates[0], toPosition(location)) <= OFF_ROUTE_DISTANCE_M;
 }
 
 function joinsPlannedLine(plannedLine: IndexedLine, { plan, targetDistanceAlongM }: RejoinCandidate): boolean {

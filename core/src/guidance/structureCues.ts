@@ -13,7 +13,7 @@ export interface AlertDistances {
 export const DEFAULT_ALERT_DISTANCES: AlertDistances = { farAlertDistanceM: 1_000, nearAlertDistanceM: 300 };
 
 /** Structures within this distance of the first share its sentence. */
-export const MAX_GROUP_LENGTH_M = 250;
+const MAX_GROUP_LENGTH_M = 250;
 
 /** A series ends at these lengths, so that its announcement is still remembered at its last bridge. */
 const MAX_SERIES_LENGTH_M = 80_000;

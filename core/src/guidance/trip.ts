@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { compareRouteOrder } from '../routes/routeOrder';
 import { convoySchema } from '../schemas/convoy';
 import { latLngSchema } from '../schemas/geometry';
 import type { Route } from '../schemas/route';
@@ -34,9 +35,7 @@ export function createTrip(route: Route, check: RouteCheck | null): Trip | null 
       snappedPoints,
       maneuvers,
       avoidedStructures,
-      warnings: [...route.searchWarnings, ...check.warnings].sort(
-        (left, right) => left.distanceAlongM - right.distanceAlongM,
-      ),
+      warnings: [...route.searchWarnings, ...check.warnings].sort(compareRouteOrder),
     },
     avoidLocations: route.avoidLocations,
   };

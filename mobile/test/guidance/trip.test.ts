@@ -202,6 +202,14 @@ describe('off the route', () => {
     expect(trip.listTexts(/No way back/)).toHaveLength(1);
   });
 
+  test('a rejoin route that starts on a road 100 m from the vehicle is not followed', async () => {
+    const trip = await startTripWithRejoinRoute();
+
+    await trip.followPath([buildPosition(100, 300), buildPosition(300, 300)]);
+
+    expect(trip.listTexts().at(-1)).toMatch(/^No way back could be computed/);
+  });
+
   test('a halt in a lay-by 70 m off the line requests no route', async () => {
     const trip = await startTripWithRejoinRoute();
 

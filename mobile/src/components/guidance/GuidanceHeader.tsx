@@ -74,6 +74,9 @@ function NextManeuvers({ maneuvers, progressM }: { maneuvers: Maneuver[]; progre
           <DrivingText variant="subtitle" color={onGradient} numberOfLines={1} style={styles.followingText}>
             {capitalizeText(t('voice.maneuvers.then', { instruction: describeInstruction(followingManeuver, t) }))}
           </DrivingText>
+          <DrivingText color={onGradient}>
+            {formatter.formatDistance(followingManeuver.distanceAlongM - maneuver.distanceAlongM)}
+          </DrivingText>
         </Row>
       )}
     </>

@@ -1,5 +1,6 @@
 import { isConflict } from '@gabarit/core/guidance/alertTargets';
 import type { GuidanceProgress } from '@gabarit/core/guidance/guidanceProgress';
+import { compareRouteOrder } from '@gabarit/core/routes/routeOrder';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -32,9 +33,7 @@ export function RouteAheadDialog({
   const structures = progress.structuresAhead.filter(
     (structure, index) => index < NEAREST_STRUCTURE_COUNT || isConflict(structure),
   );
-  const entries = [...structures, ...progress.reportsAhead]
-    .sort((left, right) => left.distanceAlongM - right.distanceAlongM)
-    .slice(0, MAX_ROW_COUNT);
+  const entries = [...structures, ...progress.reportsAhead].sort(compareRouteOrder).slice(0, MAX_ROW_COUNT);
 
   return (
     <Dialog title={t('guidance.ahead.title')} icon="trail-sign" onClose={onClose}>

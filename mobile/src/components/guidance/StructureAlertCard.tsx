@@ -1,8 +1,8 @@
-import { isConflict, type AlertTarget } from '@gabarit/core/guidance/alertTargets';
+import { isConflict, listDecisiveMargins, type AlertTarget } from '@gabarit/core/guidance/alertTargets';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../constants/theme';
+import { RADII, ROAD_SIGN_COLORS, SPACING } from '../../constants/theme';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTheme } from '../../hooks/useTheme';
 import { getConflictNote, joinDetails } from '../conflicts/conflictWording';
@@ -41,7 +41,9 @@ function ConflictCard({ target, progressM, onSilence }: StructureAlertCardProps)
   return (
     <Card accessible style={[styles.card, { backgroundColor: solid, boxShadow: shadows.floating }]} onPress={onSilence}>
       <Row>
-        <StructureSign structure={structure} size={68} />
+        <View style={styles.signBorder}>
+          <StructureSign structure={structure} size={64} />
+        </View>
         <View style={styles.texts}>
           <DrivingText variant="figure" color={onSolid}>
             {joinDetails([label, !isInside && formatter.formatDistance(target.distanceAlongM - progressM)])}
@@ -74,7 +76,7 @@ function NextStructureCard({
 }: StructureAlertCardProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const worstMargin = isConflict(structure) ? structure.margins.at(0) : undefined;
+  const worstMargin = listDecisiveMargins(structure).at(0);
   return (
     <Card accessible style={[styles.card, { boxShadow: useTheme().shadows.floating }]}>
       <Row>
@@ -84,10 +86,14 @@ function NextStructureCard({
             {formatter.formatDistance(Math.max(0, distanceAlongM - progressM))}
           </DrivingText>
           <DrivingText isMuted numberOfLines={2}>
-            {joinDetails([getStructureTypeLabel(structure, t), getConflictNote(structure, t) || structure.name])}
+            {joinDetails([
+              getStructureTypeLabel(structure, t),
+              worstMargin && t(`common.dimensions.${worstMargin.dimension}`),
+              getConflictNote(structure, t) || structure.name,
+            ])}
           </DrivingText>
         </View>
-        {worstMargin && <MarginPill margin={worstMargin} />}
+        {worstMargin && isConflict(structure) && <MarginPill margin={worstMargin} />}
       </Row>
     </Card>
   );
@@ -106,6 +112,7 @@ export function StructureAlertCard(cardProps: StructureAlertCardProps): ReactEle
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, padding: SPACING.md },
+  signBorder: { padding: 2, borderRadius: RADII.pill, backgroundColor: ROAD_SIGN_COLORS.face },
   texts: { flex: 1 },
   hint: { justifyContent: 'center' },
 });

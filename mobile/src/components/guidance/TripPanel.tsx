@@ -1,5 +1,6 @@
 import { countConflicts } from '@gabarit/core/conflicts/conflictCounts';
 import type { GuidanceProgress } from '@gabarit/core/guidance/guidanceProgress';
+import type { GuidanceState } from '@gabarit/core/guidance/guidanceState';
 import type { RouteStructure } from '@gabarit/core/schemas/routeCheck';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import { RADII, SPACING, TOUCH_SIZES } from '../../constants/theme';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTheme } from '../../hooks/useTheme';
 import { joinDetails } from '../conflicts/conflictWording';
+import { ConflictCountPills } from '../structures/ConflictCountPills';
 import { SEVERITY_STYLES } from '../structures/severityStyle';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
@@ -17,13 +19,19 @@ import { StatusPill } from '../ui/StatusPill';
 import { Touchable } from '../ui/Touchable';
 import { DrivingText } from './DrivingText';
 
-function ConflictsAhead({ structures }: { structures: RouteStructure[] }): ReactElement {
+function ConflictsAhead({
+  structures,
+  isOffRoute,
+}: {
+  structures: RouteStructure[];
+  isOffRoute: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const counts = countConflicts(structures);
   const severities = (['red', 'amber', 'unknown'] as const).filter((severity) => counts[severity] > 0);
   return (
     <Row gap="xs" isWrapping style={styles.fill}>
-      {severities.length === 0 && <StatusPill tone="brand" label={t('common.noKnownConflict')} />}
+      {severities.length === 0 && <ConflictCountPills counts={isOffRoute ? null : counts} />}
       {severities.map((severity, index) => (
         <StatusPill
           key={severity}
@@ -43,26 +51,22 @@ function ConflictsAhead({ structures }: { structures: RouteStructure[] }): React
 
 interface TripPanelProps {
   progress: GuidanceProgress;
-  lastFixAtMs: number | undefined;
-  hasArrived: boolean;
+  state: GuidanceState;
   onShowRouteAhead(): void;
   onEnd(): void;
 }
 
-export function TripPanel({
-  progress,
-  lastFixAtMs,
-  hasArrived,
-  onShowRouteAhead,
-  onEnd,
-}: TripPanelProps): ReactElement {
+export function TripPanel({ progress, state, onShowRouteAhead, onEnd }: TripPanelProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { colors, shadows } = useTheme();
   const paddingBottom = useSafeAreaInsets().bottom;
   const [openedAtMs] = useState(Date.now);
   const { remainingDistanceM, remainingDurationS, structuresAhead } = progress;
-  const arrivalTime = formatter.formatTime(Math.max(openedAtMs, lastFixAtMs ?? 0) + remainingDurationS * 1_000);
+  const hasArrived = state.status === 'arrived';
+  const arrivalTime = formatter.formatTime(
+    Math.max(openedAtMs, state.lastFix?.timestampMs ?? 0) + remainingDurationS * 1_000,
+  );
 
   return (
     <View style={[styles.panel, { paddingBottom, backgroundColor: colors.surface, boxShadow: shadows.floating }]}>
@@ -90,7 +94,7 @@ export function TripPanel({
       </Row>
       <Touchable accessibilityHint={t('guidance.ahead.title')} onPress={onShowRouteAhead}>
         <Row style={styles.conflicts}>
-          <ConflictsAhead structures={structuresAhead} />
+          <ConflictsAhead structures={structuresAhead} isOffRoute={state.status === 'offRoute'} />
           <Icon name="chevron-up" color={colors.mutedText} />
         </Row>
       </Touchable>

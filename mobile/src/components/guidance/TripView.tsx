@@ -104,8 +104,7 @@ export function TripView({ activeTrip }: { activeTrip: ActiveTrip }): ReactEleme
         panel={
           <TripPanel
             progress={progress}
-            lastFixAtMs={state.lastFix?.timestampMs}
-            hasArrived={state.status === 'arrived'}
+            state={state}
             onShowRouteAhead={() => setDialogName('routeAhead')}
             onEnd={() => setDialogName('end')}
           />

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useErrorToast } from '../../hooks/useErrorToast';
-import { useServices } from '../../hooks/useServices';
+import { useAccount } from '../../hooks/useServices';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
@@ -12,16 +12,14 @@ import { SwitchRow } from '../ui/SwitchRow';
 /** The voice switch, and a sound test that takes the same audio path as a red alert. */
 export function VoiceCard(): ReactElement {
   const { t } = useTranslation();
-  const { settings, platform } = useServices();
+  const { settings, platform, guidance } = useAccount();
   const { isVoiceEnabled, language } = useStore(settings);
   const showErrorToast = useErrorToast();
   const soundTest = useMutation({
     mutationFn: () => platform.speech.speakUtterance({ text: t('voice.sample'), language, hasChime: true }),
+    // A trip that has started since owns the audio session.
+    onSettled: () => (guidance.hasActiveTrip() ? undefined : platform.speech.stopSpeaking()),
   });
-
-  // A callback passed to `mutate` is skipped once unmounted, so it cannot cut off a trip that has started since.
-  const startSoundTest = (): void =>
-    soundTest.mutate(undefined, { onSettled: () => void platform.speech.stopSpeaking() });
 
   return (
     <Card>
@@ -37,7 +35,8 @@ export function VoiceCard(): ReactElement {
           size="regular"
           icon="play"
           label={t('guidance.settings.test')}
-          onPress={startSoundTest}
+          isLoading={soundTest.isPending}
+          onPress={() => soundTest.mutate()}
         />
       ) : (
         <Notice tone="warning" message={t('guidance.settings.voiceOff')} />

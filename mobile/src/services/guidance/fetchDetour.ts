@@ -1,7 +1,12 @@
 import { createDetour, getPlannedProgressM, type Detour } from '@gabarit/core/guidance/detour';
-import { buildRejoinPoints, listRejoinTargetsM, selectRejoinCandidate } from '@gabarit/core/guidance/rejoin';
+import {
+  buildRejoinPoints,
+  listRejoinTargetsM,
+  selectRejoinCandidate,
+  startsAtVehicle,
+} from '@gabarit/core/guidance/rejoin';
 import type { LocationFix } from '@gabarit/core/schemas/locationFix';
-import type { RoutePlan, RoutePlanRequest } from '@gabarit/core/schemas/routePlan';
+import { routePlanSchema, type RoutePlanRequest } from '@gabarit/core/schemas/routePlan';
 import type { ApiClient } from '../api/apiClient';
 import type { TripSnapshot } from './tripSnapshot';
 
@@ -21,13 +26,14 @@ export async function fetchDetour(api: ApiClient, snapshot: TripSnapshot, fix: L
         avoidConflicts: true,
         avoidLocations: trip.avoidLocations,
       };
-      return {
-        targetDistanceAlongM,
-        plan: await api.post<RoutePlan>('/route', request, { timeout: REQUEST_TIMEOUT_MS }),
-      };
+      const response = await api.post('/route', request, { timeout: REQUEST_TIMEOUT_MS });
+      return { targetDistanceAlongM, plan: routePlanSchema.parse(response) };
     }),
   );
-  const candidates = results.filter((result) => result.status === 'fulfilled').map(({ value }) => value);
+  const candidates = results
+    .filter((result) => result.status === 'fulfilled')
+    .map(({ value }) => value)
+    .filter(({ plan }) => startsAtVehicle(plan, fix));
   const candidate = selectRejoinCandidate(plannedRoute.line, candidates);
   return candidate && createDetour(plannedRoute, candidate, leftAtM);
 }

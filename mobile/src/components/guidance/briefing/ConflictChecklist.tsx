@@ -1,4 +1,4 @@
-import { indexByPass } from '@gabarit/core/guidance/alertTargets';
+import { indexByPass, listDecisiveMargins } from '@gabarit/core/guidance/alertTargets';
 import type { RouteStructure } from '@gabarit/core/schemas/routeCheck';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,9 +36,9 @@ function ChecklistRow({ item: { structure, isChecked, onChange } }: { item: Chec
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { colors, tones } = useTheme();
-  const marginTexts = structure.margins
-    .filter(({ severity }) => severity === 'red')
-    .map((margin) => `${t(`common.dimensions.${margin.dimension}`)} ${formatter.formatMargin(margin)}`);
+  const marginTexts = listDecisiveMargins(structure).map(
+    (margin) => `${t(`common.dimensions.${margin.dimension}`)} ${formatter.formatMargin(margin)}`,
+  );
   return (
     <View
       style={[

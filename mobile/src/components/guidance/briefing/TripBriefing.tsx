@@ -31,7 +31,6 @@ export function TripBriefing({ header, trip, checkStatus, isChecking }: TripBrie
 
   const footer = (
     <>
-      {permissionState === 'none' && <LocationNotice access="none" />}
       {hasConflicts && <ChecklistProgress items={checklistItems} />}
       <Button
         icon="navigate"
@@ -45,6 +44,7 @@ export function TripBriefing({ header, trip, checkStatus, isChecking }: TripBrie
 
   return (
     <Screen {...header} footer={footer}>
+      {permissionState === 'none' && <LocationNotice access="none" />}
       <TripSummaryCard plan={trip.plan} />
       {checkStatus}
       {permissionState === 'notRequested' && (

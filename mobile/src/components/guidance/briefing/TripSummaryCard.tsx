@@ -1,14 +1,14 @@
-import { countConflicts } from '@gabarit/core/conflicts/conflictCounts';
 import type { Trip } from '@gabarit/core/guidance/trip';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { joinDetails } from '../../conflicts/conflictWording';
+import { getCheckSummary, joinDetails } from '../../conflicts/conflictWording';
 import { RouteStrip } from '../../conflicts/RouteStrip';
-import { ConflictCountPills } from '../../structures/ConflictCountPills';
+import { Notice } from '../../ui/Notice';
 import { SectionCard } from '../../ui/SectionCard';
-import { Row } from '../../ui/Stack';
 
 export function TripSummaryCard({ plan }: Pick<Trip, 'plan'>): ReactElement {
+  const { t } = useTranslation();
   const formatter = useFormatter();
   return (
     <SectionCard
@@ -17,9 +17,7 @@ export function TripSummaryCard({ plan }: Pick<Trip, 'plan'>): ReactElement {
       subtitle={formatter.formatConvoy(plan.convoy)}
     >
       <RouteStrip structures={plan.structures} routeDistanceM={plan.distanceM} />
-      <Row>
-        <ConflictCountPills counts={countConflicts(plan.structures)} />
-      </Row>
+      <Notice {...getCheckSummary(plan, t)} />
     </SectionCard>
   );
 }

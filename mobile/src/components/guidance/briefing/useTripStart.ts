@@ -1,4 +1,5 @@
 import type { Trip } from '@gabarit/core/guidance/trip';
+import { CommonActions, type Route } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -47,12 +48,14 @@ export function useTripStart(): TripStart {
     async mutationFn(trip: Trip) {
       const access = await requestTripPermissions(account);
       await permissions.refetch();
-      if (access === 'none') return;
+      if (access === 'none') return showToast(t('guidance.status.noLocation'), 'error');
       await account.guidance.startTrip(trip);
       if (access === 'foregroundOnly') showToast(t('guidance.location.foregroundOnly'), 'error');
       // Drops the editor and its map, which would otherwise stay mounted for the whole trip.
-      const { key, name } = navigation.getState().routes[0];
-      navigation.reset({ index: 1, routes: [{ key, name }, { name: 'Guidance' }] });
+      const [tabsRoute] = navigation.getState().routes;
+      navigation.dispatch(
+        CommonActions.reset({ index: 1, routes: [tabsRoute as Route<'Tabs'>, { name: 'Guidance' }] }),
+      );
     },
     onError: useErrorToast(),
   });

@@ -36,6 +36,15 @@ const MIN_ZOOM = 14.8;
 /** The vehicle sits in the middle of this bottom strip of the uncovered area, to show the road ahead. */
 const VEHICLE_STRIP_HEIGHT_PX = 150;
 
+/** With the margin of a fitted box, this keeps the overview clear of the buttons. */
+const OVERVIEW_INSET_PX = 48;
+
+function getCameraPadding({ padding, heightPx }: MapArea, cameraMode: CameraMode): MapPadding {
+  if (cameraMode === 'overview')
+    return { ...padding, left: padding.left + OVERVIEW_INSET_PX, right: padding.right + OVERVIEW_INSET_PX };
+  return { ...padding, top: padding.top + Math.max(0, heightPx - VEHICLE_STRIP_HEIGHT_PX) };
+}
+
 function getFollowCamera({ route: { line }, state }: TripSnapshot): MapCamera {
   const { status, lastFix, motion, distanceAlongM, pendingTransition } = state;
   const zoom = Math.max(MIN_ZOOM, STANDSTILL_ZOOM - motion.speedMps * ZOOM_PER_MPS);
@@ -80,8 +89,7 @@ export function TripMap({ snapshot, progress, pointer, area, cameraMode, onUserP
   const markers = buildTripMarkers(snapshot.route, progress, t, useFormatter());
   const camera = getFollowCamera(snapshot);
   const isFollowing = cameraMode === 'follow';
-  const followInsetPx = isFollowing ? Math.max(0, area.heightPx - VEHICLE_STRIP_HEIGHT_PX) : 0;
-  const padding = { ...area.padding, top: area.padding.top + followInsetPx };
+  const padding = getCameraPadding(area, cameraMode);
 
   const showOverview = useEffectEvent(() => {
     const { line } = snapshot.route;

@@ -1,5 +1,5 @@
 import { compareSeverities } from '@gabarit/core/conflicts/severity';
-import { isConflict, type AlertTarget } from '@gabarit/core/guidance/alertTargets';
+import { isConflict, listDecisiveMargins, type AlertTarget } from '@gabarit/core/guidance/alertTargets';
 import type { StructureAlert } from '@gabarit/core/guidance/guidanceEvent';
 import type { Margin, RouteStructure } from '@gabarit/core/schemas/routeCheck';
 import {
@@ -13,15 +13,6 @@ import {
 
 /** A shorter structure is spoken of as a point. */
 const MIN_SPOKEN_LENGTH_M = 500;
-
-/** The worst limit of each dimension that gives a conflict its severity; for any other structure, its first limit. */
-function listSpokenMargins({ severity, margins }: RouteStructure): Margin[] {
-  if (severity === 'none') return margins.slice(0, 1);
-  return margins.filter(
-    (margin) =>
-      margin.severity === severity && margin === margins.find(({ dimension }) => dimension === margin.dimension),
-  );
-}
 
 function describeLimit(
   { dimension, limit, isUpperBound, measurementMethod, failingLanes }: Margin,
@@ -40,7 +31,7 @@ function describeLimit(
 
 export function describeLimits(structure: RouteStructure, wording: Wording): string {
   if (structure.severity === 'unknown') return wording.t('voice.limits.unknown');
-  return listSpokenMargins(structure)
+  return listDecisiveMargins(structure)
     .map((margin) => describeLimit(margin, wording))
     .join(', ');
 }
@@ -74,7 +65,7 @@ function describeSubject({ stage, targets }: StructureAlert, progressM: number, 
 
 function describeConvoy(conflicts: RouteStructure[], wording: Wording): string {
   const values = conflicts
-    .flatMap(listSpokenMargins)
+    .flatMap(listDecisiveMargins)
     .map(({ dimension, convoyValue }) => describeQuantity(dimension, convoyValue, wording));
   return wording.t('voice.yourConvoy', { values: joinParts(values, ', ') });
 }
