@@ -5,7 +5,7 @@ import { ApiError } from '../http/ApiError';
 import type * as tasks from './workerTasks';
 
 /** Large enough for a route's short-lived objects to die before a garbage collection copies them. */
-const YOUNG_GENERATION_SIZE_MB = 192;
+const YOUNG_GENERATION_SIZE_MB = 96;
 
 type Tasks = typeof tasks;
 

@@ -1,8 +1,8 @@
 // CH-Potentials (Strasser and Zeitz): the exact distance in a hierarchy from any node to a set of targets. One backward
 // search covers the descending half of every path; the climbing half is evaluated on demand, and memoized.
 import { MinHeap } from '../graph/MinHeap';
-import { INCOMING_WEIGHT, LINK_SIZE, NO_ARC_WEIGHT, OUTGOING_WEIGHT } from './ContractionGraph';
 import { WEIGHT_UNITS_PER_SECOND, type Hierarchy } from './hierarchy';
+import { CLIMBS, DESCENDS, ENTRY_SIZE, ENTRY_WEIGHT, FLAG_BIT_COUNT } from './upwardGraph';
 
 export interface PotentialTarget {
   node: number;
@@ -15,29 +15,29 @@ export class Potential {
   /** `generation` marks a descending distance, `generation + 1` a final one, and anything lower no distance. */
   private readonly generations: Uint32Array;
   private generation = 0;
-  private links: Int32Array;
-  private firstLinks: Uint32Array;
+  private entries: Int32Array;
+  private firstEntries: Uint32Array;
 
   constructor(hierarchies: Hierarchy[]) {
-    const capacity = Math.max(...hierarchies.map((hierarchy) => hierarchy.firstLinks.length));
+    const capacity = Math.max(...hierarchies.map((hierarchy) => hierarchy.firstEntries.length));
     this.distances = new Float64Array(capacity);
     this.generations = new Uint32Array(capacity);
-    ({ links: this.links, firstLinks: this.firstLinks } = hierarchies[0]);
+    ({ entries: this.entries, firstEntries: this.firstEntries } = hierarchies[0]);
   }
 
-  setTargets({ links, firstLinks }: Hierarchy, targets: PotentialTarget[]): void {
+  setTargets({ entries, firstEntries }: Hierarchy, targets: PotentialTarget[]): void {
     const { heap } = this;
-    this.links = links;
-    this.firstLinks = firstLinks;
+    this.entries = entries;
+    this.firstEntries = firstEntries;
     this.generation += 2;
     for (const { node, costS } of targets) this.relaxNode(node, costS * WEIGHT_UNITS_PER_SECOND);
     while (heap.size > 0) {
       const distance = heap.getMinKey();
       const node = heap.pop();
       if (distance > this.distances[node]) continue;
-      for (let link = firstLinks[node]; link < firstLinks[node + 1]; link += LINK_SIZE) {
-        const weight = links[link + INCOMING_WEIGHT];
-        if (weight !== NO_ARC_WEIGHT) this.relaxNode(links[link], distance + weight);
+      for (let entry = firstEntries[node]; entry < firstEntries[node + 1]; entry += ENTRY_SIZE) {
+        if (!(entries[entry] & DESCENDS)) continue;
+        this.relaxNode(entries[entry] >> FLAG_BIT_COUNT, distance + entries[entry + ENTRY_WEIGHT]);
       }
     }
   }
@@ -56,12 +56,12 @@ export class Potential {
   }
 
   private finalizeNode(node: number): void {
-    const { links, firstLinks, distances, generations, generation } = this;
+    const { entries, firstEntries, distances, generations, generation } = this;
     let distance = generations[node] === generation ? distances[node] : Infinity;
-    for (let link = firstLinks[node]; link < firstLinks[node + 1]; link += LINK_SIZE) {
-      const weight = links[link + OUTGOING_WEIGHT];
-      if (weight === NO_ARC_WEIGHT) continue;
-      const higherNode = links[link];
+    for (let entry = firstEntries[node]; entry < firstEntries[node + 1]; entry += ENTRY_SIZE) {
+      if (!(entries[entry] & CLIMBS)) continue;
+      const higherNode = entries[entry] >> FLAG_BIT_COUNT;
+      const weight = entries[entry + ENTRY_WEIGHT];
       if (generations[higherNode] <= generation) this.finalizeNode(higherNode);
       if (weight + distances[higherNode] < distance) distance = weight + distances[higherNode];
     }

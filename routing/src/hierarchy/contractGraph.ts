@@ -4,16 +4,11 @@ import { MinHeap } from '../graph/MinHeap';
 import { NumberList } from '../graph/NumberList';
 import { INCOMING_WEIGHT, LINK_SIZE, NO_ARC_WEIGHT, OUTGOING_WEIGHT, type ContractionGraph } from './ContractionGraph';
 import { ShortcutFinder, type Shortcut } from './ShortcutFinder';
+import { packUpwardGraph, type UpwardGraph } from './upwardGraph';
 
 /** A node is contracted late if it is deep in the hierarchy, needs many shortcuts for its arcs, or has many arcs. */
 const SHORTCUT_RATIO_PRIORITY = 4;
 const ARC_PRIORITY = 0.5;
-
-/** The links from each node to higher nodes, laid out as in `ContractionGraph`. */
-export interface UpwardGraph {
-  firstLinks: Uint32Array;
-  links: Int32Array;
-}
 
 /** Contracts `leadingNodes` in the given order, and then the other nodes by priority. Returns the whole order. */
 export function contractGraph(
@@ -87,15 +82,4 @@ class Contraction {
     this.isContracted[node] = 1;
     this.order.push(node);
   }
-}
-
-function packUpwardGraph({ nodeCount, links, starts, ends }: ContractionGraph): UpwardGraph {
-  const firstLinks = new Uint32Array(nodeCount + 1);
-  for (let node = 0; node < nodeCount; node++) firstLinks[node + 1] = firstLinks[node] + ends[node] - starts[node];
-  const packedLinks = new Int32Array(firstLinks[nodeCount]);
-  let packedLength = 0;
-  for (let node = 0; node < nodeCount; node++) {
-    for (let index = starts[node]; index < ends[node]; index++) packedLinks[packedLength++] = links[index];
-  }
-  return { firstLinks, links: packedLinks };
 }

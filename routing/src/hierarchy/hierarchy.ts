@@ -4,7 +4,7 @@
 import { findLowerBound } from '../graph/grouping';
 import type { CostProfile } from '../search/costProfile';
 import type { Snapshot } from '../snapshot/snapshot';
-import type { UpwardGraph } from './contractGraph';
+import type { UpwardGraph } from './upwardGraph';
 
 /** Weights are integers, rounded down. */
 export const WEIGHT_UNITS_PER_SECOND = 10;

@@ -11,7 +11,7 @@ import { readColumnFile, writeColumnFile } from './columnFile';
 import type { BaseGraph } from './snapshot';
 
 /** Raise it when the layout of a snapshot changes, or the costs that its hierarchies were built from. */
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 
 const GRAPH_DIRECTORY = 'graph';
 const ACTIVE_FILE = 'active';
