@@ -51,6 +51,15 @@ describe('convoy form', () => {
     expect(account.convoyProfiles.getState().lastConvoy).toEqual({ ...TEST_CONVOY, weightT: 70.5 });
   });
 
+  test('the category and the networks follow the typed weight', async () => {
+    await openRouteWithConvoy();
+
+    await typeText('Gross weight', '48');
+
+    expect(screen.getByText('Category 2')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Eligible networks: 2TE48, TE72, TE94, TE120')).toBeOnTheScreen();
+  });
+
   test('a value out of range disables Navigate and shows the range', async () => {
     await openRouteWithConvoy();
 
@@ -76,8 +85,9 @@ describe('convoy form', () => {
     await pressButton('Navigate');
 
     const [{ payload }] = navigationActions;
+    const { route } = await act(() => account.routes.loadRoute(payload.params.routeId));
     expect(payload.name).toBe('Briefing');
-    expect(await account.routes.loadRoute(payload.params.routeId)).toMatchObject({ route: { convoy: TEST_CONVOY } });
+    expect(route.convoy).toEqual(TEST_CONVOY);
   });
 });
 
@@ -154,6 +164,24 @@ describe('conflicts', () => {
 
     expect(getCheckSummary({ convoy, structures }, services.i18n.t).message).toBe(expectedMessage);
   });
+});
+
+test('the Network tab gives the distance outside the networks of the convoy', async () => {
+  const section = {
+    id: '1',
+    category: 'TE72',
+    roadName: 'D 1',
+    relation: 'followed',
+    sourceUpdatedAt: null,
+    prescriptionIds: [],
+  };
+  await openEditor([0, 5_000], { teSections: [{ ...section, distanceAlongM: 0, exitDistanceAlongM: 3_000 }] });
+  await pressText('Convoy');
+  await typeConvoy();
+
+  await pressText('Network');
+
+  expect(screen.getByText(/^2.0\skm outside the networks/)).toBeOnTheScreen();
 });
 
 describe('saved convoys', () => {

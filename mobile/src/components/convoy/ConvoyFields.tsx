@@ -52,7 +52,6 @@ export function ConvoyFields({ input, showsMissingFields, onChange, onFieldFocus
             label={t(`convoy.fields.${field}`)}
             unit={UNITS[field]}
             value={input[field]}
-            placeholder={`${min}–${max}`}
             error={
               hasError(field)
                 ? t(isInteger ? 'convoy.integerRange' : 'convoy.range', { min, max, unit: UNITS[field] })

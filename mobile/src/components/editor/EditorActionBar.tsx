@@ -16,6 +16,9 @@ import { showToast } from '../ui/Toast';
 import { Touchable } from '../ui/Touchable';
 import { usePlanningState, useRouteEditor, useRouteState } from './editorContext';
 
+/** Keeps the four actions on one row of a 360-point screen. */
+const MAX_BAR_FONT_SCALE = 1.1;
+
 interface BarButtonProps {
   icon: IconName;
   label: string;
@@ -30,7 +33,7 @@ function BarButton({ icon, label, isActive, ...touchableProps }: BarButtonProps)
   return (
     <Touchable aria-label={label} style={styles.barButton} {...touchableProps}>
       <Icon name={icon} color={color} />
-      <AppText variant="caption" color={color} maxFontSizeMultiplier={1.1}>
+      <AppText variant="caption" color={color} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {label}
       </AppText>
     </Touchable>
@@ -65,6 +68,7 @@ export function EditorActionBar({ showsBlocker }: { showsBlocker: boolean }): Re
           variant="caption"
           color={neutral.text}
           isCentered
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={[styles.reason, { backgroundColor: neutral.tint }]}
         >
           {reason}

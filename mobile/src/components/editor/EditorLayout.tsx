@@ -49,7 +49,9 @@ export function EditorLayout(): ReactElement {
           style={styles.sheetArea}
           onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setSheetArea(layout)}
         >
-          {sheetIndex <= SHEET_INDEXES.half && <EditorMapControls onFocusMap={focusMap} />}
+          {sheetIndex <= SHEET_INDEXES.half && (
+            <EditorMapControls mapHeight={sheetArea.height - sheetHeights[sheetIndex]} onFocusMap={focusMap} />
+          )}
           <EditorSheet
             heights={sheetHeights}
             index={sheetIndex}

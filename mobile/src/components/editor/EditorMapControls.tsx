@@ -12,6 +12,8 @@ import { Column, Row } from '../ui/Stack';
 import { useRouteEditor, useRouteState, type MapFocusProps } from './editorContext';
 import { listRoutePositions } from './EditorMap';
 
+const BUTTON_COLUMN_HEIGHT = 3 * (TOUCH_SIZES.regular + SPACING.sm);
+
 function MapInstruction({ message }: { message: string }): ReactElement {
   const { tones, shadows } = useTheme();
   const { solid, onSolid } = tones.neutral;
@@ -26,7 +28,7 @@ function MapInstruction({ message }: { message: string }): ReactElement {
 }
 
 /** Floats over the map: what to do next, and the buttons that apply to the whole route. */
-export function EditorMapControls({ onFocusMap }: MapFocusProps): ReactElement {
+export function EditorMapControls({ mapHeight, onFocusMap }: MapFocusProps & { mapHeight: number }): ReactElement {
   const { t } = useTranslation();
   const editor = useRouteEditor();
   const points = useRouteState(({ route }) => route.points);
@@ -37,7 +39,7 @@ export function EditorMapControls({ onFocusMap }: MapFocusProps): ReactElement {
   return (
     <View style={styles.overlay}>
       {nextKind !== 'via' && <MapInstruction message={t(`editor.instructions.${nextKind}`)} />}
-      <Column gap="sm" style={styles.buttons}>
+      <Column gap="sm" style={[styles.buttons, mapHeight < BUTTON_COLUMN_HEIGHT && styles.buttonRow]}>
         {(canUndo || canRedo || nextKind === 'via') && (
           <Row gap="sm">
             {canRedo && <IconButton icon="arrow-redo" label={t('editor.redo')} onPress={() => editor.redoEdit()} />}
@@ -71,6 +73,7 @@ export function EditorMapControls({ onFocusMap }: MapFocusProps): ReactElement {
 const styles = StyleSheet.create({
   overlay: { flexDirection: 'row', alignItems: 'flex-start', paddingHorizontal: SPACING.lg, pointerEvents: 'box-none' },
   buttons: { alignItems: 'flex-end', marginLeft: 'auto', pointerEvents: 'box-none' },
+  buttonRow: { flexDirection: 'row' },
   instruction: {
     flexShrink: 1,
     minHeight: TOUCH_SIZES.regular,

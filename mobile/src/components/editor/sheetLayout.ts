@@ -1,15 +1,17 @@
 import { StyleSheet } from 'react-native';
-import { SPACING, TOUCH_SIZES } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 
 export const SHEET_INDEXES = { collapsed: 0, half: 1, tall: 2, full: 3 } as const;
 
 /** The summary and the tabs. */
-const COLLAPSED_HEIGHT = 112;
-const MAP_BUTTONS_HEIGHT = 3 * (TOUCH_SIZES.regular + SPACING.sm);
+const COLLAPSED_HEIGHT = 120;
+
+/** Adds two rows, which a small screen would otherwise hide at half height. */
+const MIN_HALF_HEIGHT = 240;
 
 /** The sheet's height at each of `SHEET_INDEXES`, in the area between the disclaimer and the action bar. */
 export function getSheetHeights(areaHeight: number): number[] {
-  const halfHeight = Math.max(0.5 * areaHeight, Math.min(0.61 * areaHeight, areaHeight - MAP_BUTTONS_HEIGHT));
+  const halfHeight = Math.min(0.7 * areaHeight, Math.max(MIN_HALF_HEIGHT, 0.61 * areaHeight));
   return [Math.min(COLLAPSED_HEIGHT, 0.4 * areaHeight), halfHeight, 0.85 * areaHeight, areaHeight];
 }
 

@@ -17,7 +17,7 @@ export const editor: typeof englishMessages = {
   schedule: 'Planen',
   share: 'Teilen',
   navigate: 'Starten',
-  recompute: 'Für diesen Transport berechnen',
+  recompute: 'Für Transport berechnen',
   routeSaved: 'Route gespeichert',
   outOfDate: 'Veraltet',
   offline: 'Ihre Änderungen bleiben erhalten. Die Route wird neu berechnet, sobald Sie online sind.',
@@ -76,7 +76,7 @@ export const editor: typeof englishMessages = {
   },
   coordinates: {
     title: 'Koordinaten',
-    message: 'Zum Beispiel 47,7419; -0,934 oder 47°44′31″N 0°56′02″W oder ein Kartenlink, der sie enthält.',
+    examples: 'Zum Beispiel 47,7419; -0,934 oder 47°44′31″N 0°56′02″W oder ein Kartenlink, der sie enthält.',
     label: 'Breite und Länge',
     paste: 'Einfügen',
     recognized: 'Gelesen als {{coordinates}}',

@@ -74,7 +74,7 @@ export const editor = {
   },
   coordinates: {
     title: 'Coordinates',
-    message: 'For example 47.7419, -0.934 or 47°44′31″N 0°56′02″W, or a map link that contains them.',
+    examples: 'For example 47.7419, -0.934 or 47°44′31″N 0°56′02″W, or a map link that contains them.',
     label: 'Latitude and longitude',
     paste: 'Paste',
     recognized: 'Read as {{coordinates}}',

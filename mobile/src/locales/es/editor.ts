@@ -76,7 +76,7 @@ export const editor: typeof englishMessages = {
   },
   coordinates: {
     title: 'Coordenadas',
-    message: 'Por ejemplo 47,7419; -0,934 o 47°44′31″N 0°56′02″O, o un enlace de mapa que las contenga.',
+    examples: 'Por ejemplo 47,7419; -0,934 o 47°44′31″N 0°56′02″O, o un enlace de mapa que las contenga.',
     label: 'Latitud y longitud',
     paste: 'Pegar',
     recognized: 'Leído como {{coordinates}}',

@@ -76,7 +76,7 @@ export const editor: typeof englishMessages = {
   },
   coordinates: {
     title: 'Coordinate',
-    message: 'Ad esempio 47,7419; -0,934 o 47°44′31″N 0°56′02″O, o un link di mappa che le contenga.',
+    examples: 'Ad esempio 47,7419; -0,934 o 47°44′31″N 0°56′02″O, o un link di mappa che le contenga.',
     label: 'Latitudine e longitudine',
     paste: 'Incolla',
     recognized: 'Letto come {{coordinates}}',

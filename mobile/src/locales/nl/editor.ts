@@ -76,7 +76,7 @@ export const editor: typeof englishMessages = {
   },
   coordinates: {
     title: 'Coördinaten',
-    message: 'Bijvoorbeeld 47,7419; -0,934 of 47°44′31″N 0°56′02″W, of een kaartlink die ze bevat.',
+    examples: 'Bijvoorbeeld 47,7419; -0,934 of 47°44′31″N 0°56′02″W, of een kaartlink die ze bevat.',
     label: 'Breedte- en lengtegraad',
     paste: 'Plakken',
     recognized: 'Gelezen als {{coordinates}}',

@@ -38,14 +38,17 @@ export function CoordinatesDialog({ onSubmit, onClose }: CoordinatesDialogProps)
     <Dialog
       title={t('editor.coordinates.title')}
       icon="keypad"
-      message={t('editor.coordinates.message')}
       actions={<Button icon="add" label={t(`editor.coordinates.add.${nextKind}`)} onPress={submitCoordinates} />}
       onClose={onClose}
     >
       <TextField
         label={t('editor.coordinates.label')}
         value={text}
-        hint={location ? t('editor.coordinates.recognized', { coordinates: formatCoordinates(location) }) : undefined}
+        hint={
+          location
+            ? t('editor.coordinates.recognized', { coordinates: formatCoordinates(location) })
+            : t('editor.coordinates.examples')
+        }
         error={isSubmitted && !location ? t('editor.coordinates.invalid') : null}
         trailing={
           <IconButton
