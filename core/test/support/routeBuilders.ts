@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { splitRoutePlan } from '../../src/routes/routeGeometry';
 import { routeContentSchema } from '../../src/schemas/route';
 import { buildRoutePlan } from './builders';
 
@@ -13,13 +14,11 @@ export function buildRouteContent(overrides = {}, plan = buildRoutePlan()) {
     lng,
   }));
   return routeContentSchema.parse({
-    ...plan,
+    ...splitRoutePlan(plan).result,
     name: 'Transformer to Redon',
     status: 'saved',
     points,
-    routedConvoy: plan.convoy,
-    distanceM: Math.round(plan.distanceM),
-    durationS: Math.round(plan.durationS),
+    convoy: plan.convoy,
     ...overrides,
   });
 }

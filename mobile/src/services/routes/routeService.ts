@@ -68,7 +68,7 @@ export async function createRouteService(context: AccountContext): Promise<Route
     pool,
     downloader,
     onConflictCopy: (copyName) => syncConflict.setState({ copyName }),
-    onDiscard: startPull,
+    startPull,
   });
   startPull();
   connection.subscribeToReconnect(startPull);

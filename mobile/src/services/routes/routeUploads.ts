@@ -16,13 +16,13 @@ interface UploadDependencies {
   pool: RouteDocumentPool;
   downloader: RouteDownloader;
   onConflictCopy(copyName: string): void;
-  onDiscard(): void;
+  startPull(): void;
 }
 
 /** Registers the queue's handlers for saving and deleting a route. */
 export function registerRouteUploads(
   { api, i18n, pendingOps, settings }: AccountContext,
-  { pool, downloader, onConflictCopy, onDiscard }: UploadDependencies,
+  { pool, downloader, onConflictCopy, startPull }: UploadDependencies,
 ): void {
   /** The version that reached the server first keeps the ID. An open editor follows the local one to its new ID. */
   async function keepBothVersions(document: RouteDocument): Promise<void> {
@@ -32,9 +32,12 @@ export function registerRouteUploads(
     const name = appendNameSuffix(local.route.name, 'otherVersion', settings.getState().language);
     document.applyChanges(createRouteCopy(local, { name }));
     await document.storeChanges();
-    await pool.runWithDocument(remoteRoute.id, (original) => original.applyChanges({ changeSet: null }));
-    await downloader.storeRemoteRoute(remoteRoute);
+    await pool.runWithDocument(remoteRoute.id, (original) =>
+      original.applyChanges({ route: remoteRoute, check: null, changeSet: null }),
+    );
     onConflictCopy(name);
+    // The pull fetches the check of the server's version.
+    startPull();
   }
 
   async function uploadRoute(document: RouteDocument): Promise<void> {
@@ -75,7 +78,7 @@ export function registerRouteUploads(
     describePayload: ({ name }) => ({ title: name, subtitle: i18n.t('routes.queue.saveRoute') }),
     async discardPayload({ routeId }) {
       await pool.runWithDocument(routeId, discardEdits);
-      onDiscard();
+      startPull();
     },
   });
 
@@ -84,7 +87,7 @@ export function registerRouteUploads(
     describePayload: ({ name }) => ({ title: name, subtitle: i18n.t('routes.queue.deleteRoute') }),
     async discardPayload({ routeId }) {
       downloader.includeRoute(routeId);
-      onDiscard();
+      startPull();
     },
   });
 }
