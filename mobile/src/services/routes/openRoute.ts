@@ -84,7 +84,7 @@ export function createOpenRoute(document: RouteDocument, pool: RouteDocumentPool
     storeCheck: (check) => applyChanges({ check: alignCheck(check, document.getValue().route) }),
     async recheckRoute(signal) {
       const check = await fetchDocumentCheck(context.api, document, signal);
-      if (check) applyChanges({ check });
+      if (check) openRoute.storeCheck(check);
     },
     async flushChanges() {
       await document.storeChanges();
