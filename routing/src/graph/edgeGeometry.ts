@@ -46,7 +46,7 @@ export function getDistanceAlongArcM(graph: RoadNetwork, arc: number, distanceAl
   return isForwardArc(arc) ? clampedDistanceM : lengthM - clampedDistanceM;
 }
 
-export function projectOntoEdge(graph: RoadNetwork, edge: number, position: Position): EdgeProjection {
+function projectOntoEdge(graph: RoadNetwork, edge: number, position: Position): EdgeProjection {
   const line = measureLine(getEdgeCoordinates(graph, edge));
   let nearest = projectOntoLineSegment(line, 0, position);
   for (let segmentIndex = 1; segmentIndex < line.coordinates.length - 1; segmentIndex++) {
