@@ -28,11 +28,23 @@ interface Run extends Interval {
 
 type RunsByItinerary = Map<number, Run[]>;
 
-function addRun(runsByItinerary: RunsByItinerary, itinerary: number, run: Run): void {
-  const lastRun = runsByItinerary.get(itinerary)?.at(-1);
-  const extendsLastRun = lastRun && run.startM >= lastRun.startM && run.startM - lastRun.endM <= MAX_RUN_GAP_M;
-  if (extendsLastRun) lastRun.endM = Math.max(lastRun.endM, run.endM);
-  else appendToGroup(runsByItinerary, itinerary, run);
+/** Adds `stretch` to the runs of each of the line's itineraries. */
+function addLineRuns(table: TeSectionTable, line: number, stretch: Interval, runs: RunsByItinerary): void {
+  const { startM, endM } = stretch;
+  for (let section = table.firstSections[line]; section < table.firstSections[line + 1]; section++) {
+    const itinerary = table.sectionItineraries[section];
+    const lastRun = runs.get(itinerary)?.at(-1);
+    const extendsLastRun = lastRun && startM >= lastRun.startM && startM - lastRun.endM <= MAX_RUN_GAP_M;
+    if (extendsLastRun) lastRun.endM = Math.max(lastRun.endM, endM);
+    else appendToGroup(runs, itinerary, { startM, endM, section });
+  }
+}
+
+function hasOnlyItineraries(table: TeSectionTable, line: number, predicate: (itinerary: number) => boolean): boolean {
+  for (let section = table.firstSections[line]; section < table.firstSections[line + 1]; section++) {
+    if (!predicate(table.sectionItineraries[section])) return false;
+  }
+  return true;
 }
 
 function findFollowedRuns(graph: RoadNetwork, table: TeSectionTable, route: MatchedRoute): RunsByItinerary {
@@ -42,59 +54,63 @@ function findFollowedRuns(graph: RoadNetwork, table: TeSectionTable, route: Matc
     for (let span = table.firstSpans[edge]; span < table.firstSpans[edge + 1]; span++) {
       const firstEndM = getLineDistanceM(range, getDistanceAlongArcM(graph, range.arc, table.spanStartsM[span]));
       const secondEndM = getLineDistanceM(range, getDistanceAlongArcM(graph, range.arc, table.spanEndsM[span]));
-      if (Math.abs(firstEndM - secondEndM) < 1) continue;
-      const line = table.spanLines[span];
-      for (let section = table.firstSections[line]; section < table.firstSections[line + 1]; section++) {
-        const run = { startM: Math.min(firstEndM, secondEndM), endM: Math.max(firstEndM, secondEndM), section };
-        addRun(runs, table.sectionItineraries[section], run);
-      }
+      const stretch = { startM: Math.min(firstEndM, secondEndM), endM: Math.max(firstEndM, secondEndM) };
+      if (stretch.endM - stretch.startM >= 1) addLineRuns(table, table.spanLines[span], stretch, runs);
     }
   }
   return runs;
 }
 
-/** The sections of `line` whose itinerary has no run beside `chunk` yet. */
-function listNewSections(table: TeSectionTable, line: number, chunk: Interval, runs: RunsByItinerary[]): number[] {
-  const sections: number[] = [];
-  for (let section = table.firstSections[line]; section < table.firstSections[line + 1]; section++) {
-    const itinerary = table.sectionItineraries[section];
-    if (!runs.some((knownRuns) => intersectsAny(knownRuns.get(itinerary) ?? [], chunk))) sections.push(section);
-  }
-  return sections;
-}
-
-/** The runs inside the buffer. Their full extent matters only where the route is unmatched: elsewhere a point will do. */
-function findNearbyRuns(table: TeSectionTable, route: MatchedRoute, followedRuns: RunsByItinerary): RunsByItinerary {
-  const runs: RunsByItinerary = new Map();
-  for (const chunk of route.chunks) {
-    const hasGap = intersectsAny(route.gaps, chunk);
-    const knownRuns = hasGap ? [] : [followedRuns, runs];
-    for (const line of searchShapes(table, chunk)) {
-      const sections = listNewSections(table, line, chunk, knownRuns);
-      if (sections.length === 0) continue;
-      for (const { startM, endM } of findApproaches(table, line, route.line, chunk, TE_BUFFER_M)) {
-        for (const section of sections) addRun(runs, table.sectionItineraries[section], { startM, endM, section });
-        if (!hasGap) break;
-      }
-    }
-  }
-  return runs;
-}
-
-function describeRun(table: TeSectionTable, run: Run, relation: RouteTeSection['relation']): RouteTeSection {
-  return {
-    id: getRecord(table.sectionIds, run.section),
-    relation,
-    distanceAlongM: Math.round(run.startM),
-    exitDistanceAlongM: Math.round(run.endM),
-    ...getRecord(table.itineraries, table.sectionItineraries[run.section]),
+/** Adds the runs inside the buffer of `chunk`. Where the route is matched, one point of each other itinerary will do. */
+function addNearbyRuns(
+  table: TeSectionTable,
+  route: MatchedRoute,
+  chunk: LineChunk,
+  followedRuns: RunsByItinerary,
+  nearbyRuns: RunsByItinerary,
+): void {
+  const isMatched = !intersectsAny(route.gaps, chunk);
+  const knownItineraries: number[] = [];
+  const isKnown = (itinerary: number): boolean => {
+    if (knownItineraries.includes(itinerary)) return true;
+    const hasRun = [followedRuns, nearbyRuns].some((runs) => intersectsAny(runs.get(itinerary) ?? [], chunk));
+    if (hasRun) knownItineraries.push(itinerary);
+    return hasRun;
   };
+  for (const line of searchShapes(table, chunk)) {
+    if (isMatched && hasOnlyItineraries(table, line, isKnown)) continue;
+    for (const approach of findApproaches(table, line, route.line, chunk, TE_BUFFER_M)) {
+      addLineRuns(table, line, approach, nearbyRuns);
+      if (isMatched) break;
+    }
+  }
+}
+
+function describeRuns(
+  table: TeSectionTable,
+  itinerary: number,
+  runs: Run[],
+  relation: RouteTeSection['relation'],
+): RouteTeSection[] {
+  if (runs.length === 0) return [];
+  const { category, roadName, prescriptionIds, sourceUpdatedAt } = getRecord(table.itineraries, itinerary);
+  return runs.map(({ section, startM, endM }) => ({
+    id: getRecord(table.sectionIds, section),
+    category,
+    roadName,
+    relation,
+    distanceAlongM: Math.round(startM),
+    exitDistanceAlongM: Math.round(endM),
+    prescriptionIds,
+    sourceUpdatedAt,
+  }));
 }
 
 /** The TE sections within 20 m of the route, in route order, with consecutive ones merged. */
 export function listRouteTeSections(graph: RoadNetwork, table: TeSectionTable, route: MatchedRoute): RouteTeSection[] {
   const matchedRuns = findFollowedRuns(graph, table, route);
-  const allNearbyRuns = findNearbyRuns(table, route, matchedRuns);
+  const allNearbyRuns: RunsByItinerary = new Map();
+  for (const chunk of route.chunks) addNearbyRuns(table, route, chunk, matchedRuns, allNearbyRuns);
   const followsGap = (run: Run): boolean =>
     route.gaps.some((gap) => getOverlapM(gap, run) >= MIN_UNMATCHED_FOLLOWED_LENGTH_M);
 
@@ -107,8 +123,8 @@ export function listRouteTeSections(graph: RoadNetwork, table: TeSectionTable, r
       nearbyRuns.filter((run) => followedRuns.every((other) => getOverlapM(other, run) < -MAX_RUN_GAP_M)),
       MAX_CROSSING_GAP_M,
     );
-    for (const run of followedRuns) sections.push(describeRun(table, run, 'followed'));
-    for (const run of crossedRuns) sections.push(describeRun(table, run, 'crossed'));
+    sections.push(...describeRuns(table, itinerary, followedRuns, 'followed'));
+    sections.push(...describeRuns(table, itinerary, crossedRuns, 'crossed'));
   }
   return sections.sort((left, right) => left.distanceAlongM - right.distanceAlongM || (left.id < right.id ? -1 : 1));
 }
