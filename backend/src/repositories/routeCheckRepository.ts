@@ -31,7 +31,8 @@ const RECORD_QUERIES: Record<keyof CorridorRecords, string> = {
     WHERE id = ANY (ARRAY(
       SELECT id FROM corridor JOIN structures ON location && box WHERE is_active AND source = 'community'))`,
   measurements: `
-    SELECT structure_id AS "structureId", ${MEASUREMENT_COLUMNS} FROM latest_measurements WHERE structure_id = ANY ($2)`,
+    SELECT structure_id AS "structureId", ${MEASUREMENT_COLUMNS}
+    FROM latest_measurements WHERE structure_id = ANY ($2)`,
   reports: `
     SELECT ${buildReportColumns('$4')} FROM reports
     WHERE id = ANY (ARRAY(

@@ -1,6 +1,7 @@
 import { getOffNetworkDistanceM } from '@gabarit/core/conflicts/reassessCheck';
 import { assessStructure } from '@gabarit/core/conflicts/severity';
 import { indexLine, type IndexedLine } from '@gabarit/core/geometry/indexedLine';
+import { compareRouteOrder } from '@gabarit/core/routes/routeOrder';
 import type { Convoy } from '@gabarit/core/schemas/convoy';
 import type { Position } from '@gabarit/core/schemas/geometry';
 import type { Measurement } from '@gabarit/core/schemas/measurement';
@@ -8,7 +9,7 @@ import type { RouteCheck, RouteReport, RouteStructure } from '@gabarit/core/sche
 import { findBufferPassesM } from '@gabarit/routing/check/bufferPasses';
 import type { GraphCheck } from '@gabarit/routing/check/checkGeometry';
 import { createPrescriptionStructure, listPrescriptionStretches } from '@gabarit/routing/check/prescriptionLimits';
-import { compareRouteOrder, createRouteStructure } from '@gabarit/routing/check/routeStructure';
+import { createRouteStructure } from '@gabarit/routing/check/routeStructure';
 import { appendToGroup } from '@gabarit/routing/graph/grouping';
 import type { Queryable } from '../database/database';
 import { readCorridorRecords, type CorridorRecords } from '../repositories/routeCheckRepository';

@@ -1,3 +1,4 @@
+import { compareRouteOrder } from '../routes/routeOrder';
 import type { Convoy } from '../schemas/convoy';
 import type { RouteCheck, RouteWarning } from '../schemas/routeCheck';
 
@@ -11,5 +12,5 @@ export function selectWarnings(
   if (!tollPlazas) return warnings;
   const otherWarnings = warnings.filter(({ code }) => code !== 'TOLL_PLAZA');
   if (!convoy || convoy.widthM <= TOLL_LANE_WIDTH_M) return otherWarnings;
-  return [...otherWarnings, ...tollPlazas].sort((left, right) => left.distanceAlongM - right.distanceAlongM);
+  return [...otherWarnings, ...tollPlazas].sort(compareRouteOrder);
 }

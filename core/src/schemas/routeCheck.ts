@@ -91,7 +91,7 @@ export const routeWarningSchema = z.object({
 export type RouteWarning = z.infer<typeof routeWarningSchema>;
 
 /** Bounds the time that map matching can take. */
-export const MAX_CHECKED_LENGTH_KM = 5_000;
+const MAX_CHECKED_LENGTH_KM = 5_000;
 
 export const routeCheckRequestSchema = z.object({
   geometry: lineStringSchema.refine(

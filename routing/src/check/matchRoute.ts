@@ -85,7 +85,7 @@ function locateSegment(graph: RoadNetwork, line: MeasuredLine, index: number): M
   });
 }
 
-/** The arcs that leave the end of `range` and that the line follows whole. There are two only where OSM has duplicates. */
+/** The arcs after `range` that the line follows whole. There are two only where OSM has duplicate ways. */
 function listRepeatedArcs(graph: RoadNetwork, line: MeasuredLine, index: number, range?: MatchedRange): number[] {
   if (!range || getArcLengthM(graph, range.arc) - range.endM > MIN_SEGMENT_LENGTH_M) return [];
   return listOutgoingArcs(graph, graph.arcHeads[range.arc]).filter((arc) =>

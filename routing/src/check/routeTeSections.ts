@@ -1,3 +1,4 @@
+import { compareRouteOrder } from '@gabarit/core/routes/routeOrder';
 import type { RouteTeSection } from '@gabarit/core/schemas/routeCheck';
 import { getDistanceAlongArcM } from '../graph/edgeGeometry';
 import { appendToGroup } from '../graph/grouping';
@@ -6,7 +7,7 @@ import { getEdge, type RoadNetwork } from '../graph/roadGraph';
 import { getOverlapM, intersectsAny, mergeIntervals, type Interval } from '../matching/interval';
 import { getLineDistanceM } from '../matching/matchLine';
 import type { TeSectionTable } from './checkData';
-import { findApproaches, searchShapes } from './shapeTable';
+import { findApproaches, searchShapes, type LineChunk } from './shapeTable';
 import type { MatchedRoute } from './structurePasses';
 
 const TE_BUFFER_M = 20;
@@ -61,7 +62,7 @@ function findFollowedRuns(graph: RoadNetwork, table: TeSectionTable, route: Matc
   return runs;
 }
 
-/** Adds the runs inside the buffer of `chunk`. Where the route is matched, one point of each other itinerary will do. */
+/** Adds the runs inside the buffer of `chunk`. Where the route is matched, one point of an itinerary is enough. */
 function addNearbyRuns(
   table: TeSectionTable,
   route: MatchedRoute,
@@ -126,5 +127,5 @@ export function listRouteTeSections(graph: RoadNetwork, table: TeSectionTable, r
     sections.push(...describeRuns(table, itinerary, followedRuns, 'followed'));
     sections.push(...describeRuns(table, itinerary, crossedRuns, 'crossed'));
   }
-  return sections.sort((left, right) => left.distanceAlongM - right.distanceAlongM || (left.id < right.id ? -1 : 1));
+  return sections.sort((left, right) => compareRouteOrder(left, right) || (left.id < right.id ? -1 : 1));
 }

@@ -17,7 +17,7 @@ export function getTotalLengthM(intervals: readonly Interval[]): number {
   return intervals.reduce((totalM, { startM, endM }) => totalM + endM - startM, 0);
 }
 
-/** Sorts the intervals and joins those at most `maxGapM` apart. A joined interval keeps the first one's other fields. */
+/** Sorts the intervals and joins those at most `maxGapM` apart. A join keeps its first interval's other fields. */
 export function mergeIntervals<Item extends Interval>(intervals: readonly Item[], maxGapM: number): Item[] {
   const mergedIntervals: Item[] = [];
   for (const interval of intervals.toSorted((left, right) => left.startM - right.startM)) {

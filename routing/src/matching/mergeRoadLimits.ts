@@ -16,7 +16,7 @@ import {
   type MergedStructure,
 } from './mergedStructure';
 
-/** OSM tags the way under a bridge, and BD TOPO the road from junction to junction: their extents differ by this much. */
+/** OSM tags the way under a bridge, and BD TOPO the road between two junctions, which can be this much longer. */
 export const MAX_SPREAD_M = 300;
 const POSITION_TOLERANCE_M = 15;
 
@@ -86,11 +86,11 @@ function isEnclosedUnknownClearance({ structure, spans }: MergedStructure, heigh
   return spans.every((span) => findEnclosingSpan(heightLimit.spans, span));
 }
 
-/** An underpass or tunnel inside a height limit is what the limit protects: it stays as a place to alert at. */
+/** An underpass or tunnel inside a height limit is what the limit protects: it stays as a position to alert at. */
 function absorbOverhead(heightLimit: MergedStructure, overhead: MergedStructure): void {
   const overheadSpans = overhead.spans.map((span) => ({ ...span, overheadDistancesM: [span.startM] }));
   const isOnlyBdTopo = heightLimit.structure.sources.length === 1;
-  // The first OSM structure gives its ID, type and place, which say more than a road section does.
+  // The first OSM structure gives its ID, type and location, which say more than a road section does.
   const [keptStructure, absorbedStructure] = isOnlyBdTopo
     ? [overhead.structure, heightLimit.structure]
     : [heightLimit.structure, overhead.structure];

@@ -61,7 +61,10 @@ export class FeatureReader {
   readDate(field: string): string | null {
     const text = this.readText(field);
     if (!text) return null;
-    const date = text.slice(0, 10).replace(/[/.]/g, '-').replace(/^(\d\d)-(\d\d)-(\d{4})$/, '$3-$2-$1');
+    const date = text
+      .slice(0, 10)
+      .replace(/[/.]/g, '-')
+      .replace(/^(\d\d)-(\d\d)-(\d{4})$/, '$3-$2-$1');
     return dateSchema.safeParse(date).data ?? this.recordIssue(field, 'YYYY-MM-DD or DD/MM/YYYY');
   }
 
