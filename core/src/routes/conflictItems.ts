@@ -2,6 +2,7 @@ import { assessStructure } from '../conflicts/severity';
 import type { LatLng } from '../schemas/geometry';
 import type { RouteContent } from '../schemas/route';
 import type { AssessedStructure, RouteCheck, RouteReport, RouteStructure, RouteWarning } from '../schemas/routeCheck';
+import { compareRouteOrder } from './routeOrder';
 
 /** Structures that start collapsed under one row. */
 export type StructureGroup = 'unknown' | 'levelCrossings' | 'others' | 'avoided' | 'adjacent';
@@ -42,9 +43,7 @@ export function listConflictItems(
     return [{ key: group, type: 'group', group, count: items.length, isExpanded }, ...(isExpanded ? items : [])];
   }
 
-  const warnings = [...route.searchWarnings, ...check.warnings].sort(
-    (left, right) => left.distanceAlongM - right.distanceAlongM,
-  );
+  const warnings = [...route.searchWarnings, ...check.warnings].sort(compareRouteOrder);
   const avoidedStructures = route.avoidedStructures.map((structure) => ({
     ...structure,
     ...assessStructure(structure, check.convoy),

@@ -1,5 +1,6 @@
 import type { RouteCheck, RouteTeSection } from '../schemas/routeCheck';
 import type { Prescription } from '../schemas/teSection';
+import { compareRouteOrder } from './routeOrder';
 
 export type NetworkEntry = { distanceAlongM: number } & (
   { type: 'section'; section: RouteTeSection } | { type: 'prescription'; prescription: Prescription }
@@ -23,5 +24,5 @@ export function listNetworkEntries({ teSections, structures, prescriptions }: Ro
       prescription,
       distanceAlongM: firstDistancesM.get(prescription.id) ?? 0,
     })),
-  ].sort((left, right) => left.distanceAlongM - right.distanceAlongM);
+  ].sort(compareRouteOrder);
 }

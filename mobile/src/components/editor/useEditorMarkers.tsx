@@ -52,6 +52,8 @@ function useCheckMarkers(viewport: MapViewport | null): MapMarker[] {
     return [
       ...selectPinnedStructures(structures, viewport.boundingBox).map((structure) => ({
         ...buildStructureMarker(structure, t, formatter),
+        // One prescription's limit can start at several places on the route.
+        id: `structure:${structure.id}:${structure.location.coordinates.join()}`,
         onPress: () => openStructure(structure),
       })),
       ...selectOnePerCell(check.reports, viewport.boundingBox).map((report) => ({
