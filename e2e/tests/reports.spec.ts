@@ -1,8 +1,14 @@
+import { getPositionAlong, measureLine } from '@gabarit/core/geometry/measuredLine';
 import { expect } from '@playwright/test';
 import { callApi, createSession } from '../support/apiSession';
+import { createRoute, enterConvoy } from '../support/editorSteps';
 import { test } from '../support/fixtures';
+import { getTripField, listSpokenTexts, startNavigation } from '../support/guidanceSteps';
 import { openMap } from '../support/mapSteps';
 import { getReportMarker, publishReport, takePhoto, viewPosition } from '../support/reportSteps';
+
+/** No other test drives here. */
+const NORTHERN_ROUTE = { start: [-0.856, 47.8712], end: [-0.78481, 47.83094] };
 
 /** A position of the test's own, away from the routes that other tests drive. */
 function getPosition(rowIndex) {
@@ -50,4 +56,23 @@ test('acceptance check 12: three "Gone" votes remove the marker for all users', 
   await voter.getButton('Back').click();
   await expect(voter.getButton('New route')).toBeVisible();
   await expect(getReportMarker(voter, report)).toHaveCount(0);
+});
+
+test('a report made while the convoy has no network is spoken once on its locked phone', async ({ openDevice }) => {
+  const driver = await openDevice();
+  await createRoute(driver, NORTHERN_ROUTE);
+  await enterConvoy(driver);
+  const drive = await startNavigation(driver);
+  const listReportAlerts = async () => (await listSpokenTexts(driver)).filter((text) => text.includes('pavement'));
+  await driver.setSimulatorState({ isForeground: false, isOnline: false });
+  await drive.followRoute({ toM: 100 });
+  await publishReport(getPositionAlong(measureLine(drive.plan.geometry.coordinates), 900), { type: 'pavement' });
+
+  await driver.setSimulatorState({ isOnline: true });
+  await expect
+    .poll(() => getTripField(driver, 'reports'))
+    .toContainEqual(expect.objectContaining({ type: 'pavement' }));
+  await drive.followRoute({ fromM: 100, toM: 500 });
+
+  await expect.poll(listReportAlerts).toEqual(['In 800 metres, reported: damaged pavement.']);
 });
