@@ -2,7 +2,7 @@ import type { Position } from '../schemas/geometry';
 import { countStructures, groupOverlappingPins, MAX_CLUSTER_ZOOM, type Pin } from './pinGroups';
 
 /** A pin, and the inclusive range of zoom levels at which it is drawn. */
-export interface ZoomedPin extends Pin {
+interface ZoomedPin extends Pin {
   /** Null for a cluster. */
   structureId: string | null;
   minZoom: number;
