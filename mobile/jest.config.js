@@ -9,8 +9,6 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
   'flatbush',
   'flatqueue',
-  'supercluster',
-  'kdbush',
 ];
 
 function createProject(platform, testPattern) {
