@@ -28,9 +28,10 @@ export function encodeLineString(coordinates: Position[]): Uint8Array {
 function writeDegrees(bytes: Uint8Array, startOffset: number, degrees: number): number {
   const units = Math.round(Math.abs(degrees) * COORDINATE_UNITS_PER_DEGREE);
   const wholeDegrees = Math.floor(units / COORDINATE_UNITS_PER_DEGREE);
+  const wholeDigitCount = 1 + Number(wholeDegrees >= 10) + Number(wholeDegrees >= 100);
   let offset = startOffset;
   if (degrees < 0) bytes[offset++] = MINUS;
-  offset = writeDigits(bytes, offset, wholeDegrees, String(wholeDegrees).length);
+  offset = writeDigits(bytes, offset, wholeDegrees, wholeDigitCount);
   bytes[offset++] = POINT;
   return writeDigits(bytes, offset, units, FRACTION_DIGIT_COUNT);
 }
