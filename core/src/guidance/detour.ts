@@ -54,7 +54,13 @@ export function returnToPlannedRoute(
 ): GuidanceUpdate | null {
   if (state.status !== 'offRoute' || !state.lastFix) return null;
   const leftAtM = getPlannedProgressM(plannedRoute, detour, state);
-  const plannedState = { ...state, distanceAlongM: leftAtM ?? 0, announcedCueKeys: [], silencedTargetKeys: [] };
+  const plannedState = {
+    ...state,
+    distanceAlongM: leftAtM ?? 0,
+    furthestDistanceAlongM: leftAtM ?? 0,
+    announcedCueKeys: [],
+    silencedTargetKeys: [],
+  };
   const match = matchFix(plannedRoute.line, plannedState, state.lastFix);
   if (typeof match === 'string') return null;
   const skippedDistanceM = Math.max(0, match.distanceAlongM - (leftAtM ?? Infinity));

@@ -34,6 +34,11 @@ export function isWeakFix({ accuracyM }: LocationFix): boolean {
   return accuracyM !== null && accuracyM > OFF_ROUTE_DISTANCE_M;
 }
 
+/** Ignores an unconfirmed leap, from which the next fix could match a later pass of a tight loop. */
+function getConfirmedProgressM({ distanceAlongM, furthestDistanceAlongM }: GuidanceState): number {
+  return Math.min(distanceAlongM, furthestDistanceAlongM);
+}
+
 function getHeadingErrorDeg(line: IndexedLine, { motion }: GuidanceState, { segmentIndex }: LineProjection): number {
   if (motion.headingDeg === null) return 0;
   const bearingDeg = getBearingDeg(line.coordinates[segmentIndex], line.coordinates[segmentIndex + 1]);
@@ -56,7 +61,7 @@ function listReachableCandidates(line: IndexedLine, state: GuidanceState, fix: L
       state.motion.speedMps > MAX_REVERSE_SPEED_MPS &&
       candidate.distanceAlongM < state.furthestDistanceAlongM - MAX_REVERSE_DISTANCE_M &&
       getHeadingErrorDeg(line, state, candidate) >= MIN_REVERSE_HEADING_ERROR_DEG;
-    return !isWrongWay && Math.abs(candidate.distanceAlongM - state.distanceAlongM) <= reachM;
+    return !isWrongWay && Math.abs(candidate.distanceAlongM - getConfirmedProgressM(state)) <= reachM;
   });
 }
 
@@ -74,8 +79,8 @@ export function matchFix(line: IndexedLine, state: GuidanceState, fix: LocationF
   const candidates = listCandidates(line, state, fix);
   if (candidates.length === 0) return 'unmatched';
 
-  const displacementM = getDistanceM(getPositionAlong(line, state.distanceAlongM), toPosition(fix));
-  const expectedM = state.distanceAlongM + displacementM;
+  const progressM = getConfirmedProgressM(state);
+  const expectedM = progressM + getDistanceM(getPositionAlong(line, progressM), toPosition(fix));
   const costs = candidates.map(
     (candidate) =>
       candidate.offsetM +

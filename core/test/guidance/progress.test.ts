@@ -108,6 +108,24 @@ describe('poor reception', () => {
     expect(drive.listEvents('offRoute')).toEqual([]);
   });
 
+  test('one stray fix does not carry the position across a tight loop', () => {
+    const corners = [
+      [0, 0],
+      [560, 0],
+      [560, 60],
+      [500, 60],
+      [500, -500],
+    ];
+    const drive = startDrive({ coordinates: corners.map((corner) => buildPosition(...corner)) });
+    drive.followRoute({ toM: 460, ...POSITION_ONLY });
+
+    drive.deliverEach(
+      [buildPosition(560, 30), buildPosition(485, -25)].map((position) => drive.buildFix(position, POSITION_ONLY)),
+    );
+
+    expect(drive.state.furthestDistanceAlongM).toBeLessThan(560);
+  });
+
   test('a fix delivered late does not move the position back', () => {
     const drive = startDrive();
     const lateFix = drive.buildFix(buildPosition(0));

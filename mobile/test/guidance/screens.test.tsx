@@ -10,7 +10,7 @@ import { createTestPlatform } from '../support/testPlatform';
 import { launchSignedInServices } from '../support/testServices';
 import { flushPromises, LOW_BRIDGE, startTestTrip } from '../support/trips';
 
-/** TanStack Query notifies its observers from a timer. */
+/** TanStack Query and the stack navigator both update from a timer. */
 function flushUpdates() {
   return act(() => flushPromises().then(() => new Promise((resolve) => setTimeout(resolve))));
 }
@@ -105,6 +105,7 @@ describe('the Navigation screen', () => {
     });
     await trip.followRoute({ fromM: distanceAlongM - 200, toM: distanceAlongM });
     await renderScreen(trip.services, GuidanceScreen);
+    await flushUpdates();
     return trip;
   }
 
@@ -170,7 +171,7 @@ describe('the voice settings', () => {
     await renderScreen(trip.services, VoiceSettingsScreen);
 
     await pressControl(/^500/, 'radio');
-    await trip.followRoute({ fromM: 1_420, toM: 1_520 });
+    await act(() => trip.followRoute({ fromM: 1_420, toM: 1_520 }));
 
     expect(trip.listTexts().at(-1)).toMatch(/^Danger. In 500 metres/);
   });

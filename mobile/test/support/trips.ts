@@ -6,7 +6,7 @@ import { launchServices, launchSignedInServices } from './testServices';
 /** A 4.30 m bridge, red for the test convoy, 2 km along a straight route of 5 km. */
 export const LOW_BRIDGE = buildRouteStructure({ maxHeightM: 4.3, name: 'Pont des Tanneries', direction: 'forward' });
 
-export function buildTrip({ role = 'convoy', ...planFields } = {}) {
+function buildTrip({ role = 'convoy', ...planFields } = {}) {
   return {
     routeName: 'Transformer to Redon',
     role,
