@@ -84,6 +84,7 @@ test('after a deletion the same address starts an empty account', async ({ openD
   await expect(device.getText('Transformer')).toBeVisible();
 
   await deleteAccount(device);
+  await expect(device.getText('Your account has been deleted')).toBeVisible();
   await signInWithCode(device, session.user.email);
   await completeOnboarding(device);
 

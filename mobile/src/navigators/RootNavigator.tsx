@@ -25,13 +25,14 @@ import { StoreScreen } from '../screens/StoreScreen';
 import { StructureDetailScreen } from '../screens/StructureDetailScreen';
 import { VoiceSettingsScreen } from '../screens/VoiceSettingsScreen';
 import type { StackParams } from './screenParams';
+import { STACK_OPTIONS } from './stackOptions';
 import { StatusLayout } from './StatusLayout';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createStackNavigator<StackParams>();
 
 const NAVIGATOR_PROPS: Pick<ComponentProps<typeof Stack.Navigator>, 'screenOptions' | 'layout'> = {
-  screenOptions: { headerShown: false, cardStyle: { flex: 1 } },
+  screenOptions: STACK_OPTIONS,
   layout: ({ state, children }) => <StatusLayout screenName={state.routes[state.index].name}>{children}</StatusLayout>,
 };
 

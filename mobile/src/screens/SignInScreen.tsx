@@ -11,9 +11,10 @@ import { showToast } from '../components/ui/Toast';
 import { SPACING } from '../constants/theme';
 import { useServices } from '../hooks/useServices';
 import type { ScreenProps } from '../navigators/screenParams';
-import { STEP_OPTIONS } from '../navigators/stepOptions';
+import { STACK_OPTIONS } from '../navigators/stackOptions';
 import { signIn, type Credentials } from '../services/account/sessionActions';
 
+/** As a stack, the steps keep their text and follow the back button and gesture. */
 const Steps = createStackNavigator<{ Credentials: undefined; Code: SentCode }>();
 
 /** As `RenewSession` it opens over the app, for the same address, and closes on success. */
@@ -36,7 +37,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn' | 'Rene
   }
 
   return (
-    <Steps.Navigator screenOptions={STEP_OPTIONS}>
+    <Steps.Navigator screenOptions={STACK_OPTIONS}>
       <Steps.Screen name="Credentials">
         {(step) => (
           <SignInLayout

@@ -48,7 +48,13 @@ export function StoreScreen({ navigation }: ScreenProps<'Store'>): ReactElement 
   );
 
   return (
-    <Screen title={t('store.title')} footer={!entitlement && footer} onBack={navigation.goBack}>
+    // The key scrolls back to the confirmation after a purchase.
+    <Screen
+      key={String(canPurchase)}
+      title={t('store.title')}
+      footer={!entitlement && footer}
+      onBack={navigation.goBack}
+    >
       {entitlement && (
         <SectionCard
           icon="checkmark-circle"

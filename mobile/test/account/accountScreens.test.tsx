@@ -1,6 +1,6 @@
 import { buildRoutePlan } from '@gabarit/core/testing/builders';
 import { buildRouteContent } from '@gabarit/core/testing/routeBuilders';
-import { afterEach, describe, expect, jest, test } from '@jest/globals';
+import { describe, expect, jest, test } from '@jest/globals';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { createUnavailableBilling } from '../../src/platform/adapters/unavailableBilling';
 import { AccountScreen } from '../../src/screens/AccountScreen';
@@ -34,7 +34,8 @@ async function storeRoute({ routes }, fields) {
   return draft.getState().route.id;
 }
 
-afterEach(() => void jest.useRealTimers());
+// Screen transitions and query notifications then advance only while a test waits.
+jest.useFakeTimers();
 
 describe('sign-in', () => {
   async function submitAddress(email, getCodeResponse = () => ({})) {
@@ -88,7 +89,6 @@ describe('sign-in', () => {
   });
 
   test('a new code is offered after 30 s', async () => {
-    jest.useFakeTimers();
     await submitAddress('driver@example.com');
     await expectText('New code available in 30 s');
 

@@ -8,10 +8,9 @@ import { getErrorCode } from '../../services/api/RequestError';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { IconDisc } from '../ui/IconDisc';
-import { Column } from '../ui/Stack';
 import { showToast } from '../ui/Toast';
 import { CodeField } from './CodeField';
+import { CodeHeading } from './CodeHeading';
 import { getNewPasswordError } from './fieldErrors';
 import { NewPasswordField } from './PasswordField';
 import { RequestErrorNotice } from './RequestErrorNotice';
@@ -77,15 +76,7 @@ export function CodeForm({ sentCode, onSignIn }: CodeFormProps): ReactElement {
 
   return (
     <>
-      <Column gap="sm" style={{ alignItems: 'center' }}>
-        <IconDisc icon="mail-open" tone="accent" size={72} />
-        <AppText variant="headline" role="heading" isCentered>
-          {t('account.code.title')}
-        </AppText>
-        <AppText isMuted isCentered>
-          {t('account.code.sentTo', { email })}
-        </AppText>
-      </Column>
+      <CodeHeading email={email} />
       <Card>
         <CodeField
           code={code}

@@ -2,9 +2,9 @@ import type { DataProvider, Dataset } from '@gabarit/core/schemas/dataSource';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
+import { joinDetails } from '../conflicts/conflictWording';
 import { AppText } from '../ui/AppText';
 import type { IconName } from '../ui/Icon';
-import { Notice } from '../ui/Notice';
 import { SectionCard } from '../ui/SectionCard';
 import { Row } from '../ui/Stack';
 import { StatusPill } from '../ui/StatusPill';
@@ -26,11 +26,10 @@ export function DataSourceCard({ provider, datasets }: DataSourceCardProps): Rea
   return (
     <SectionCard
       icon={PROVIDER_ICONS[provider]}
-      title={t(`settings.sources.${provider}.title`)}
+      title={joinDetails([t(`settings.sources.${provider}.title`), dataset?.label])}
       subtitle={t(`settings.sources.${provider}.credit`)}
     >
       <AppText variant="detail">{t(`settings.sources.${provider}.content`)}</AppText>
-      {dataset?.label ? <Notice tone="accent" message={dataset.label} /> : null}
       {datasets && (
         <Row gap="xs" isWrapping>
           {dataset ? (

@@ -1,3 +1,4 @@
+import { hasCurrentGeometry } from '@gabarit/core/routes/routeGeometry';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +17,7 @@ export function ExportOptions({ openRoute }: { openRoute: OpenRoute }): ReactEle
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { route, check } = useStore(openRoute);
-  const geometry = route.isGeometryStale ? null : route.geometry;
+  const geometry = hasCurrentGeometry(route) ? route.geometry : null;
   const recheck = useQuery({
     queryKey: ['exportCheck', route.id],
     queryFn: ({ signal }) => openRoute.recheckRoute(signal).then(() => null),

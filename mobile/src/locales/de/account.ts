@@ -23,7 +23,7 @@ export const account: typeof englishMessages = {
   },
   code: {
     title: 'Prüfen Sie Ihr Postfach',
-    sentTo: 'Wir haben einen Code an {{email}} gesendet.',
+    sentTo: 'Der Code wurde gesendet an',
     label: '{{length}}-stelliger Code',
     incomplete: 'Geben Sie alle Ziffern des Codes ein.',
     hint: 'Der Code ist {{minutes}} Minuten gültig. Nichts erhalten? Sehen Sie im Spam-Ordner nach.',

@@ -29,5 +29,6 @@ export const roadBook: typeof englishMessages = {
     instruction: 'Anweisung',
     nextDistance: 'Danach',
   },
+  endPosition: 'bis {{position}}',
   lastJunction: 'Letzte Abzweigung: {{position}}',
 };

@@ -9,7 +9,7 @@ export const account = {
     submit: 'Sign in',
     usePassword: 'Use a password',
     useCode: 'Use a code by e-mail',
-    newAccountHint: 'New to Gabarit? Your first code creates your account.',
+    newAccountHint: 'New here? Your first code creates your account.',
     renewalHint: 'Sign in again to sync. Your routes and unsent items are still on this phone.',
     resetHint: 'With a code sent to this address, you can choose a new password.',
   },
@@ -20,7 +20,7 @@ export const account = {
   },
   code: {
     title: 'Check your e-mail',
-    sentTo: 'We sent a code to {{email}}',
+    sentTo: 'We sent a code to',
     label: '{{length}}-digit code',
     incomplete: 'Enter every digit of the code.',
     hint: 'The code is valid for {{minutes}} minutes. Nothing received? Look in your spam folder.',

@@ -27,5 +27,6 @@ export const roadBook = {
     instruction: 'Instruction',
     nextDistance: 'Then drive',
   },
+  endPosition: 'to {{position}}',
   lastJunction: 'Last turn-off: {{position}}',
 };

@@ -27,7 +27,7 @@ export const settings = {
   },
   units: {
     title: 'Metric units',
-    text: 'Always meters, kilometers and tonnes, as on French signs and permits.',
+    text: 'Always metres, kilometres and tonnes, as on French signs and permits.',
   },
   blockedUsersSummary: 'Review and unblock',
   moderationSummary: 'Hide abusive reports',

@@ -22,7 +22,7 @@ export const account: typeof englishMessages = {
   },
   code: {
     title: 'Revise su correo',
-    sentTo: 'Hemos enviado un código a {{email}}',
+    sentTo: 'Hemos enviado un código a',
     label: 'Código de {{length}} cifras',
     incomplete: 'Introduzca todas las cifras del código.',
     hint: 'El código es válido durante {{minutes}} minutos. ¿No lo ha recibido? Mire en el correo no deseado.',

@@ -29,5 +29,6 @@ export const roadBook: typeof englishMessages = {
     instruction: 'Indicación',
     nextDistance: 'Luego siga',
   },
+  endPosition: 'hasta el {{position}}',
   lastJunction: 'Último desvío: {{position}}',
 };

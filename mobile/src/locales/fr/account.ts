@@ -23,7 +23,7 @@ export const account: typeof englishMessages = {
   },
   code: {
     title: 'Consultez vos e-mails',
-    sentTo: 'Nous avons envoyé un code à {{email}}',
+    sentTo: 'Nous avons envoyé un code à',
     label: 'Code à {{length}} chiffres',
     incomplete: 'Saisissez tous les chiffres du code.',
     hint: 'Le code est valable {{minutes}} minutes. Rien reçu\u00A0? Vérifiez vos courriers indésirables.',

@@ -29,5 +29,6 @@ export const roadBook: typeof englishMessages = {
     instruction: 'Instruction',
     nextDistance: 'Puis suivre',
   },
+  endPosition: 'jusqu’au {{position}}',
   lastJunction: 'Dernière échappatoire\u00A0: {{position}}',
 };

@@ -22,7 +22,7 @@ export const account: typeof englishMessages = {
   },
   code: {
     title: 'Controlla la tua e-mail',
-    sentTo: 'Abbiamo inviato un codice a {{email}}',
+    sentTo: 'Abbiamo inviato un codice a',
     label: 'Codice di {{length}} cifre',
     incomplete: 'Inserisci tutte le cifre del codice.',
     hint: 'Il codice è valido per {{minutes}} minuti. Non è arrivato? Controlla la posta indesiderata.',

@@ -29,5 +29,6 @@ export const roadBook: typeof englishMessages = {
     instruction: 'Indicazione',
     nextDistance: 'Poi prosegui',
   },
+  endPosition: 'fino al {{position}}',
   lastJunction: 'Ultima deviazione: {{position}}',
 };

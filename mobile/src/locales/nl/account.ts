@@ -22,7 +22,7 @@ export const account: typeof englishMessages = {
   },
   code: {
     title: 'Controleer uw e-mail',
-    sentTo: 'We hebben een code gestuurd naar {{email}}',
+    sentTo: 'We hebben een code gestuurd naar',
     label: 'Code van {{length}} cijfers',
     incomplete: 'Voer alle cijfers van de code in.',
     hint: 'De code is {{minutes}} minuten geldig. Niets ontvangen? Kijk in uw spammap.',

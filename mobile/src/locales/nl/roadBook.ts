@@ -29,5 +29,6 @@ export const roadBook: typeof englishMessages = {
     instruction: 'Instructie',
     nextDistance: 'Daarna',
   },
+  endPosition: 'tot {{position}}',
   lastJunction: 'Laatste afslag: {{position}}',
 };

@@ -31,7 +31,8 @@ function buildStructureRow(structure: RouteStructure, context: ExportContext, co
   const details = [
     getStructureTypeLabel(structure, t),
     structure.roadName,
-    lengthM >= MIN_PRINTED_LENGTH_M && `→ ${formatter.formatDistanceAlong(structure.exitDistanceAlongM)}`,
+    lengthM >= MIN_PRINTED_LENGTH_M &&
+      t('roadBook.endPosition', { position: formatter.formatDistanceAlong(structure.exitDistanceAlongM) }),
     structure.prescriptionIds && formatPrescriptionNumbers(structure.prescriptionIds, context),
   ];
   return {
@@ -63,11 +64,14 @@ function buildLimitRow(structure: RouteStructure, context: ExportContext): Table
   });
 }
 
+/** Red conflicts come first, so that they are on the first page. */
 export function renderConflicts(context: ExportContext): Markup {
   const { check, t } = context;
   const title = t('roadBook.sections.conflicts');
   if (!check.convoy) return renderSection(title, t('roadBook.noConvoy'));
-  const rows = check.structures.filter(isConflict).map((structure) => buildLimitRow(structure, context));
+  const rows = ['red', 'amber']
+    .flatMap((severity) => check.structures.filter((structure) => structure.severity === severity))
+    .map((structure) => buildLimitRow(structure, context));
   return renderTableSection(title, rows, context);
 }
 
@@ -113,7 +117,7 @@ export function renderWarnings(context: ExportContext): MarkupValue {
     .map((item) => ({
       km: formatKm(item.distanceAlongM, context),
       description:
-        'code' in item ? renderTitledText(getWarningText(item, t), item.roadName ?? '') : renderReport(item, context),
+        'code' in item ? renderTitledText(getWarningText(item, t), item.roadName) : renderReport(item, context),
     }));
   return rows.length > 0 && renderTableSection(t('roadBook.sections.warnings'), rows, context);
 }

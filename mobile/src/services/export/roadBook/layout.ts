@@ -8,28 +8,33 @@ type ColumnName = keyof typeof roadBook.columns;
 /** Every row of a table has the same columns, in the same order. */
 export type TableRow = Partial<Record<ColumnName, MarkupValue>>;
 
-export function renderSection(title: string, content: MarkupValue, itemCount = 0): Markup {
-  return markup`<section><h2>${title}${itemCount > 0 && markup` <span class="pill">${itemCount}</span>`}</h2>${content}</section>`;
+export function renderSection(title: string, content: MarkupValue): Markup {
+  return markup`<section><h2>${title}</h2>${content}</section>`;
 }
 
-/** An empty table says that the data has nothing, never that the road has nothing. */
-function renderTable(rows: TableRow[], { t }: ExportContext): Markup {
-  if (rows.length === 0) return markup`<p class="muted">${t('roadBook.noneKnown')}</p>`;
+/**
+ * The title is part of the table's head, so that each page of a long table repeats it. Without rows, the section says
+ * that the data has nothing, never that the road has nothing.
+ */
+export function renderTableSection(title: string, rows: TableRow[], { t }: ExportContext, leadText?: string): Markup {
+  const lead = leadText && markup`<p class="muted">${leadText}</p>`;
+  if (rows.length === 0) return renderSection(title, markup`<p class="muted">${t('roadBook.noneKnown')}</p>${lead}`);
+
   const columns = Object.keys(rows[0]) as ColumnName[];
-  const headings = columns.map((column) => markup`<th class="${column}">${t(`roadBook.columns.${column}`)}</th>`);
-  const bodyRows = rows.map(
-    (row) => markup`<tr>${columns.map((column) => markup`<td class="${column}">${row[column]}</td>`)}</tr>\n`,
-  );
-  return markup`<table><thead><tr>${headings}</tr></thead><tbody>${bodyRows}</tbody></table>`;
+  const renderCells = (row: TableRow): Markup[] =>
+    columns.map((column) => markup`<td class="${column}">${row[column]}</td>`);
+  return markup`<section><table>
+    <colgroup>${columns.map((column) => markup`<col class="${column}">`)}</colgroup>
+    <thead>
+      <tr><td colspan="${columns.length}"><h2>${title} <span class="pill">${rows.length}</span></h2>${lead}</td></tr>
+      <tr>${columns.map((column) => markup`<th class="${column}">${t(`roadBook.columns.${column}`)}</th>`)}</tr>
+    </thead>
+    <tbody>${rows.map((row) => markup`<tr>${renderCells(row)}</tr>`)}</tbody>
+  </table></section>`;
 }
 
-export function renderTableSection(title: string, rows: TableRow[], context: ExportContext, leadText?: string): Markup {
-  const lead = leadText && markup`<p class="lead">${leadText}</p>`;
-  return renderSection(title, [lead, renderTable(rows, context)], rows.length);
-}
-
-export function renderTitledText(title: string, details: string): Markup {
-  return markup`<b>${title}</b> <span class="muted">${details}</span>`;
+export function renderTitledText(title: string, details: string | null): Markup {
+  return markup`<b>${title}</b>${details && markup`<span class="muted"> · ${details}</span>`}`;
 }
 
 export function formatKm(distanceAlongM: number, { formatter }: ExportContext): string {

@@ -14,23 +14,50 @@ import {
   type TableRow,
 } from './layout';
 
-function buildSectionRow(section: RouteTeSection, context: ExportContext): TableRow {
+/** Distances that differ by less than this print alike. */
+const SAME_POSITION_TOLERANCE_M = 50;
+
+function isSameStretch(left: RouteTeSection, right: RouteTeSection): boolean {
+  return (
+    left.roadName === right.roadName &&
+    left.relation === right.relation &&
+    Math.abs(left.distanceAlongM - right.distanceAlongM) < SAME_POSITION_TOLERANCE_M &&
+    Math.abs(left.exitDistanceAlongM - right.exitDistanceAlongM) < SAME_POSITION_TOLERANCE_M
+  );
+}
+
+/** A road that belongs to several networks has one section for each, and gets one row. */
+function groupSections(sections: RouteTeSection[]): RouteTeSection[][] {
+  const groups: RouteTeSection[][] = [];
+  for (const section of sections) {
+    const lastGroup = groups.at(-1);
+    if (lastGroup && isSameStretch(lastGroup[0], section)) lastGroup.push(section);
+    else groups.push([section]);
+  }
+  return groups;
+}
+
+function buildStretchRow(sections: RouteTeSection[], context: ExportContext): TableRow {
   const { t, formatter } = context;
-  const distance = formatter.formatDistance(section.exitDistanceAlongM - section.distanceAlongM);
+  const { roadName, relation, distanceAlongM, exitDistanceAlongM } = sections[0];
+  const distance = formatter.formatDistance(exitDistanceAlongM - distanceAlongM);
+  const prescriptionIds = sections.flatMap((section) => section.prescriptionIds);
   return {
-    km: formatKm(section.distanceAlongM, context),
-    network: markup`<b style="color: ${LIGHT_THEME.teColors[section.category]}">${section.category}</b>`,
+    km: formatKm(distanceAlongM, context),
     road: renderTitledText(
-      section.roadName ?? t('conflicts.network.unnamedRoad'),
-      t(`conflicts.network.${section.relation}`, { distance }),
+      roadName ?? t('conflicts.network.unnamedRoad'),
+      t(`conflicts.network.${relation}`, { distance }),
     ),
-    prescriptions: formatPrescriptionNumbers(section.prescriptionIds, context),
+    network: sections.map(
+      ({ category }) => markup`<b style="color: ${LIGHT_THEME.teColors[category]}">${category}</b> `,
+    ),
+    prescriptions: formatPrescriptionNumbers(prescriptionIds, context),
   };
 }
 
 export function renderTeSections(context: ExportContext): Markup {
   const { check, t, formatter } = context;
-  const rows = check.teSections.map((section) => buildSectionRow(section, context));
+  const rows = groupSections(check.teSections).map((sections) => buildStretchRow(sections, context));
   const offNetworkText = check.offNetworkDistanceM
     ? t('conflicts.network.offNetwork', { distance: formatter.formatDistance(check.offNetworkDistanceM) })
     : undefined;
@@ -53,5 +80,5 @@ function renderPrescription(prescription: Prescription, context: ExportContext):
 
 export function renderPrescriptions(context: ExportContext): MarkupValue {
   const blocks = context.check.prescriptions.map((prescription) => renderPrescription(prescription, context));
-  return blocks.length > 0 && renderSection(context.t('roadBook.columns.prescriptions'), blocks, blocks.length);
+  return blocks.length > 0 && renderSection(context.t('roadBook.columns.prescriptions'), blocks);
 }

@@ -1,5 +1,6 @@
 import { getConvoyCategory } from '@gabarit/core/regulation/networks';
 import { formatCoordinates } from '@gabarit/core/routes/coordinates';
+import { DATA_PROVIDERS } from '@gabarit/core/schemas/dataSource';
 import { getCheckSummary, joinDetails } from '../../../components/conflicts/conflictWording';
 import { listDatasetDates } from '../../../components/settings/datasetWording';
 import { DISCLAIMER_CLAUSES } from '../../../constants/disclaimer';
@@ -50,13 +51,16 @@ export function renderPoints(context: ExportContext): Markup {
 }
 
 export function renderDataSources({ check, t, formatter }: ExportContext): Markup {
-  const paragraphs = check.datasets.map((dataset) => {
-    const details = joinDetails([
-      t(`settings.sources.${dataset.provider}.credit`),
-      dataset.label,
-      ...listDatasetDates(dataset, t, formatter),
-    ]);
-    return markup`<p>${renderTitledText(t(`settings.sources.${dataset.provider}.title`), details)}</p>`;
+  const paragraphs = DATA_PROVIDERS.map((provider) => {
+    const dataset = check.datasets.find((candidate) => candidate.provider === provider);
+    const details = dataset
+      ? joinDetails([
+          t(`settings.sources.${provider}.credit`),
+          dataset.label,
+          ...listDatasetDates(dataset, t, formatter),
+        ])
+      : t('settings.sources.notImported');
+    return markup`<p>${renderTitledText(t(`settings.sources.${provider}.title`), details)}</p>`;
   });
   return renderSection(t('settings.sources.title'), markup`<div class="clauses">${paragraphs}</div>`);
 }

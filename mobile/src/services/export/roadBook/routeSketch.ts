@@ -10,12 +10,18 @@ import { markup, type Markup } from '../markup';
 
 const WIDTH_PX = 700;
 const HEIGHT_PX = 380;
-const PADDING_PX = 36;
+const PADDING_PX = { x: 64, y: 32 };
 const MAX_ZOOM = 17;
-/** The line is resampled at about one point per pixel, whatever its vertex count. */
-const LINE_SEGMENT_COUNT = 1_000;
+/** The line is resampled at about one point per two pixels, whatever its vertex count. */
+const LINE_SEGMENT_COUNT = 500;
 const DISTANCE_STEPS_KM = [1, 2, 5, 10, 20, 50, 100, 200, 500, 1_000, 2_000];
-const MAX_DISTANCE_MARK_COUNT = 8;
+const MAX_DISTANCE_MARK_COUNT = 10;
+const LABEL_OFFSETS_PX: Pixel[] = [
+  [34, 0],
+  [-34, 0],
+  [0, 17],
+  [0, -17],
+];
 
 const { colors, tones, map } = LIGHT_THEME;
 const POINT_COLORS = { start: tones.success.solid, via: tones.brand.solid, end: tones.neutral.solid };
@@ -23,10 +29,19 @@ const POINT_COLORS = { start: tones.success.solid, via: tones.brand.solid, end: 
 type Pixel = [x: number, y: number];
 type Projection = (position: Position) => Pixel;
 
+interface Sketch {
+  line: MeasuredLine;
+  linePixels: Pixel[];
+  project: Projection;
+}
+
 /** North up, with the line centered in the sketch. */
 function createProjection(coordinates: Position[]): Projection {
   const boundingBox = getBoundingBox(coordinates);
-  const zoom = Math.min(MAX_ZOOM, getFittingZoom(boundingBox, WIDTH_PX - 2 * PADDING_PX, HEIGHT_PX - 2 * PADDING_PX));
+  const zoom = Math.min(
+    MAX_ZOOM,
+    getFittingZoom(boundingBox, WIDTH_PX - 2 * PADDING_PX.x, HEIGHT_PX - 2 * PADDING_PX.y),
+  );
   const [west, south, east, north] = boundingBox;
   const [westX, southY] = projectPosition([west, south], zoom);
   const [eastX, northY] = projectPosition([east, north], zoom);
@@ -36,26 +51,34 @@ function createProjection(coordinates: Position[]): Projection {
   };
 }
 
-/** A white outline keeps the text legible over the line. */
-function renderLabel([x, y]: Pixel, text: string, color: string): Markup {
-  return markup`<text x="${x}" y="${y}" fill="${color}" stroke="${colors.surface}" stroke-width="3" paint-order="stroke">${text}</text>`;
+/** Puts a text on whichever side of its marker is farthest from the line. */
+function renderLabel([markerX, markerY]: Pixel, text: string, { linePixels }: Sketch): Markup {
+  const candidates = LABEL_OFFSETS_PX.map(([offsetX, offsetY]) => {
+    const [x, y] = [markerX + offsetX, markerY + offsetY];
+    // A label is about twice as wide as it is high.
+    const clearance = Math.min(...linePixels.map((pixel) => Math.hypot((pixel[0] - x) / 2, pixel[1] - y)));
+    return { x, y, clearance };
+  });
+  const [{ x, y }] = candidates.sort((left, right) => right.clearance - left.clearance);
+  return markup`<text x="${x}" y="${y}" dy="4" stroke="${colors.surface}" stroke-width="3" paint-order="stroke">${text}</text>`;
 }
 
 /** Kilometer marks give the scale, and locate each table row on the sketch. */
-function renderDistanceMarks(line: MeasuredLine, project: Projection, { formatter }: ExportContext): Markup[] {
+function renderDistanceMarks(sketch: Sketch, { formatter }: ExportContext): Markup[] {
+  const { line, project } = sketch;
   const lengthKm = line.lengthM / 1_000;
   const stepKm = DISTANCE_STEPS_KM.find((step) => lengthKm / step <= MAX_DISTANCE_MARK_COUNT) ?? lengthKm;
   // The last mark stays half a step from the end's label.
   return Array.from({ length: Math.round(lengthKm / stepKm) - 1 }, (_, index) => {
     const distanceKm = (index + 1) * stepKm;
     const [x, y] = project(getPositionAlong(line, distanceKm * 1_000));
-    const label = renderLabel([x, y + 17], `km ${formatter.formatNumber(distanceKm)}`, tones.neutral.text);
+    const label = renderLabel([x, y], `km ${formatter.formatNumber(distanceKm)}`, sketch);
     return markup`<circle cx="${x}" cy="${y}" r="3" fill="${colors.surface}" stroke="${colors.text}"/>${label}`;
   });
 }
 
 /** A triangle for a tight margin, under a crossed disc for a conflict. */
-function renderConflicts(project: Projection, { check }: ExportContext): Markup[] {
+function renderConflicts({ project }: Sketch, { check }: ExportContext): Markup[] {
   const listPixels = (severity: 'red' | 'amber'): Pixel[] =>
     check.structures
       .filter((structure) => structure.severity === severity)
@@ -71,17 +94,13 @@ function renderConflicts(project: Projection, { check }: ExportContext): Markup[
   ];
 }
 
-function renderPoints(project: Projection, context: ExportContext): Markup[] {
+function renderPoints(sketch: Sketch, context: ExportContext): Markup[] {
   return listNamedPoints(context).map((point) => {
-    const [x, y] = project(toPosition(point));
+    const [x, y] = sketch.project(toPosition(point));
     const label =
       point.kind === 'via'
-        ? markup`<text x="${x}" y="${y + 4}" fill="${colors.surface}">${point.viaNumber}</text>`
-        : renderLabel(
-            [x, point.kind === 'start' ? y - 14 : y + 22],
-            context.t(`editor.pointKinds.${point.kind}`),
-            colors.text,
-          );
+        ? markup`<text x="${x}" y="${y}" dy="4" fill="${colors.surface}">${point.viaNumber}</text>`
+        : renderLabel([x, y], context.t(`editor.pointKinds.${point.kind}`), sketch);
     return markup`<circle cx="${x}" cy="${y}" r="9" fill="${POINT_COLORS[point.kind]}" stroke="${colors.surface}" stroke-width="2"/>${label}`;
   });
 }
@@ -89,15 +108,16 @@ function renderPoints(project: Projection, context: ExportContext): Markup[] {
 export function renderRouteSketch(context: ExportContext): Markup {
   const line = measureLine(context.geometry.coordinates);
   const project = createProjection(context.geometry.coordinates);
-  const linePoints = Array.from({ length: LINE_SEGMENT_COUNT + 1 }, (_, index) =>
+  const linePixels = Array.from({ length: LINE_SEGMENT_COUNT + 1 }, (_, index) =>
     project(getPositionAlong(line, (line.lengthM * index) / LINE_SEGMENT_COUNT)),
   );
+  const sketch: Sketch = { line, linePixels, project };
 
   return markup`<svg class="sketch" viewBox="0 0 ${WIDTH_PX} ${HEIGHT_PX}" font-size="11" font-weight="600" text-anchor="middle" stroke-linejoin="round">
     <path d="M22 28l6 18-6-4-6 4z" fill="${tones.neutral.solid}"/><text x="22" y="23">N</text>
-    <polyline points="${linePoints.join(' ')}" fill="none" stroke="${map.route}" stroke-width="4"/>
-    ${renderDistanceMarks(line, project, context)}
-    ${renderPoints(project, context)}
-    ${renderConflicts(project, context)}
+    <polyline points="${linePixels.join(' ')}" fill="none" stroke="${map.route}" stroke-width="4"/>
+    ${renderDistanceMarks(sketch, context)}
+    ${renderPoints(sketch, context)}
+    ${renderConflicts(sketch, context)}
   </svg>`;
 }

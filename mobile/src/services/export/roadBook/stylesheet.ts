@@ -16,10 +16,10 @@ body { margin: 0; color: ${colors.text}; font: 10pt/1.35 -apple-system, Roboto, 
 p { margin: 4pt 0; }
 h1 { margin: 2pt 0; font-size: 21pt; line-height: 1.15; }
 h2 { margin: 16pt 0 4pt; color: ${tones.brand.text}; font-size: 13pt; }
-h2, thead, .lead { break-after: avoid; }
+h2, thead { break-after: avoid; }
 tr, .clauses { break-inside: avoid; }
 header { padding: 14pt 16pt; border-radius: 12pt; color: ${colors.onGradient}; background: linear-gradient(90deg, ${gradient[0]}, ${gradient[1]}); }
-.muted, .lead { color: ${tones.neutral.text}; }
+.muted { color: ${tones.neutral.text}; }
 
 .figures { display: flex; gap: 5pt; margin: 8pt 0; }
 .figures div { flex: auto; padding: 6pt 8pt; border: 1px solid ${map.roadCasing}; border-radius: 8pt; font-size: 8.5pt; white-space: nowrap; }
@@ -37,6 +37,7 @@ table { width: 100%; border-collapse: collapse; table-layout: fixed; }
 th { border-bottom: 1.5px solid ${colors.text}; font-size: 8.5pt; text-align: left; }
 td { border-bottom: 1px solid ${map.roadCasing}; }
 th, td { padding: 3.5pt 5pt; }
+thead td { padding: 0; border: 0; }
 .km { width: 52pt; text-align: right; white-space: nowrap; }
 td.km { font-weight: 700; }
 .coordinates { width: 102pt; font-size: 8.5pt; }
@@ -44,7 +45,7 @@ td.km { font-weight: 700; }
 .limits div + div { margin-top: 2pt; }
 .measuredHeight { width: 92pt; }
 td.measuredHeight { border: 1px solid ${colors.mutedText}; }
-.network { width: 62pt; }
+.network, .prescriptions { width: 110pt; }
 .nextDistance { width: 66pt; text-align: right; }
 .entry { display: flex; align-items: center; gap: 7pt; }
 .reminder { display: flex; flex-wrap: wrap; gap: 0 7pt; padding-left: 25pt; }

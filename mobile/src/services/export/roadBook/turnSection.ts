@@ -1,12 +1,12 @@
 import type { Maneuver } from '@gabarit/core/schemas/routePlan';
 import { drawManeuver } from '../../../components/guidance/maneuverDrawing';
+import { getStructureTitle } from '../../../components/structures/structureDisplay';
 import { describeInstruction } from '../../guidance/wording/maneuverWording';
 import { capitalizeText, joinParts } from '../../guidance/wording/spokenQuantities';
 import type { ExportContext } from '../exportContext';
 import { markup, type Markup } from '../markup';
 import { isConflict, renderLimits } from './hazardSections';
 import { formatKm, renderTableSection, renderTitledText } from './layout';
-import { getStructureTitle } from '../../../components/structures/structureDisplay';
 
 function renderArrow(maneuver: Maneuver): Markup {
   if (maneuver.type === 'via' || maneuver.type === 'arrive') return markup`<circle cx="24" cy="24" r="12"/>`;
