@@ -42,7 +42,7 @@ const MESSAGES: Record<Language, SignInMessages> = {
   },
   nl: {
     subjectSuffix: 'is uw Gabarit-code',
-    instruction: 'Voer deze code in de Gabarit-app in:',
+    instruction: 'Gebruik deze code in de Gabarit-app:',
     validity: `De code is ${SIGN_IN_CODE_LIFETIME_MINUTES} minuten geldig en werkt één keer.`,
     warning: 'Deel de code met niemand. Hebt u geen code aangevraagd, negeer dan dit bericht.',
   },
@@ -56,7 +56,7 @@ export function composeSignInEmail(language: Language, code: string): { subject:
     text: [instruction, code, validity, warning].join('\n\n'),
     html: `<!doctype html>
 <html lang="${language}">
-  <body style="margin:0;padding:24px;background:#F9FAFB;color:#111827;font:16px/1.4 system-ui,Arial,sans-serif">
+  <body style="margin:0;padding:24px;background:#F9FAFB;color:#111827;font:16px/1.4 -apple-system,Roboto,Arial,sans-serif">
     <div style="max-width:420px;margin:auto;padding:28px;border-radius:22px;background:#FFFFFF">
       <p style="margin:0;color:#2563EB;font-size:22px;font-weight:700">Gabarit</p>
       <p>${instruction}</p>

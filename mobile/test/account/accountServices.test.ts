@@ -67,6 +67,18 @@ describe('a session', () => {
     expect(await account.storage.keyValues.getAllKeys()).toEqual([]);
   });
 
+  test('opened by a password reset keeps its token when the previous one is rejected meanwhile', async () => {
+    const { platform, services, session } = await launchSignedInServices();
+    platform.fakeApi.setHandler('POST /auth/reset-password', () => ({ ...session, token: 'new token' }));
+    const { writeToken } = platform.tokenStorage;
+    platform.tokenStorage.writeToken = (token) =>
+      writeToken(token).then(() => services.session.expireToken(session.token));
+
+    await signIn(services, { ...CREDENTIALS, newPassword: 'convoi exceptionnel' }, true);
+
+    expect(await platform.tokenStorage.readToken()).toBe('new token');
+  });
+
   test('is ended on the server at sign-out', async () => {
     const { platform, services, account, session } = await launchSignedInServices();
 

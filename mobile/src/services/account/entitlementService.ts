@@ -31,7 +31,7 @@ export async function createEntitlementService(context: AccountContext): Promise
 
   /** One request at a time, so that a slow refresh cannot undo a purchase. */
   function storeEntitlements(fetchEntitlements: () => Promise<EntitlementList>): Promise<void> {
-    return runSerially(async () => store.saveState(await fetchEntitlements()));
+    return runSerially(async () => store.saveState(entitlementListSchema.parse(await fetchEntitlements())));
   }
 
   function verifyReceipt(receipt: Receipt): Promise<void> {

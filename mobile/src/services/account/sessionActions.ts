@@ -33,6 +33,11 @@ export async function signIn(services: Services, credentials: Credentials, isLan
   const { language } = settings.getState();
   const session = await publicApi.post<Session>(getSignInPath(credentials), { ...credentials, language });
 
+  // A password reset ends the current session. If its socket said so while the new token is being stored, that token
+  // would be deleted instead.
+  const { token: previousToken } = services.session.getState();
+  if (previousToken) await services.session.expireToken(previousToken);
+
   // After a deletion from another phone, the same address opens a new account, and the old one's data must go.
   const { account } = appState.getState();
   if (account && account.userId !== session.user.id) await services.endSession();
