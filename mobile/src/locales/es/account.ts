@@ -97,8 +97,7 @@ export const account: typeof englishMessages = {
   deletion: {
     action: 'Eliminar mi cuenta',
     title: '¿Eliminar su cuenta?',
-    removed:
-      'Se eliminarán sus rutas, códigos compartidos y acceso Pro, y se cerrará la sesión en todos sus teléfonos.',
+    removed: 'Se eliminarán sus rutas, códigos de ruta y acceso Pro, y se cerrará la sesión en todos sus teléfonos.',
     kept: 'Sus avisos, votos y pasos se conservan para otros conductores, de forma anónima.',
     subscription: 'Esto no cancela una suscripción. Cancélela en su tienda de aplicaciones.',
     acknowledge: 'Entiendo que es definitivo',

@@ -7,7 +7,7 @@ export const roadBook: typeof englishMessages = {
   noneKnown: 'No consta nada en los datos de esta ruta.',
   sections: {
     points: 'Puntos de la ruta',
-    conflicts: 'Conflictos y márgenes ajustados',
+    conflicts: 'Conflictos y márgenes justos',
     warnings: 'Advertencias y avisos',
     unknownClearances: 'Gálibos por medir',
     levelCrossings: 'Pasos a nivel',

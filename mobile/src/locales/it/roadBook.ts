@@ -1,7 +1,7 @@
 import type { roadBook as englishMessages } from '../en/roadBook';
 
 export const roadBook: typeof englishMessages = {
-  title: 'Road book',
+  title: 'Foglio di viaggio',
   departure: 'Partenza: {{date}}',
   noConvoy: 'Nessun convoglio inserito: nessun limite è stato confrontato.',
   noneKnown: 'Nulla nei dati per questo percorso.',

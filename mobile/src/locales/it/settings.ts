@@ -17,7 +17,7 @@ export const settings: typeof englishMessages = {
   language: {
     title: 'Lingua',
     name: 'Italiano',
-    scope: 'Schermate, voce e road book',
+    scope: 'Schermate, voce e foglio di viaggio',
     prescriptions: 'Le prescrizioni restano nel testo ufficiale francese.',
   },
   theme: {

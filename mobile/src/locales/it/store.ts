@@ -4,7 +4,7 @@ export const store: typeof englishMessages = {
   title: 'Negozio',
   productName: 'Gabarit Pro',
   banner: {
-    offer: 'Negozio: road book e GPX',
+    offer: 'Negozio: foglio di viaggio e GPX',
     active: 'Attivo sul tuo account',
   },
   periods: {
@@ -17,7 +17,7 @@ export const store: typeof englishMessages = {
   activeUntil: 'Fino al {{date}}. Esporta un percorso dal suo menu.',
   free: {
     title: 'Nessuna offerta in vendita',
-    text: 'Tutte le funzioni sono disponibili, compresi road book ed esportazione GPX.',
+    text: 'Tutte le funzioni sono disponibili, compresi foglio di viaggio ed esportazione GPX.',
   },
   safetyIsFree: 'La sicurezza resta gratuita: percorsi, conflitti, avvisi vocali, condivisione e segnalazioni.',
   terms:
@@ -29,7 +29,7 @@ export const store: typeof englishMessages = {
   queuedPurchase: 'Acquisto di Gabarit Pro',
   formats: {
     pdf: {
-      title: 'Road book in PDF',
+      title: 'Foglio di viaggio in PDF',
       summary: 'Da stampare per cabina e scorta',
       content: 'Convoglio, schema, conflitti, altezze da misurare, passaggi a livello, prescrizioni e svolte.',
       share: 'Condividi il PDF',

@@ -1,5 +1,6 @@
 import { toLatLng } from '@gabarit/core/geometry/position';
 import { formatCoordinates } from '@gabarit/core/routes/coordinates';
+import { compareRouteOrder } from '@gabarit/core/routes/routeOrder';
 import type { RouteReport, RouteStructure } from '@gabarit/core/schemas/routeCheck';
 import { getConflictNote, getWarningText, joinDetails } from '../../../components/conflicts/conflictWording';
 import { SEVERITY_STYLES } from '../../../components/structures/severityStyle';
@@ -112,12 +113,10 @@ function renderReport(report: RouteReport, context: ExportContext): Markup {
 
 export function renderWarnings(context: ExportContext): MarkupValue {
   const { route, check, t } = context;
-  const rows = [...route.searchWarnings, ...check.warnings, ...check.reports]
-    .sort((left, right) => left.distanceAlongM - right.distanceAlongM)
-    .map((item) => ({
-      km: formatKm(item.distanceAlongM, context),
-      description:
-        'code' in item ? renderTitledText(getWarningText(item, t), item.roadName) : renderReport(item, context),
-    }));
+  const rows = [...route.searchWarnings, ...check.warnings, ...check.reports].sort(compareRouteOrder).map((item) => ({
+    km: formatKm(item.distanceAlongM, context),
+    description:
+      'code' in item ? renderTitledText(getWarningText(item, t), item.roadName) : renderReport(item, context),
+  }));
   return rows.length > 0 && renderTableSection(t('roadBook.sections.warnings'), rows, context);
 }

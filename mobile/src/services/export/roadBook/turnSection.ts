@@ -1,3 +1,4 @@
+import { compareRouteOrder } from '@gabarit/core/routes/routeOrder';
 import type { Maneuver } from '@gabarit/core/schemas/routePlan';
 import { drawManeuver } from '../../../components/guidance/maneuverDrawing';
 import { getStructureTitle } from '../../../components/structures/structureDisplay';
@@ -38,7 +39,7 @@ export function renderTurns(context: ExportContext): Markup {
     nextDistance: undefined,
   }));
   const rows = [...turns, ...conflicts]
-    .sort((left, right) => left.distanceAlongM - right.distanceAlongM)
+    .sort(compareRouteOrder)
     .map(({ distanceAlongM, ...columns }) => ({ km: formatKm(distanceAlongM, context), ...columns }));
   return renderTableSection(t('roadBook.sections.turns'), rows, context);
 }
