@@ -1,5 +1,5 @@
+import { compareRouteOrder } from '@gabarit/core/routes/routeOrder';
 import { routePlanRequestSchema, routePlanSchema, type RoutePlan } from '@gabarit/core/schemas/routePlan';
-import { compareRouteOrder } from '@gabarit/routing/check/routeStructure';
 import type { Dependencies } from '../dependencies';
 import { defineEndpoint, type Endpoint } from '../http/endpoint';
 import { unpackCoordinates } from '../routing/packedCoordinates';

@@ -5,10 +5,6 @@ import type { Structure } from '@gabarit/core/schemas/structure';
 import { findLastJunctionM, isOnMotorway, type RoadContext } from './roadContext';
 import type { Pass } from './structurePasses';
 
-export function compareRouteOrder(left: { distanceAlongM: number }, right: { distanceAlongM: number }): number {
-  return left.distanceAlongM - right.distanceAlongM;
-}
-
 /** One pass through `structure`, assessed for `convoy`, with distances in whole meters. */
 export function createRouteStructure(
   structure: Structure,

@@ -1,3 +1,4 @@
+import { compareRouteOrder } from '@gabarit/core/routes/routeOrder';
 import type { Maneuver } from '@gabarit/core/schemas/routePlan';
 import { ArcFlag, getEdge, getRoadClass, hasArcFlag, listNextArcs, type RoadNetwork } from '../graph/roadGraph';
 import { endsAtJunction, getArcTurnAngleDeg, MAX_MEDIAN_WIDTH_M } from '../graph/turnGeometry';
@@ -11,7 +12,7 @@ export function buildManeuvers(graph: RoadNetwork, { steps, points }: RouteTrack
   const vias = stops.slice(0, -1).map((stop, index): Maneuver => ({ type: 'via', ...stop, viaNumber: index + 1 }));
   return [
     { type: 'depart', ...start },
-    ...[...vias, ...listRoadManeuvers(graph, steps)].sort((left, right) => left.distanceAlongM - right.distanceAlongM),
+    ...[...vias, ...listRoadManeuvers(graph, steps)].sort(compareRouteOrder),
     { type: 'arrive', ...stops[stops.length - 1] },
   ];
 }
