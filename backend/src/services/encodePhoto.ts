@@ -6,7 +6,7 @@ import { ApiError } from '../http/ApiError';
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const MAX_PIXEL_COUNT = 52_000_000;
 
-export interface EncodedPhoto {
+interface EncodedPhoto {
   jpeg: Buffer;
   width: number;
   height: number;

@@ -6,7 +6,7 @@ const ROADWORKS_LIFETIME_MS = 14 * 24 * HOUR_MS;
 const VOTE_EXTENSION_MS = 24 * HOUR_MS;
 const EXPIRING_DISPUTE_SURPLUS = 3;
 
-export type VoteCounts = Pick<Report, 'confirmations' | 'disputes'>;
+type VoteCounts = Pick<Report, 'confirmations' | 'disputes'>;
 export type VoteOutcome = VoteCounts & Pick<Report, 'status' | 'expiresAt'>;
 
 export interface PreviousVote {

@@ -23,6 +23,9 @@ jest.mock(
 // The phone's FormData, which unlike Node's accepts a file by its URI.
 globalThis.FormData = require('react-native/Libraries/Network/FormData').default;
 
+// A toast would otherwise start its exit animation in the middle of a slow test.
+jest.useFakeTimers();
+
 let platform;
 let services;
 beforeEach(async () => {

@@ -10,6 +10,9 @@ import { createApiError } from '../support/fakes/fakeApi';
 import { renderScreen } from '../support/renderScreen';
 import { launchSignedInServices } from '../support/testServices';
 
+// A toast would otherwise start its exit animation in the middle of a slow test.
+jest.useFakeTimers();
+
 let platform;
 let services;
 let account;

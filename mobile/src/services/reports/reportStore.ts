@@ -4,15 +4,15 @@ import type { Report } from '@gabarit/core/schemas/report';
 import { createStore } from 'zustand';
 import type { ReadonlyStore } from '../../stores/persistedStore';
 
-export type ReportsById = ReadonlyMap<string, Report>;
+type ReportsById = ReadonlyMap<string, Report>;
 
-export interface Freshness {
+interface Freshness {
   /** The phone is missing changes to the watched areas. */
   isFrozen: boolean;
   lastUpdatedAtMs: number | null;
 }
 
-export interface ReportState extends Freshness {
+interface ReportState extends Freshness {
   reportsById: ReportsById;
 }
 
