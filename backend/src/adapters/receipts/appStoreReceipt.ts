@@ -10,7 +10,7 @@ import type { VerifiedPurchase } from './verifiedPurchase';
 const RECEIPT_SIGNING_OID = '1.2.840.113635.100.6.11.1';
 const DEVELOPER_RELATIONS_AUTHORITY_OID = '1.2.840.113635.100.6.2.1';
 
-export interface AppStoreSettings {
+interface AppStoreSettings {
   rootCertificate: X509Certificate;
   bundleId: string;
   isSandboxAccepted: boolean;
