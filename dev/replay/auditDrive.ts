@@ -8,6 +8,9 @@ import type { SimulatedFix } from './simulateDrive';
 /** The least true distance at which an alert is in time: its threshold, less the longest gap at the highest speed. */
 const MIN_LEADS_M = { far: 700, near: 30, series: 700 };
 
+/** The first fix can be an outlier, so an alert that is due at the start may come this far into the drive. */
+const FIRST_MATCH_DISTANCE_M = 10;
+
 export interface DriveFinding {
   kind: 'missedAlert' | 'duplicateAlert' | 'falseOffRoute';
   description: string;
@@ -45,7 +48,9 @@ export function auditDrive(plan: RoutePlan, fixes: SimulatedFix[]): DriveFinding
         .map((alert) => distanceAlongM - getTrueDistanceM(alert));
       const description = `${stage} alert of ${id} at ${distanceAlongM} m, given at [${leadsM}] m`;
       if (leadsM.length > 1) findings.push({ kind: 'duplicateAlert', description });
-      const isInTime = leadsM.some((leadM) => leadM >= Math.min(MIN_LEADS_M[stage], distanceAlongM));
+      const isInTime = leadsM.some(
+        (leadM) => leadM >= Math.min(MIN_LEADS_M[stage], distanceAlongM - FIRST_MATCH_DISTANCE_M),
+      );
       if (!isInTime) findings.push({ kind: 'missedAlert', description });
     }
   }

@@ -3,7 +3,6 @@ import {
   buildMeasurement,
   buildPosition,
   buildReport,
-  buildRoutePlan,
   buildRouteStructure,
   TEST_CONVOY,
 } from '@gabarit/core/testing/builders';
