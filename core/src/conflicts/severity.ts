@@ -41,7 +41,7 @@ export function assessStructure(structure: AssessableStructure, convoy: Convoy |
 }
 
 /** Only public data makes a clearance known: a measurement never improves a severity. */
-function hasUnknownClearance(structure: AssessableStructure): boolean {
+export function hasUnknownClearance(structure: AssessableStructure): boolean {
   const hasAllLaneHeights = structure.laneHeightsM !== undefined && !structure.laneHeightsM.includes(null);
   return isOverheadStructure(structure) && structure.maxHeightM === null && !hasAllLaneHeights;
 }
