@@ -4,8 +4,14 @@ import { fileURLToPath } from 'node:url';
 
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 
-/** Without these, Expo's command line contacts its servers and downloads React Native DevTools. */
-const OFFLINE_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1', BROWSER: 'none' };
+/** Without these, Expo's command line contacts its servers, downloads React Native DevTools and writes a tsconfig. */
+const EXPO_ENVIRONMENT = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+  EXPO_NO_TYPESCRIPT_SETUP: '1',
+  BROWSER: 'none',
+};
 
 export function spawnExpo(
   project: 'phone' | 'preview',
@@ -14,7 +20,7 @@ export function spawnExpo(
 ): ChildProcess {
   return spawn(process.execPath, [EXPO_CLI_PATH, ...args], {
     cwd: fileURLToPath(new URL(project, import.meta.url)),
-    env: { ...process.env, ...OFFLINE_ENVIRONMENT, ...environment },
+    env: { ...process.env, ...EXPO_ENVIRONMENT, ...environment },
     stdio: ['ignore', 'inherit', 'inherit'],
   });
 }
