@@ -2,17 +2,16 @@ import express, { type Express } from 'express';
 import helmet from 'helmet';
 import type { Dependencies } from './dependencies';
 import { createEndpoints } from './endpoints';
+import { RequestLimiter } from './http/RequestLimiter';
 import { requireAccess } from './middlewares/authMiddleware';
+import { createBodyParser } from './middlewares/bodyMiddleware';
 import { createCompression } from './middlewares/compressionMiddleware';
 import { createErrorHandler, rejectUnknownPath } from './middlewares/errorMiddleware';
 import { createRequestLogger } from './middlewares/loggingMiddleware';
-import { createRateLimiter } from './middlewares/rateLimitMiddleware';
-
-const DEFAULT_MAX_BODY_BYTES = 32_768;
 
 export function createApp(dependencies: Dependencies): Express {
-  const { database, logger } = dependencies;
-  const rateLimiter = createRateLimiter(dependencies.rateLimitPerMinute);
+  const { logger } = dependencies;
+  const requestLimiter = new RequestLimiter(dependencies);
   const app = express();
   app.set('trust proxy', dependencies.trustedProxyCount);
   app.set('etag', false);
@@ -23,10 +22,8 @@ export function createApp(dependencies: Dependencies): Express {
   for (const endpoint of createEndpoints(dependencies)) {
     app[endpoint.method](
       endpoint.path,
-      requireAccess(database, endpoint.access),
-      rateLimiter,
-      express.json({ limit: endpoint.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES }),
-      ...(endpoint.middlewares ?? []),
+      requireAccess(requestLimiter, endpoint.access),
+      createBodyParser(endpoint),
       endpoint.requestHandler,
     );
   }

@@ -5,7 +5,7 @@ import { createApp } from './app';
 import { runCommand } from './cli/runCommand';
 import { createLogger } from './config/logger';
 import { parseSettings, serverSettingsSchema } from './config/settings';
-import { createDatabase } from './database/database';
+import { createDatabase, REQUEST_TIMEOUTS } from './database/database';
 import { applyMigrations } from './database/migrations';
 import type { Dependencies } from './dependencies';
 import { createRoutingEngine } from './routing/routingEngine';
@@ -24,12 +24,12 @@ runCommand(async () => {
   const dependencies: Dependencies = {
     ...adapters,
     logger,
-    database: createDatabase(settings.DATABASE_URL, logger),
+    database: createDatabase(settings.DATABASE_URL, logger, REQUEST_TIMEOUTS),
     routingEngine: await createRoutingEngine({ dataDirectory: settings.DATA_DIRECTORY, logger }),
     rateLimitPerMinute: settings.RATE_LIMIT_PER_MINUTE,
     trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
   };
-  const server = await startServer(createApp(dependencies), dependencies, settings.PORT);
+  const server = await startServer(createApp(dependencies), dependencies, settings.PORT, settings.LISTEN_ADDRESS);
   stopServerOnSignal(server);
   logger.info('API listening', { port: server.port });
 });

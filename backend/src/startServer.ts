@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
+import { createServer, type RequestListener, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Dependencies } from './dependencies';
 import { archiveRoutesJob } from './jobs/archiveRoutesJob';
@@ -9,6 +9,9 @@ import { scheduleJobs } from './jobs/scheduler';
 import { attachLiveServer } from './realtime/liveServer';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
+const IDLE_CHECK_INTERVAL_MS = 100;
+/** Longer than the usual 60 s of a proxy, which could otherwise send a request on a connection that is closing. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const JOBS = [archiveRoutesJob, expireReportsJob, purgeCredentialsJob];
 
 export interface RunningServer {
@@ -17,24 +20,33 @@ export interface RunningServer {
   stopServer(): Promise<void>;
 }
 
+/** `close()` alone ends only the connections that are idle at that moment, and a busy one keeps taking requests. */
+async function drainConnections(httpServer: Server): Promise<void> {
+  httpServer.prependListener('request', (_request, response) => response.setHeader('Connection', 'close'));
+  const idleCheck = setInterval(() => httpServer.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+  const timeout = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+  await once(httpServer.close(), 'close');
+  clearInterval(idleCheck);
+  clearTimeout(timeout);
+}
+
+/** Without `listenAddress`, the server listens on every interface. */
 export async function startServer(
   app: RequestListener,
   dependencies: Dependencies,
   port: number,
+  listenAddress?: string,
 ): Promise<RunningServer> {
-  const httpServer = createServer(app);
+  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
   const liveServer = await attachLiveServer(httpServer, dependencies);
-  await once(httpServer.listen(port), 'listening');
+  await once(httpServer.listen(port, listenAddress), 'listening');
   const cancelJobs = scheduleJobs(dependencies, JOBS);
 
   return {
     port: (httpServer.address() as AddressInfo).port,
     async stopServer() {
       cancelJobs();
-      await liveServer.close();
-      const timeout = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
-      await once(httpServer.close(), 'close');
-      clearTimeout(timeout);
+      await Promise.all([drainConnections(httpServer), liveServer.close()]);
       await dependencies.routingEngine.close();
       await dependencies.database.end();
     },

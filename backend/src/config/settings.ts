@@ -12,6 +12,7 @@ export const storageSettingsSchema = z.object({
 
 export const serverSettingsSchema = storageSettingsSchema.extend({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  LISTEN_ADDRESS: z.union([z.ipv4(), z.ipv6()], { error: 'Expected an IP address' }).optional(),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(1_200),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
 });

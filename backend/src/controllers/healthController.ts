@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Dependencies } from '../dependencies';
-import { ApiError } from '../http/ApiError';
+import { ApiError, createUnavailableError } from '../http/ApiError';
 import { defineEndpoint, type Endpoint } from '../http/endpoint';
 
 export function createHealthEndpoints({ database, routingEngine }: Dependencies): Endpoint[] {
@@ -12,8 +12,8 @@ export function createHealthEndpoints({ database, routingEngine }: Dependencies)
       access: 'public',
       response: z.object({ status: z.literal('ok') }),
       handleRequest: async () => {
-        await database.query('SELECT 1').catch(() => {
-          throw new ApiError('SERVICE_UNAVAILABLE', 'The database is unreachable');
+        await database.query('SELECT 1').catch((error: unknown) => {
+          throw createUnavailableError('The database is unavailable', error);
         });
         if (!routingEngine.isReady()) {
           throw new ApiError('SERVICE_UNAVAILABLE', 'No road graph is loaded. Run "npm run import:roads".');

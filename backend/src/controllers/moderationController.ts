@@ -36,7 +36,7 @@ function createBlockEndpoints(database: Database): Endpoint[] {
     defineEndpoint({
       method: 'get',
       path: '/blocks',
-      summary: 'Lists the authors whom the user has blocked',
+      summary: 'List the authors whom the user has blocked',
       access: 'user',
       response: z.object({ users: z.array(blockedUserSchema) }),
       handleRequest: async ({ user }) => ({ users: await listBlockedUsers(database, user.id) }),
@@ -44,7 +44,7 @@ function createBlockEndpoints(database: Database): Endpoint[] {
     defineEndpoint({
       method: 'put',
       path: '/blocks/:id',
-      summary: "Hides an author's texts and photos from the user",
+      summary: "Hide an author's texts and photos from the user",
       access: 'user',
       params: idParamsSchema,
       async handleRequest({ params, user }) {
@@ -56,7 +56,7 @@ function createBlockEndpoints(database: Database): Endpoint[] {
     defineEndpoint({
       method: 'delete',
       path: '/blocks/:id',
-      summary: 'Unblocks an author',
+      summary: 'Unblock an author',
       access: 'user',
       params: idParamsSchema,
       handleRequest: ({ params, user }) => deleteBlock(database, user.id, params.id),
@@ -69,7 +69,7 @@ export function createModerationEndpoints({ database }: Dependencies): Endpoint[
     defineEndpoint({
       method: 'post',
       path: '/reports/:id/flag',
-      summary: 'Flags a report for the moderators',
+      summary: 'Flag a report for the moderators',
       access: 'user',
       params: idParamsSchema,
       body: z.object({ reason: z.enum(FLAG_REASONS) }),
@@ -78,7 +78,7 @@ export function createModerationEndpoints({ database }: Dependencies): Endpoint[
     defineEndpoint({
       method: 'get',
       path: '/moderation/reports',
-      summary: 'Lists the flagged, active or hidden reports',
+      summary: 'List the flagged, active or hidden reports',
       access: 'moderator',
       query: z.object({
         filter: z.enum(MODERATION_FILTERS).default('flagged'),
@@ -93,8 +93,8 @@ export function createModerationEndpoints({ database }: Dependencies): Endpoint[
         };
       },
     }),
-    defineReviewEndpoint(database, 'hide', 'Hides a report and its measurements'),
-    defineReviewEndpoint(database, 'restore', 'Shows a hidden report again, or dismisses the flags of a visible one'),
+    defineReviewEndpoint(database, 'hide', 'Hide a report and its measurements'),
+    defineReviewEndpoint(database, 'restore', 'Show a hidden report again, or dismiss the flags of a visible one'),
     ...createBlockEndpoints(database),
   ];
 }

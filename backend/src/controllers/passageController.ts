@@ -2,8 +2,10 @@ import { MAX_PASSAGE_BATCH_SIZE, passageBatchSchema, passageReceiptSchema } from
 import type { Dependencies } from '../dependencies';
 import { defineEndpoint, type Endpoint } from '../http/endpoint';
 import { insertPassages } from '../repositories/passageRepository';
+import { enforceThrottle, type ThrottleRule } from '../services/throttleService';
 
 const MAX_PASSAGE_BYTES = 512;
+export const PASSAGE_BATCH_THROTTLE: ThrottleRule = { name: 'passage batches', limit: 100, windowS: 86_400 };
 
 export function createPassageEndpoints({ database }: Dependencies): Endpoint[] {
   return [
@@ -15,9 +17,10 @@ export function createPassageEndpoints({ database }: Dependencies): Endpoint[] {
       body: passageBatchSchema,
       maxBodyBytes: MAX_PASSAGE_BATCH_SIZE * MAX_PASSAGE_BYTES,
       response: passageReceiptSchema,
-      handleRequest: async ({ user, body }) => ({
-        unknownStructureIds: await insertPassages(database, user.id, body.passages),
-      }),
+      async handleRequest({ user, body }) {
+        await enforceThrottle(database, PASSAGE_BATCH_THROTTLE, user.id);
+        return { unknownStructureIds: await insertPassages(database, user.id, body.passages) };
+      },
     }),
   ];
 }

@@ -12,9 +12,9 @@ import { z } from 'zod';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/ApiError';
 import { defineEndpoint, type Endpoint } from '../http/endpoint';
-import { parsePhotoUpload } from '../middlewares/photoUploadMiddleware';
+import { MAX_FORM_BYTES, photoUpload } from '../middlewares/photoUploadMiddleware';
 import { listActiveReports } from '../repositories/reportRepository';
-import { addPhoto, readPhoto } from '../services/reportPhotoService';
+import { addPhoto, deleteReportPhotos, readPhoto } from '../services/reportPhotoService';
 import { createReport, getVisibleReport, voteOnReport, withdrawReport } from '../services/reportService';
 
 const MAX_LISTED_REPORT_COUNT = 500;
@@ -26,7 +26,7 @@ export function createReportEndpoints(dependencies: Dependencies): Endpoint[] {
     defineEndpoint({
       method: 'get',
       path: '/reports',
-      summary: `Lists the ${MAX_LISTED_REPORT_COUNT} newest active reports in a box`,
+      summary: `List the ${MAX_LISTED_REPORT_COUNT} newest active reports in a box`,
       access: 'user',
       query: z.object({ bbox: viewportQuerySchema }),
       response: reportListSchema,
@@ -41,7 +41,7 @@ export function createReportEndpoints(dependencies: Dependencies): Endpoint[] {
     defineEndpoint({
       method: 'post',
       path: '/reports',
-      summary: 'Creates a report, or returns the stored one when its ID is repeated',
+      summary: 'Create a report, or return the stored one when its ID is repeated',
       access: 'user',
       body: newReportSchema,
       response: reportDetailSchema,
@@ -51,7 +51,7 @@ export function createReportEndpoints(dependencies: Dependencies): Endpoint[] {
     defineEndpoint({
       method: 'get',
       path: '/reports/:id',
-      summary: "Returns a report, with the viewer's vote",
+      summary: "Read a report, with the viewer's vote",
       access: 'user',
       params: reportParamsSchema,
       response: reportDetailSchema,
@@ -60,15 +60,18 @@ export function createReportEndpoints(dependencies: Dependencies): Endpoint[] {
     defineEndpoint({
       method: 'delete',
       path: '/reports/:id',
-      summary: "Withdraws the user's own report",
+      summary: "Withdraw the user's own report",
       access: 'user',
       params: reportParamsSchema,
-      handleRequest: ({ params, user }) => withdrawReport(dependencies, user, params.id),
+      async handleRequest({ params, user }) {
+        await withdrawReport(database, user, params.id);
+        await deleteReportPhotos(dependencies, params.id);
+      },
     }),
     defineEndpoint({
       method: 'post',
       path: '/reports/:id/vote',
-      summary: "Sets or changes the user's vote",
+      summary: "Set or change the user's vote",
       access: 'user',
       params: reportParamsSchema,
       body: z.object({ vote: voteSchema }),
@@ -78,10 +81,11 @@ export function createReportEndpoints(dependencies: Dependencies): Endpoint[] {
     defineEndpoint({
       method: 'post',
       path: '/reports/:id/photos',
-      summary: 'Adds a photo, sent as a multipart form with the file "photo" and an optional "id"',
+      summary: 'Add a photo to a report, or return the stored one when its ID is repeated',
       access: 'user',
       params: reportParamsSchema,
-      middlewares: [parsePhotoUpload],
+      upload: photoUpload,
+      maxBodyBytes: MAX_FORM_BYTES,
       body: z.object({ id: idSchema.optional() }).default({}),
       response: reportPhotoSchema,
       successStatus: 201,
@@ -94,9 +98,10 @@ export function createReportEndpoints(dependencies: Dependencies): Endpoint[] {
     defineEndpoint({
       method: 'get',
       path: '/reports/:id/photos/:photoId',
-      summary: 'Returns a photo as JPEG',
+      summary: 'Read a photo as JPEG',
       access: 'user',
       params: reportParamsSchema.extend({ photoId: idSchema }),
+      responseMediaType: 'image/jpeg',
       async handleRequest({ params, user, response }) {
         const jpeg = await readPhoto(dependencies, { user, reportId: params.id, photoId: params.photoId });
         response.type('image/jpeg').set('Cache-Control', 'private, max-age=86400, immutable').send(jpeg);

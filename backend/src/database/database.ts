@@ -1,5 +1,6 @@
 import pg from 'pg';
 import { serializeError, type Logger } from '../config/logger';
+import { isTransientDatabaseError } from './transientErrors';
 
 export type Database = pg.Pool;
 
@@ -7,6 +8,15 @@ export type Database = pg.Pool;
 export type Queryable = Pick<pg.Pool, 'query'>;
 
 const CONNECTION_TIMEOUT_MS = 5_000;
+
+/** The timeouts of a pool that serves requests, in milliseconds. An import's statements take minutes and have none. */
+export const REQUEST_TIMEOUTS: pg.PoolConfig = {
+  statement_timeout: 10_000,
+  // Frees the connection when the server cannot answer at all, as after a failover.
+  query_timeout: 12_000,
+  // Frees the locks of an instance whose host has stopped in the middle of a transaction.
+  idle_in_transaction_session_timeout: 30_000,
+};
 
 /** Rows carry ISO 8601 strings, as the API's schemas do, instead of Date objects. */
 function createTypeParsers(): pg.TypeOverrides {
@@ -16,8 +26,9 @@ function createTypeParsers(): pg.TypeOverrides {
   return types;
 }
 
-export function createDatabase(databaseUrl: string, logger: Logger): Database {
+export function createDatabase(databaseUrl: string, logger: Logger, timeouts: pg.PoolConfig = {}): Database {
   const pool = new pg.Pool({
+    ...timeouts,
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     types: createTypeParsers(),
@@ -34,20 +45,33 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
   return pool;
 }
 
+/** Resolves to false when the transaction may still be open. */
+async function rollBackTransaction(client: pg.PoolClient, cause: unknown): Promise<boolean> {
+  if (isTransientDatabaseError(cause)) return false;
+  try {
+    await client.query('ROLLBACK');
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 export async function runTransaction<Result>(
   database: Database,
   operation: (transaction: Queryable) => Promise<Result>,
 ): Promise<Result> {
   const client = await database.connect();
+  let isReusable = true;
   try {
     await client.query('BEGIN');
     const result = await operation(client);
     await client.query('COMMIT');
     return result;
   } catch (error) {
-    await client.query('ROLLBACK');
+    isReusable = await rollBackTransaction(client, error);
     throw error;
   } finally {
-    client.release();
+    // Inside an open transaction, the connection's next user would acknowledge writes that never commit.
+    client.release(!isReusable);
   }
 }

@@ -13,3 +13,8 @@ export class ApiError extends Error {
     this.status = ERROR_STATUSES[code];
   }
 }
+
+/** A 503 for a failure outside the API's control. The client gets `message`, and the log gets `cause`. */
+export function createUnavailableError(message: string, cause: unknown): ApiError {
+  return Object.assign(new ApiError('SERVICE_UNAVAILABLE', message), { cause });
+}

@@ -1,6 +1,6 @@
 import type { User } from '@gabarit/core/schemas/user';
 import type { Request, RequestHandler, Response } from 'express';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { parseInput } from './parseInput';
 
 /** `session` needs a valid token, `user` also the accepted disclaimer, and `moderator` also that role. */
@@ -19,8 +19,10 @@ export interface Endpoint {
   /** The status of a JSON response; 200 by default. */
   successStatus?: number;
   maxBodyBytes?: number;
-  /** Runs after the access check, such as a multipart parser. */
-  middlewares?: RequestHandler[];
+  /** Makes the request a multipart form, with the fields of `body` and one file, instead of JSON. */
+  upload?: { fileField: string; parseForm: RequestHandler };
+  /** The type of a response that is not JSON, which the handler sends itself. */
+  responseMediaType?: string;
   requestHandler: RequestHandler;
 }
 
@@ -41,17 +43,26 @@ interface EndpointDefinition<Access, Params, Query, Body, Result> extends Omit<E
   }): Promise<NoInfer<Result>>;
 }
 
+/** Without compilation, validating a route's geometry takes longer than parsing and storing it. */
+function createInputParser<Output>(schema: z.ZodType<Output>, partName: string): (input: unknown) => Output {
+  const compiledSchema = z.compile(schema);
+  return (input) => parseInput(compiledSchema, input, partName);
+}
+
 export function defineEndpoint<Access extends AccessLevel, Params, Query, Body, Result = void>(
   definition: EndpointDefinition<Access, Params, Query, Body, Result>,
 ): Endpoint {
   const { params, query, body, successStatus = 200 } = definition;
+  const parseParams = params && createInputParser(params, 'path');
+  const parseQuery = query && createInputParser(query, 'query');
+  const parseBody = body && createInputParser(body, 'body');
   return {
     ...definition,
     requestHandler: async (request, response) => {
       const result = await definition.handleRequest({
-        params: (params && parseInput(params, request.params, 'path')) as Params,
-        query: (query && parseInput(query, request.query, 'query')) as Query,
-        body: (body && parseInput(body, request.body, 'body')) as Body,
+        params: parseParams?.(request.params) as Params,
+        query: parseQuery?.(request.query) as Query,
+        body: parseBody?.(request.body) as Body,
         user: response.locals.user,
         request,
         response,

@@ -29,20 +29,33 @@ function describeParameters(schema: z.ZodType | undefined, location: 'path' | 'q
   }));
 }
 
-function describeOperation({ summary, access, params, query, body, response, successStatus }: Endpoint): object {
+function describeRequestBody({ body, upload }: Endpoint): object | undefined {
+  if (!upload) return body && { required: true, content: describeJsonContent(body, 'input') };
+  const { properties, required = [] } = body ? toJsonSchema(body, 'input') : {};
+  const schema = {
+    type: 'object',
+    properties: { ...properties, [upload.fileField]: { type: 'string', format: 'binary' } },
+    required: [...required, upload.fileField],
+  };
+  return { required: true, content: { 'multipart/form-data': { schema } } };
+}
+
+function describeSuccess({ response, responseMediaType, successStatus = 200 }: Endpoint): object {
+  if (response)
+    return { [successStatus]: { description: 'Success', content: describeJsonContent(response, 'output') } };
+  if (responseMediaType) return { 200: { description: 'Success', content: { [responseMediaType]: {} } } };
+  return { 204: { description: 'Success' } };
+}
+
+function describeOperation(endpoint: Endpoint): object {
+  const { summary, access, params, query } = endpoint;
   return {
     summary,
     description: ACCESS_DESCRIPTIONS[access],
     security: access === 'public' ? [] : [{ sessionToken: [] }],
     parameters: [...describeParameters(params, 'path'), ...describeParameters(query, 'query')],
-    requestBody: body && { required: true, content: describeJsonContent(body, 'input') },
-    responses: {
-      [successStatus ?? (response ? 200 : 204)]: {
-        description: 'Success',
-        content: response && describeJsonContent(response, 'output'),
-      },
-      default: { $ref: '#/components/responses/Error' },
-    },
+    requestBody: describeRequestBody(endpoint),
+    responses: { ...describeSuccess(endpoint), default: { $ref: '#/components/responses/Error' } },
   };
 }
 

@@ -1,8 +1,7 @@
 import type { Request, RequestHandler } from 'express';
-import type { Database } from '../database/database';
 import { ApiError } from '../http/ApiError';
 import type { AccessLevel } from '../http/endpoint';
-import { findUserByToken } from '../repositories/sessionRepository';
+import type { RequestLimiter } from '../http/RequestLimiter';
 
 export function getBearerToken(request: Pick<Request, 'headers'>): string {
   const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
@@ -10,11 +9,14 @@ export function getBearerToken(request: Pick<Request, 'headers'>): string {
   return token;
 }
 
-/** Checks an endpoint's access level and stores the user in `response.locals.user`. */
-export function requireAccess(database: Database, access: AccessLevel): RequestHandler {
+/** Applies the rate limit, checks an endpoint's access level and stores the user in `response.locals.user`. */
+export function requireAccess(requestLimiter: RequestLimiter, access: AccessLevel): RequestHandler {
   return async (request, response, next) => {
-    if (access === 'public') return next();
-    const user = await findUserByToken(database, getBearerToken(request));
+    if (access === 'public') {
+      await requestLimiter.countAnonymousRequest(request);
+      return next();
+    }
+    const user = await requestLimiter.authenticateRequest(request, getBearerToken(request));
     if (!user) throw new ApiError('UNAUTHENTICATED', 'The session token is unknown or expired');
     if (access !== 'session' && !user.disclaimerAcceptedAt) {
       throw new ApiError('DISCLAIMER_REQUIRED', 'Send PATCH /me with disclaimerAccepted: true first');

@@ -1,12 +1,15 @@
-import type { RequestHandler } from 'express';
 import multer from 'multer';
 import { serializeError } from '../config/logger';
 import { ApiError } from '../http/ApiError';
+import type { Endpoint } from '../http/endpoint';
 
 export const MAX_UPLOAD_BYTES = 10_000_000;
+/** Leaves room for the form's boundaries and fields. */
+export const MAX_FORM_BYTES = MAX_UPLOAD_BYTES + 10_000;
+const FILE_FIELD = 'photo';
 
-const parseForm = multer({ limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 4, fieldSize: 100 } }).single(
-  'photo',
+const parseSingleFile = multer({ limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 4, fieldSize: 100 } }).single(
+  FILE_FIELD,
 );
 
 /** The parser works in memory, so each of its errors is the request's fault. */
@@ -19,6 +22,9 @@ function toUploadError(error: unknown): ApiError {
 }
 
 /** Parses a multipart form into `request.file` and `request.body`. */
-export const parsePhotoUpload: RequestHandler = (request, response, next) => {
-  parseForm(request, response, (error: unknown) => next(error ? toUploadError(error) : undefined));
+export const photoUpload: Endpoint['upload'] = {
+  fileField: FILE_FIELD,
+  parseForm(request, response, next) {
+    parseSingleFile(request, response, (error: unknown) => next(error ? toUploadError(error) : undefined));
+  },
 };

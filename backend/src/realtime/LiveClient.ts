@@ -7,10 +7,11 @@ import {
   type LiveCloseReason,
   type ServerMessage,
 } from '@gabarit/core/schemas/live';
+import type { User } from '@gabarit/core/schemas/user';
 import type { WebSocket } from 'ws';
-import { serializeError } from '../config/logger';
-import type { Dependencies } from '../dependencies';
-import { findUserByToken, hashToken } from '../repositories/sessionRepository';
+import { serializeError, type Logger } from '../config/logger';
+import { ApiError } from '../http/ApiError';
+import { hashToken } from '../repositories/sessionRepository';
 
 const MAX_BUFFERED_BYTES = 262_144;
 const MAX_MESSAGES_PER_HEARTBEAT = 100;
@@ -35,12 +36,13 @@ export class LiveClient {
 
   constructor(
     private readonly socket: WebSocket,
-    private readonly dependencies: Pick<Dependencies, 'database' | 'logger'>,
+    private readonly findUser: (token: string) => Promise<User | null>,
+    private readonly logger: Logger,
   ) {
     socket.on('message', (data) => this.queueMessage(String(data)));
     socket.on('pong', () => (this.hasAnsweredPing = true));
     // ws closes the socket after a protocol error, which would otherwise end the process.
-    socket.on('error', (error) => dependencies.logger.http('Socket failed', { error: serializeError(error) }));
+    socket.on('error', (error) => logger.http('Socket failed', { error: serializeError(error) }));
   }
 
   isWatching(position: Position): boolean {
@@ -74,7 +76,8 @@ export class LiveClient {
     this.messageHandling = this.messageHandling
       .then(() => this.handleMessage(text))
       .catch((error) => {
-        this.dependencies.logger.error('Socket message failed', { error: serializeError(error) });
+        if (error instanceof ApiError && error.code === 'RATE_LIMITED') return this.closeSocket('RATE_LIMITED');
+        this.logger.error('Socket message failed', { error: serializeError(error) });
         this.closeSocket('SERVICE_RESTART');
       });
   }
@@ -91,7 +94,7 @@ export class LiveClient {
   private async authenticateToken(token: string): Promise<void> {
     // Set before the lookup, so that a sign-out during it closes this socket too.
     this.tokenHash = hashToken(token).toString('hex');
-    const user = await findUserByToken(this.dependencies.database, token);
+    const user = await this.findUser(token);
     if (!user) return this.closeSocket('UNAUTHENTICATED');
     if (!user.disclaimerAcceptedAt) return this.closeSocket('DISCLAIMER_REQUIRED');
     this.userId = user.id;

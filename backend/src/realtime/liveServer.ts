@@ -6,6 +6,7 @@ import { HEARTBEAT_INTERVAL_MS, LIVE_PATH } from '@gabarit/core/schemas/live';
 import { WebSocketServer } from 'ws';
 import { serializeError } from '../config/logger';
 import type { Dependencies } from '../dependencies';
+import { RequestLimiter } from '../http/RequestLimiter';
 import { LiveClient } from './LiveClient';
 import { NotificationListener, type Channel } from './NotificationListener';
 import { ReportPublisher } from './ReportPublisher';
@@ -17,11 +18,9 @@ export interface LiveServer {
   close(): Promise<void>;
 }
 
-export async function attachLiveServer(
-  httpServer: Server,
-  dependencies: Pick<Dependencies, 'database' | 'logger'>,
-): Promise<LiveServer> {
+export async function attachLiveServer(httpServer: Server, dependencies: Dependencies): Promise<LiveServer> {
   const { database, logger } = dependencies;
+  const requestLimiter = new RequestLimiter(dependencies);
   const clients = new Set<LiveClient>();
   const publisher = new ReportPublisher(database, clients);
   const closeAllSockets = (): void => clients.forEach((client) => client.closeSocket('SERVICE_RESTART'));
@@ -45,7 +44,7 @@ export async function attachLiveServer(
   const socketServer = new WebSocketServer({ noServer: true, path: LIVE_PATH, maxPayload: MAX_MESSAGE_BYTES });
   httpServer.on('upgrade', (request, connection, head) => {
     socketServer.handleUpgrade(request, connection, head, (socket) => {
-      const client = new LiveClient(socket, dependencies);
+      const client = new LiveClient(socket, (token) => requestLimiter.authenticateRequest(request, token), logger);
       if (!listener.isListening) return client.closeSocket('SERVICE_RESTART');
       clients.add(client);
       socket.on('close', () => clients.delete(client));

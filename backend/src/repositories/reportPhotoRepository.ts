@@ -28,11 +28,14 @@ export async function findPhotoKey(database: Queryable, reportId: string, photoI
   return rows[0]?.objectKey ?? null;
 }
 
-/** Returns the object keys of the deleted rows. */
-export async function deletePhotos(transaction: Queryable, reportId: string): Promise<string[]> {
-  const { rows } = await transaction.query<{ objectKey: string }>(
-    'DELETE FROM report_photos WHERE report_id = $1 RETURNING object_key AS "objectKey"',
+export async function listPhotoKeys(database: Queryable, reportId: string): Promise<string[]> {
+  const { rows } = await database.query<{ objectKey: string }>(
+    'SELECT object_key AS "objectKey" FROM report_photos WHERE report_id = $1',
     [reportId],
   );
   return rows.map(({ objectKey }) => objectKey);
+}
+
+export async function deletePhotoRow(database: Queryable, reportId: string, objectKey: string): Promise<void> {
+  await database.query('DELETE FROM report_photos WHERE report_id = $1 AND object_key = $2', [reportId, objectKey]);
 }

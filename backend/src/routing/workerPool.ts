@@ -1,7 +1,7 @@
 import type { RoutingSnapshot } from '@gabarit/routing/hierarchy/hierarchy';
 import { Piscina } from 'piscina';
 import { serializeError, type Logger } from '../config/logger';
-import { ApiError } from '../http/ApiError';
+import { ApiError, createUnavailableError } from '../http/ApiError';
 import type * as tasks from './workerTasks';
 
 /** Large enough for a route's short-lived objects to die before a garbage collection copies them. */
@@ -22,6 +22,12 @@ export interface WorkerPoolOptions {
   maxQueueLength: number;
   /** Includes the time in the queue. A worker that exceeds it is replaced. */
   taskTimeoutMs: number;
+}
+
+/** As opposed to an error that the task threw. Piscina gives a thread's exit no error code. */
+function isWorkerCrash(error: unknown): boolean {
+  const { code, message } = error as NodeJS.ErrnoException;
+  return code === 'ERR_WORKER_OUT_OF_MEMORY' || message.startsWith('worker exited');
 }
 
 /** The workers share the snapshot's memory. One that crashes fails only its own task, and is replaced. */
@@ -58,8 +64,8 @@ export async function startWorkerPool(
       try {
         return await pool.run(input, { name, signal });
       } catch (error) {
-        if (!signal.aborted) throw error;
-        throw new ApiError('SERVICE_UNAVAILABLE', `Routing took more than ${taskTimeoutMs} ms`);
+        if (signal.aborted) throw new ApiError('SERVICE_UNAVAILABLE', `Routing took more than ${taskTimeoutMs} ms`);
+        throw isWorkerCrash(error) ? createUnavailableError('A routing worker crashed', error) : error;
       }
     },
     close: () => pool.close(),

@@ -8,7 +8,6 @@ import {
   type CodeVerification,
   type Session,
 } from '@gabarit/core/schemas/auth';
-import bcrypt from 'bcrypt';
 import type { DeliveryReceipt } from '../adapters/codeDelivery';
 import { runTransaction, type Database } from '../database/database';
 import type { Dependencies } from '../dependencies';
@@ -16,6 +15,7 @@ import { ApiError } from '../http/ApiError';
 import { insertSession } from '../repositories/sessionRepository';
 import { consumeCodeAttempt, deleteSignInCode, replaceSignInCode } from '../repositories/signInCodeRepository';
 import { findOrInsertUser } from '../repositories/userRepository';
+import { hashSecret, verifySecret } from './secretHash';
 import { enforceThrottle, refundThrottle, resetThrottle, type ThrottleRule } from './throttleService';
 
 const CODE_HASH_COST = 8;
@@ -50,7 +50,7 @@ export async function sendSignInCode(
 ): Promise<DeliveryReceipt> {
   await enforceCodeThrottles(database, email, ipAddress);
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
-  const codeHash = await bcrypt.hash(code, CODE_HASH_COST);
+  const codeHash = await hashSecret(code, CODE_HASH_COST);
 
   const receipt = await codeDelivery.deliverCode({ email, language, code }).catch(async (error) => {
     // The error's message is left out, because an SMTP reply can quote the recipient.
@@ -69,7 +69,7 @@ export async function signInWithCode(
 ): Promise<Session> {
   const codeHash = await consumeCodeAttempt(database, email);
   const isValid =
-    codeHash && (await bcrypt.compare(code, codeHash)) && (await deleteSignInCode(database, email, codeHash));
+    codeHash && (await verifySecret(code, codeHash)) && (await deleteSignInCode(database, email, codeHash));
   if (!isValid) throw createCredentialsError();
 
   for (const rule of UNUSED_CODE_RULES) await resetThrottle(database, rule, email);

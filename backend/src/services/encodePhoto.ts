@@ -3,8 +3,13 @@ import sharp from 'sharp';
 import { serializeError } from '../config/logger';
 import { ApiError } from '../http/ApiError';
 
-const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const MAX_PIXEL_COUNT = 52_000_000;
+
+// No other decoder, such as SVG's or TIFF's, gets to read an upload, even for its metadata.
+sharp.block({ operation: ['VipsForeignLoad'] });
+sharp.unblock({ operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer', 'VipsForeignLoadWebpBuffer'] });
+// No upload is decoded twice, so the operation cache would only hold memory.
+sharp.cache(false);
 
 interface EncodedPhoto {
   jpeg: Buffer;
@@ -25,8 +30,7 @@ export async function encodePhoto(upload: Buffer): Promise<EncodedPhoto> {
   if (upload.length === 0) rejectImage('the file is empty');
   // The explicit check below replaces sharp's own limit, whose error cannot be told from a decoding error.
   const image = sharp(upload, { autoOrient: true, limitInputPixels: false });
-  const { format, width, height } = await image.metadata().catch(rejectDecodingError);
-  if (!ACCEPTED_FORMATS.includes(format)) rejectImage(`received ${format}`);
+  const { width, height } = await image.metadata().catch(rejectDecodingError);
   if (width * height > MAX_PIXEL_COUNT) {
     throw new ApiError(
       'PAYLOAD_TOO_LARGE',

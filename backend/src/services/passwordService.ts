@@ -1,11 +1,11 @@
 import type { PasswordChange, PasswordLogin, PasswordReset, Session } from '@gabarit/core/schemas/auth';
 import type { User } from '@gabarit/core/schemas/user';
-import bcrypt from 'bcrypt';
 import { runTransaction, type Database } from '../database/database';
 import { ApiError } from '../http/ApiError';
 import { deleteOtherSessions, insertSession } from '../repositories/sessionRepository';
 import { findPasswordHash, lockUserWithPasswordHash, updatePasswordHash } from '../repositories/userRepository';
 import { createCredentialsError, signInWithCode } from './authService';
+import { hashSecret, verifySecret } from './secretHash';
 import { enforceThrottle, refundThrottle, resetThrottle, type ThrottleRule } from './throttleService';
 
 const PASSWORD_HASH_COST = 11;
@@ -19,7 +19,7 @@ const IP_ADDRESS_WRONG_PASSWORD_RULE: ThrottleRule = {
 };
 
 export function hashPassword(password: string): Promise<string> {
-  return bcrypt.hash(password, PASSWORD_HASH_COST);
+  return hashSecret(password, PASSWORD_HASH_COST);
 }
 
 /** Returns the hash that `password` matches. */
@@ -28,7 +28,7 @@ async function verifyPassword(database: Database, { email, password }: PasswordL
   const passwordHash = await findPasswordHash(database, email);
   // Hashing takes as long as comparing, so the response time does not tell whether the address has a password.
   if (!passwordHash) await hashPassword(password);
-  if (!passwordHash || !(await bcrypt.compare(password, passwordHash))) throw createCredentialsError();
+  if (!passwordHash || !(await verifySecret(password, passwordHash))) throw createCredentialsError();
   await resetThrottle(database, WRONG_PASSWORD_RULE, email);
   return passwordHash;
 }

@@ -1,18 +1,23 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_REPORT_PHOTO_COUNT, type ReportPhoto } from '@gabarit/core/schemas/report';
 import type { User } from '@gabarit/core/schemas/user';
-import { runTransaction, type Queryable } from '../database/database';
+import { runTransaction, type Database, type Queryable } from '../database/database';
 import type { Dependencies } from '../dependencies';
-import { ApiError } from '../http/ApiError';
-import { findPhotoKey, insertPhoto } from '../repositories/reportPhotoRepository';
+import { ApiError, createUnavailableError } from '../http/ApiError';
+import { deletePhotoRow, findPhotoKey, insertPhoto, listPhotoKeys } from '../repositories/reportPhotoRepository';
 import { lockReport } from '../repositories/reportRepository';
 import { encodePhoto } from './encodePhoto';
 import { getOwnReport, getVisibleReport } from './reportService';
+import { queuePhotoTask } from './taskQueue';
 
 interface PhotoRequest {
   user: User;
   reportId: string;
   photoId: string;
+}
+
+function rejectStorageError(error: unknown): never {
+  throw createUnavailableError('The photo storage is unavailable', error);
 }
 
 /** Returns the photo if it is already stored, and null if the report can take it. */
@@ -30,31 +35,43 @@ async function checkUpload(
   return null;
 }
 
+/** Returns null once `photo` is inserted, or the photo that a concurrent request has stored under its ID. */
+function insertUploadedPhoto(
+  database: Database,
+  request: PhotoRequest,
+  photo: ReportPhoto,
+  objectKey: string,
+): Promise<ReportPhoto | null> {
+  return runTransaction(database, async (transaction) => {
+    await lockReport(transaction, request.reportId);
+    const concurrentPhoto = await checkUpload(transaction, request);
+    if (concurrentPhoto) return concurrentPhoto;
+    if (await insertPhoto(transaction, request.reportId, photo, objectKey)) return null;
+    throw new ApiError('ID_CONFLICT', `Photo ${photo.id} belongs to another report`);
+  });
+}
+
 /** Idempotent. The object is written before its row, so that no report lists a photo that cannot be read. */
 export async function addPhoto(
   { database, photoStorage }: Dependencies,
   request: PhotoRequest,
   upload: Buffer,
 ): Promise<ReportPhoto> {
-  const { reportId, photoId } = request;
   const storedPhoto = await checkUpload(database, request);
   if (storedPhoto) return storedPhoto;
 
-  const { jpeg, width, height } = await encodePhoto(upload);
-  const photo = { id: photoId, width, height };
-  const objectKey = `${reportId}/${randomUUID()}.jpg`;
-  await photoStorage.writePhoto(objectKey, jpeg);
-  try {
-    return await runTransaction(database, async (transaction) => {
-      await lockReport(transaction, reportId);
-      const concurrentPhoto = await checkUpload(transaction, request);
-      if (concurrentPhoto) return concurrentPhoto;
-      if (await insertPhoto(transaction, reportId, photo, objectKey)) return photo;
-      throw new ApiError('ID_CONFLICT', `Photo ${photoId} belongs to another report`);
-    });
-  } finally {
-    if ((await findPhotoKey(database, reportId, photoId)) !== objectKey) await photoStorage.deletePhoto(objectKey);
-  }
+  const { jpeg, width, height } = await queuePhotoTask(() => encodePhoto(upload));
+  const photo = { id: request.photoId, width, height };
+  const objectKey = `${request.reportId}/${randomUUID()}.jpg`;
+  const deleteObject = (): Promise<void> => photoStorage.deletePhoto(objectKey).catch(rejectStorageError);
+  await photoStorage.writePhoto(objectKey, jpeg).catch(rejectStorageError);
+  const concurrentPhoto = await insertUploadedPhoto(database, request, photo, objectKey).catch(async (error) => {
+    // After a database failure the row may still commit, so its object stays.
+    if (error instanceof ApiError) await deleteObject();
+    throw error;
+  });
+  if (concurrentPhoto) await deleteObject();
+  return concurrentPhoto ?? photo;
 }
 
 export async function readPhoto(
@@ -64,5 +81,13 @@ export async function readPhoto(
   await getVisibleReport(database, reportId, user);
   const objectKey = await findPhotoKey(database, reportId, photoId);
   if (!objectKey) throw new ApiError('NOT_FOUND', `Report ${reportId} has no photo with the ID ${photoId}`);
-  return photoStorage.readPhoto(objectKey);
+  return photoStorage.readPhoto(objectKey).catch(rejectStorageError);
+}
+
+/** Each row outlives its object, so that a repeated call finishes a failed deletion. */
+export async function deleteReportPhotos({ database, photoStorage }: Dependencies, reportId: string): Promise<void> {
+  for (const objectKey of await listPhotoKeys(database, reportId)) {
+    await photoStorage.deletePhoto(objectKey).catch(rejectStorageError);
+    await deletePhotoRow(database, reportId, objectKey);
+  }
 }

@@ -4,10 +4,8 @@ import type { FlagReason } from '@gabarit/core/schemas/moderation';
 import type { NewReport, ReportDetail, Vote } from '@gabarit/core/schemas/report';
 import type { User } from '@gabarit/core/schemas/user';
 import { runTransaction, type Database, type Queryable } from '../database/database';
-import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/ApiError';
 import { upsertFlag } from '../repositories/moderationRepository';
-import { deletePhotos } from '../repositories/reportPhotoRepository';
 import {
   findReport,
   insertReport,
@@ -97,14 +95,10 @@ export function voteOnReport(database: Database, voter: User, id: string, vote: 
   });
 }
 
-/** Ends the report and its measurements, and deletes its text and photos. */
-export async function withdrawReport({ database, photoStorage }: Dependencies, user: User, id: string): Promise<void> {
-  await runTransaction(database, async (transaction) => {
-    await getOwnReport(transaction, id, user);
-    await markReportWithdrawn(transaction, id);
-    // Inside the transaction, so that a failed deletion keeps its row and is repeated by the next request.
-    for (const objectKey of await deletePhotos(transaction, id)) await photoStorage.deletePhoto(objectKey);
-  });
+/** Ends the report and its measurements, and deletes its text. */
+export async function withdrawReport(database: Database, user: User, id: string): Promise<void> {
+  await getOwnReport(database, id, user);
+  await markReportWithdrawn(database, id);
 }
 
 export async function flagReport(database: Database, user: User, id: string, reason: FlagReason): Promise<void> {

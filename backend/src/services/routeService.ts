@@ -20,6 +20,10 @@ import {
   listDeletedRouteIds,
   upsertChangeSet,
 } from '../repositories/routeSyncRepository';
+import { enforceThrottle, type ThrottleRule } from './throttleService';
+
+/** Bounds the rows that one account can add, and so the length of its list. */
+export const NEW_ROUTE_THROTTLE: ThrottleRule = { name: 'new routes', limit: 1_000, windowS: 86_400 };
 
 export function createRouteNotFoundError(routeId: string): ApiError {
   return new ApiError('NOT_FOUND', `This account has no route with id ${routeId}`);
@@ -37,6 +41,7 @@ export async function lockWritableRoute(transaction: Queryable, key: RouteKey): 
   if (header && header.ownerId !== key.ownerId) {
     throw new ApiError('ID_CONFLICT', `The route id ${key.id} belongs to another account`);
   }
+  if (!header) await enforceThrottle(transaction, NEW_ROUTE_THROTTLE, key.ownerId);
   return header;
 }
 
@@ -104,6 +109,7 @@ export function deleteRoute(database: Database, key: RouteKey): Promise<void> {
     await lockRoute(transaction, key.id);
     const header = await findRouteHeader(transaction, key.id);
     if (header && header.ownerId !== key.ownerId) throw createRouteNotFoundError(key.id);
+    if (!header) await enforceThrottle(transaction, NEW_ROUTE_THROTTLE, key.ownerId);
     await deleteRouteRow(transaction, key);
     await insertTombstone(transaction, key);
   });

@@ -2,8 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { MAX_PASSAGE_BATCH_SIZE } from '@gabarit/core/schemas/passage';
 import { TEST_CONVOY } from '@gabarit/core/testing/builders';
 import { expect, test } from 'vitest';
+import { PASSAGE_BATCH_THROTTLE } from '../../src/controllers/passageController';
 import { listPassageHistory } from '../../src/repositories/passageRepository';
 import { startTestApi } from '../support/testApi';
+import { exhaustThrottle } from '../support/throttles';
 
 const api = await startTestApi();
 const driver = await api.createUser();
@@ -109,4 +111,11 @@ test.each([
   const response = await postPassages(driver, ...Array.from({ length: passageCount }, () => buildPassage(structureId)));
 
   expect(response.status).toBe(expectedStatus);
+});
+
+test("a batch past the account's daily limit is refused", async () => {
+  const account = await api.createUser();
+  await exhaustThrottle(api, PASSAGE_BATCH_THROTTLE, account);
+
+  expect((await postPassages(account, buildPassage(await insertStructure()))).status).toBe(429);
 });

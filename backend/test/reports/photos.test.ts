@@ -104,7 +104,7 @@ test('a storage failure lists no photo', async () => {
 
   const response = await postPhoto(author, report);
 
-  expect([response.status, (await fetchReport(viewer, report)).photos]).toEqual([500, []]);
+  expect([response.status, (await fetchReport(viewer, report)).photos]).toEqual([503, []]);
 });
 
 test('only the author can add a photo', async () => {
@@ -130,6 +130,25 @@ test('withdrawing a report deletes its files', async () => {
   await postPhoto(author, report);
 
   await author.client.delete(`/reports/${report.id}`);
+
+  expect(await listStoredFiles()).toEqual([]);
+});
+
+test('a withdrawal takes effect although the storage fails', async () => {
+  await postPhoto(author, report);
+  vi.spyOn(api.dependencies.photoStorage, 'deletePhoto').mockRejectedValueOnce(new Error('Socket timed out'));
+
+  await author.client.delete(`/reports/${report.id}`).expect(503);
+
+  expect((await viewer.client.get(`/reports/${report.id}`)).status).toBe(404);
+});
+
+test('a repeated withdrawal deletes the files that a storage failure left', async () => {
+  await postPhoto(author, report);
+  vi.spyOn(api.dependencies.photoStorage, 'deletePhoto').mockRejectedValueOnce(new Error('Socket timed out'));
+  await author.client.delete(`/reports/${report.id}`).expect(503);
+
+  await author.client.delete(`/reports/${report.id}`).expect(204);
 
   expect(await listStoredFiles()).toEqual([]);
 });

@@ -2,20 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { reportDetailSchema } from '@gabarit/core/schemas/report';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { REPORT_THROTTLE, VOTE_THROTTLE } from '../../src/services/reportService';
-import { enforceThrottle } from '../../src/services/throttleService';
 import { buildNewReport, fetchReport, listReportsAround, postReport, postVote } from '../support/reportRequests';
 import { startTestApi } from '../support/testApi';
+import { exhaustThrottle } from '../support/throttles';
 
 const HOUR_MS = 3_600_000;
 const api = await startTestApi();
 const createUsers = (count) => Promise.all(Array.from({ length: count }, () => api.createUser()));
 const getTimeFromNow = (offsetMs) => new Date(Date.now() + offsetMs).toISOString();
 const getLifetimeHours = ({ createdAt, expiresAt }) => (Date.parse(expiresAt) - Date.parse(createdAt)) / HOUR_MS;
-
-async function exhaustThrottle(rule, { user }) {
-  for (let count = 0; count < rule.limit; count++)
-    await enforceThrottle(api.database, { ...rule, limit: Infinity }, user.id);
-}
 
 let author;
 let viewer;
@@ -88,7 +83,7 @@ describe('creating a report', () => {
   });
 
   test('refuses a new report past the rate limit', async () => {
-    await exhaustThrottle(REPORT_THROTTLE, author);
+    await exhaustThrottle(api, REPORT_THROTTLE, author);
 
     const response = await author.client.post('/reports').send(buildNewReport());
 
@@ -97,7 +92,7 @@ describe('creating a report', () => {
 
   test('accepts a repeated report past the rate limit', async () => {
     const { id } = await postReport(author);
-    await exhaustThrottle(REPORT_THROTTLE, author);
+    await exhaustThrottle(api, REPORT_THROTTLE, author);
 
     expect(await postReport(author, { id })).toMatchObject({ id });
   });
@@ -150,7 +145,7 @@ describe('voting', () => {
 
   test('refuses a vote past the rate limit', async () => {
     const report = await postReport(author);
-    await exhaustThrottle(VOTE_THROTTLE, viewer);
+    await exhaustThrottle(api, VOTE_THROTTLE, viewer);
 
     expect((await postVote(viewer, report, 'gone')).body.error.code).toBe('RATE_LIMITED');
   });

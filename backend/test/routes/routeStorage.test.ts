@@ -4,7 +4,9 @@ import { buildRouteContent, getTimestampInDays } from '@gabarit/core/testing/rou
 import { expect, test } from 'vitest';
 import { archiveRoutesJob } from '../../src/jobs/archiveRoutesJob';
 import { runJob } from '../../src/jobs/scheduler';
+import { NEW_ROUTE_THROTTLE } from '../../src/services/routeService';
 import { startTestApi } from '../support/testApi';
+import { exhaustThrottle } from '../support/throttles';
 
 const api = await startTestApi();
 const { client } = await api.createUser();
@@ -153,4 +155,11 @@ test.each([
   await runJob(api.database, archiveRoutesJob);
 
   expect(await getRoute()).toMatchObject({ status, revision: 1 });
+});
+
+test.each(['put', 'delete'])("a %s of a new ID past the account's daily limit is refused", async (method) => {
+  const account = await api.createUser();
+  await exhaustThrottle(api, NEW_ROUTE_THROTTLE, account);
+
+  expect((await account.client[method](`/routes/${randomUUID()}`).send(content)).status).toBe(429);
 });

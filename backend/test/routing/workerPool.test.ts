@@ -15,7 +15,7 @@ test('a crashed worker fails its own task, and its replacement runs the queued o
 
   const results = await Promise.allSettled([pool.runTask('exitThread'), pool.runTask('confirmStart')]);
 
-  expect(results).toMatchObject([{ status: 'rejected' }, { value: 'started' }]);
+  expect(results).toMatchObject([{ reason: { status: 503 } }, { value: 'started' }]);
 });
 
 test('a task that never ends gets a 503', async () => {

@@ -6,7 +6,7 @@ import { lineStringSchema } from './geometry';
 import { MEASUREMENT_METHODS } from './measurement';
 import { timestampSchema } from './primitives';
 import { reportSchema } from './report';
-import { structureSchema } from './structure';
+import { MAX_STRUCTURE_LIST_LENGTH, structureSchema } from './structure';
 import { prescriptionSchema, teSectionSchema } from './teSection';
 
 /** From worst to mildest. */
@@ -30,7 +30,7 @@ export const marginSchema = z.object({
   /** Present when `limit` is a community measurement. */
   measurementMethod: z.enum(MEASUREMENT_METHODS).optional(),
   /** The lanes that are too low, numbered from 1 on the left. */
-  failingLanes: z.array(z.int()).optional(),
+  failingLanes: z.array(z.int()).max(MAX_STRUCTURE_LIST_LENGTH).optional(),
   /** The real clearance is below `limit` by an unknown amount. */
   isUpperBound: z.boolean().optional(),
 });
@@ -39,7 +39,7 @@ export type Margin = z.infer<typeof marginSchema>;
 export const assessedStructureSchema = structureSchema.extend({
   severity: z.enum(SEVERITIES),
   /** Worst first. Empty without a convoy. */
-  margins: z.array(marginSchema).default([]),
+  margins: z.array(marginSchema).max(MAX_STRUCTURE_LIST_LENGTH).default([]),
 });
 export type AssessedStructure = z.infer<typeof assessedStructureSchema>;
 

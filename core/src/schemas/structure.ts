@@ -22,6 +22,9 @@ export const STRUCTURE_SUBTYPES = [
 ] as const;
 export type StructureSubtype = (typeof STRUCTURE_SUBTYPES)[number];
 
+/** Far above any real list of one structure. It bounds the work of validating a saved route. */
+export const MAX_STRUCTURE_LIST_LENGTH = 100;
+
 const limitSchema = z.number().positive().nullable().default(null);
 
 export const limitsSchema = z.object({
@@ -48,15 +51,15 @@ export const structureSchema = limitsSchema.extend({
   /** The clearance is under the signing threshold of 4.30 m, by an unknown amount. */
   isBelowSigningHeight: z.boolean().optional(),
   /** The clearance of each lane, from the left; null for an unsigned lane. */
-  laneHeightsM: z.array(z.number().positive().nullable()).optional(),
+  laneHeightsM: z.array(z.number().positive().nullable()).max(MAX_STRUCTURE_LIST_LENGTH).optional(),
   /** The traffic that a traffic order exempts. */
   exemption: z.enum(['destination', 'delivery']).optional(),
   /** The IDs of the TE prescriptions attached to the structure. */
-  prescriptionIds: z.array(z.string()).optional(),
+  prescriptionIds: z.array(z.string()).max(MAX_STRUCTURE_LIST_LENGTH).optional(),
   source: z.enum(['public', 'community']),
-  sources: z.array(structureSourceSchema).default([]),
+  sources: z.array(structureSourceSchema).max(MAX_STRUCTURE_LIST_LENGTH).default([]),
   /** The latest community measurement of each dimension. */
-  measurements: z.array(measurementSchema).default([]),
+  measurements: z.array(measurementSchema).max(MAX_STRUCTURE_LIST_LENGTH).default([]),
   updatedAt: timestampSchema,
 });
 export type Structure = z.infer<typeof structureSchema>;
