@@ -40,14 +40,14 @@ function createRecordingLogger(logLines) {
 
 /**
  * Starts an API instance that stops after the test file. Call it at the top level of the file.
- * Pass another instance's `storage` to share its database; other options replace dependencies.
+ * Pass another instance's `storage` to share its database. Other options but `databaseTimeouts` replace dependencies.
  */
-export async function startTestApi({ storage, ...dependencyOverrides } = {}) {
+export async function startTestApi({ storage, databaseTimeouts, ...dependencyOverrides } = {}) {
   storage ??= await createTestStorage();
   const logLines = [];
   const deliveredCodes = [];
   const logger = createRecordingLogger(logLines);
-  const database = createDatabase(storage.databaseUrl, logger);
+  const database = createDatabase(storage.databaseUrl, logger, databaseTimeouts);
   const dependencies = {
     database,
     logger,
@@ -65,7 +65,9 @@ export async function startTestApi({ storage, ...dependencyOverrides } = {}) {
     ...dependencyOverrides,
   };
   const server = await startServer(createApp(dependencies), dependencies, 0);
-  afterAll(() => server.stopServer());
+  let shutdown;
+  const stopServer = () => (shutdown ??= server.stopServer());
+  afterAll(stopServer);
   const url = `http://127.0.0.1:${server.port}`;
   const createClient = (token) => supertest.agent(url).auth(token, { type: 'bearer' });
 
@@ -88,5 +90,6 @@ export async function startTestApi({ storage, ...dependencyOverrides } = {}) {
     anonymousClient: supertest(url),
     createClient,
     createUser,
+    stopServer,
   };
 }
