@@ -2,9 +2,9 @@ import { DATA_PROVIDERS } from '@gabarit/core/schemas/dataSource';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DataSourceCard } from '../components/settings/DataSourceCard';
-import { Button } from '../components/ui/Button';
 import { LoadingState } from '../components/ui/LoadingState';
 import { Notice } from '../components/ui/Notice';
+import { RetryNotice } from '../components/ui/RetryNotice';
 import { Screen } from '../components/ui/Screen';
 import { SectionCard } from '../components/ui/SectionCard';
 import { useDatasets } from '../hooks/useDatasets';
@@ -20,11 +20,7 @@ export function DataSourcesScreen({ navigation }: ScreenProps<'DataSources'>): R
         <LoadingState />
       ) : (
         <>
-          {isLoadingError && (
-            <Notice tone="neutral" icon="cloud-offline" message={t('settings.sources.datesUnavailable')}>
-              <Button variant="text" size="regular" label={t('common.retry')} onPress={refetch} />
-            </Notice>
-          )}
+          {isLoadingError && <RetryNotice message={t('settings.sources.datesUnavailable')} onRetry={refetch} />}
           {DATA_PROVIDERS.map((provider) => (
             <DataSourceCard key={provider} provider={provider} datasets={datasets} />
           ))}

@@ -8,7 +8,7 @@ import { CodeScannerCard } from '../components/routes/CodeScannerCard';
 import { ImportPreviewCard } from '../components/routes/ImportPreviewCard';
 import { Button } from '../components/ui/Button';
 import { Card } from '../components/ui/Card';
-import { Notice } from '../components/ui/Notice';
+import { RequestErrorNotice } from '../components/ui/RequestErrorNotice';
 import { Screen } from '../components/ui/Screen';
 import { TextField } from '../components/ui/TextField';
 import { showToast } from '../components/ui/Toast';
@@ -53,7 +53,7 @@ export function ImportRouteScreen({ navigation }: ScreenProps<'ImportRoute'>): R
 
   const footer = preparedImport ? (
     <>
-      {importMutation.error && <Notice tone="error" message={t(`errors.${getErrorCode(importMutation.error)}`)} />}
+      <RequestErrorNotice error={importMutation.error} />
       <Button
         icon="add"
         label={t('routes.import.add')}

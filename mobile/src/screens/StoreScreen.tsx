@@ -7,6 +7,7 @@ import { AppText } from '../components/ui/AppText';
 import { Button } from '../components/ui/Button';
 import { LoadingState } from '../components/ui/LoadingState';
 import { Notice } from '../components/ui/Notice';
+import { RetryNotice } from '../components/ui/RetryNotice';
 import { Screen } from '../components/ui/Screen';
 import { SectionCard } from '../components/ui/SectionCard';
 import { useProAccess } from '../hooks/account/useProAccess';
@@ -75,9 +76,7 @@ export function StoreScreen({ navigation }: ScreenProps<'Store'>): ReactElement 
       )}
       {canPurchase && productsQuery.isPending && <LoadingState />}
       {canPurchase && productsQuery.isLoadingError && (
-        <Notice tone="neutral" icon="cloud-offline" message={t('store.unreachable')}>
-          <Button variant="text" size="regular" label={t('common.retry')} onPress={productsQuery.refetch} />
-        </Notice>
+        <RetryNotice message={t('store.unreachable')} onRetry={productsQuery.refetch} />
       )}
       <Notice icon="shield-checkmark" message={t('store.safetyIsFree')} />
       {!isFree && (

@@ -5,9 +5,9 @@ import { useUser } from '../../hooks/account/useUser';
 import { useAccount } from '../../hooks/useServices';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
+import { RequestErrorNotice } from '../ui/RequestErrorNotice';
 import { AliasField } from './AliasField';
 import { getAliasError } from './fieldErrors';
-import { RequestErrorNotice } from './RequestErrorNotice';
 
 export function AliasDialog({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();

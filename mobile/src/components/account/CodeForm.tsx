@@ -8,12 +8,12 @@ import { getErrorCode } from '../../services/api/RequestError';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { RequestErrorNotice } from '../ui/RequestErrorNotice';
 import { showToast } from '../ui/Toast';
 import { CodeField } from './CodeField';
 import { CodeHeading } from './CodeHeading';
 import { getNewPasswordError } from './fieldErrors';
 import { NewPasswordField } from './PasswordField';
-import { RequestErrorNotice } from './RequestErrorNotice';
 import { ResendCodeButton } from './ResendCodeButton';
 
 export interface SentCode {

@@ -7,11 +7,11 @@ import { useServices } from '../../hooks/useServices';
 import { requestSignInCode, type Credentials } from '../../services/account/sessionActions';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { RequestErrorNotice } from '../ui/RequestErrorNotice';
 import { TextField } from '../ui/TextField';
 import type { SentCode } from './CodeForm';
 import { getEmailError, getPasswordError } from './fieldErrors';
 import { PasswordField } from './PasswordField';
-import { RequestErrorNotice } from './RequestErrorNotice';
 
 type SignInMethod = 'code' | 'password' | 'passwordReset';
 

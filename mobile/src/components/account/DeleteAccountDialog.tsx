@@ -9,8 +9,8 @@ import { Button } from '../ui/Button';
 import { CheckboxRow } from '../ui/CheckboxRow';
 import { Dialog } from '../ui/Dialog';
 import { Notice } from '../ui/Notice';
+import { RequestErrorNotice } from '../ui/RequestErrorNotice';
 import { showToast } from '../ui/Toast';
-import { RequestErrorNotice } from './RequestErrorNotice';
 
 export function DeleteAccountDialog({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();

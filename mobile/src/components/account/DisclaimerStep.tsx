@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useServices';
 import { Button } from '../ui/Button';
 import { CheckboxRow } from '../ui/CheckboxRow';
+import { RequestErrorNotice } from '../ui/RequestErrorNotice';
 import { Screen } from '../ui/Screen';
 import { DisclaimerCard } from './DisclaimerCard';
-import { RequestErrorNotice } from './RequestErrorNotice';
 
 /** Once the server has recorded the acceptance, the root navigator replaces onboarding with the Map. */
 export function DisclaimerStep({ alias, onBack }: { alias: string; onBack(): void }): ReactElement {

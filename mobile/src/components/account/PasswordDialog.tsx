@@ -6,10 +6,10 @@ import { useAccount } from '../../hooks/useServices';
 import { useAppNavigation } from '../../navigators/screenParams';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
+import { RequestErrorNotice } from '../ui/RequestErrorNotice';
 import { showToast } from '../ui/Toast';
 import { getNewPasswordError, getPasswordError } from './fieldErrors';
 import { NewPasswordField, PasswordField } from './PasswordField';
-import { RequestErrorNotice } from './RequestErrorNotice';
 
 export function PasswordDialog({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();

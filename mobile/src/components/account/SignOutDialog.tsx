@@ -6,7 +6,6 @@ import { useErrorToast } from '../../hooks/useErrorToast';
 import { useAccount, useServices } from '../../hooks/useServices';
 import { useAppNavigation } from '../../navigators/screenParams';
 import { signOut } from '../../services/account/sessionActions';
-import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { Notice } from '../ui/Notice';
 
@@ -37,9 +36,11 @@ export function SignOutDialog({ onClose }: { onClose(): void }): ReactElement {
       onClose={onClose}
     >
       {unsentCount > 0 && (
-        <Notice tone="error" message={t('account.signOut.unsentItems', { count: unsentCount })}>
-          <Button variant="floating" size="regular" label={t('account.signOut.review')} onPress={openUnsentItems} />
-        </Notice>
+        <Notice
+          tone="error"
+          message={t('account.signOut.unsentItems', { count: unsentCount })}
+          action={{ label: t('account.signOut.review'), onPress: openUnsentItems }}
+        />
       )}
       {convoyCount > 0 && <Notice tone="warning" message={t('account.signOut.savedConvoys', { count: convoyCount })} />}
     </ConfirmDialog>

@@ -11,6 +11,7 @@ import { Divider } from '../ui/Divider';
 import { ListRow } from '../ui/ListRow';
 import { LoadingState } from '../ui/LoadingState';
 import { Notice } from '../ui/Notice';
+import { SectionHeading } from '../ui/SectionHeading';
 
 function PrescriptionTexts({ selection }: { selection: NetworkSelection }): ReactElement {
   const { t } = useTranslation();
@@ -40,9 +41,7 @@ export function NetworkDialog({ selection, onClose }: { selection: NetworkSelect
         />
       ))}
       <Divider />
-      <AppText variant="subtitle" role="heading">
-        {t('map.prescriptions')}
-      </AppText>
+      <SectionHeading title={t('map.prescriptions')} />
       <PrescriptionTexts selection={selection} />
     </Dialog>
   );

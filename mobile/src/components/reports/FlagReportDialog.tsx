@@ -3,13 +3,12 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useServices';
-import { getErrorCode } from '../../services/api/RequestError';
 import { invalidateReportQueries } from '../../services/reports/reportQueries';
 import { Button } from '../ui/Button';
 import { ChoiceGrid } from '../ui/ChoiceGrid';
 import { Dialog } from '../ui/Dialog';
 import type { IconName } from '../ui/Icon';
-import { Notice } from '../ui/Notice';
+import { RequestErrorNotice } from '../ui/RequestErrorNotice';
 import { showToast } from '../ui/Toast';
 
 const REASON_ICONS: Record<FlagReason, IconName> = {
@@ -50,7 +49,7 @@ export function FlagReportDialog({ reportId, onClose }: FlagReportDialogProps): 
       onClose={onClose}
       actions={
         <>
-          {flagMutation.isError && <Notice tone="error" message={t(`errors.${getErrorCode(flagMutation.error)}`)} />}
+          <RequestErrorNotice error={flagMutation.error} />
           <Button
             label={t('reports.flag.send')}
             disabled={reason === null}

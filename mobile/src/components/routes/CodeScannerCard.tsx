@@ -4,14 +4,14 @@ import { Keyboard } from 'react-native';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useServices } from '../../hooks/useServices';
 import { Button } from '../ui/Button';
-import { Notice } from '../ui/Notice';
+import { PermissionNotice } from '../ui/PermissionNotice';
 import { SectionCard } from '../ui/SectionCard';
 import { CodeScannerDialog } from './CodeScannerDialog';
 
 /** Asks for the camera only when the user chooses to scan. */
 export function CodeScannerCard({ onCode }: { onCode(code: string): void }): ReactElement {
   const { t } = useTranslation();
-  const { codeScanner, deviceControls } = useServices().platform;
+  const { codeScanner } = useServices().platform;
   const showErrorToast = useErrorToast();
   const [state, setState] = useState<'closed' | 'scanning' | 'denied'>('closed');
 
@@ -22,16 +22,7 @@ export function CodeScannerCard({ onCode }: { onCode(code: string): void }): Rea
 
   return (
     <SectionCard icon="qr-code" tone="accent" title={t('routes.scan.title')} subtitle={t('routes.scan.subtitle')}>
-      {state === 'denied' && (
-        <Notice tone="neutral" message={t('routes.scan.denied')}>
-          <Button
-            variant="floating"
-            size="regular"
-            label={t('common.openPhoneSettings')}
-            onPress={deviceControls.openSettings}
-          />
-        </Notice>
-      )}
+      {state === 'denied' && <PermissionNotice message={t('routes.scan.denied')} />}
       <Button
         variant="tinted"
         icon="scan"

@@ -8,10 +8,10 @@ import { useDelayedOperations } from '../../hooks/useDelayedOperations';
 import { useAccount } from '../../hooks/useServices';
 import { useAppNavigation } from '../../navigators/screenParams';
 import type { PendingOp } from '../../services/pendingOps/pendingOpStore';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
+import { RetryNotice } from '../ui/RetryNotice';
 import { Column } from '../ui/Stack';
 import { OPERATION_STYLES } from './OperationStatusPill';
 
@@ -46,20 +46,13 @@ export function SyncNotices({ pull }: { pull: UseQueryResult }): ReactElement | 
     <Column style={styles.notices}>
       {operations.length > 0 && <UnsentItemsLink operations={operations} />}
       {copyName ? (
-        <Notice icon="git-compare" message={t('routes.list.syncConflict', { name: copyName })}>
-          <Button
-            variant="floating"
-            size="regular"
-            label={t('common.close')}
-            onPress={() => routes.syncConflict.setState({ copyName: null })}
-          />
-        </Notice>
+        <Notice
+          icon="git-compare"
+          message={t('routes.list.syncConflict', { name: copyName })}
+          action={{ label: t('common.close'), onPress: () => routes.syncConflict.setState({ copyName: null }) }}
+        />
       ) : null}
-      {hasPullFailed && (
-        <Notice tone="neutral" icon="cloud-offline" message={t('routes.list.pullFailed')}>
-          <Button variant="floating" size="regular" label={t('common.retry')} onPress={() => void pull.refetch()} />
-        </Notice>
-      )}
+      {hasPullFailed && <RetryNotice message={t('routes.list.pullFailed')} onRetry={pull.refetch} />}
     </Column>
   );
 }

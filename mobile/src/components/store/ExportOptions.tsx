@@ -6,9 +6,9 @@ import { useStore } from 'zustand';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { OpenRoute } from '../../services/routes/openRoute';
 import { getCheckSummary, joinDetails } from '../conflicts/conflictWording';
-import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Notice } from '../ui/Notice';
+import { RetryNotice } from '../ui/RetryNotice';
 import { SectionCard } from '../ui/SectionCard';
 import { ExportCard } from './ExportCard';
 
@@ -48,11 +48,7 @@ export function ExportOptions({ openRoute }: { openRoute: OpenRoute }): ReactEle
         ])}
       >
         <Notice {...getCheckSummary(check, t)} />
-        {recheck.isError && (
-          <Notice tone="neutral" icon="cloud-offline" message={recheckFailureText}>
-            <Button variant="text" size="regular" label={t('common.retry')} onPress={recheck.refetch} />
-          </Notice>
-        )}
+        {recheck.isError && <RetryNotice message={recheckFailureText} onRetry={recheck.refetch} />}
       </SectionCard>
       <ExportCard format="pdf" exportableRoute={exportableRoute} />
       <ExportCard format="gpx" exportableRoute={exportableRoute} />

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { RADII, SPACING, type Tone } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
+import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
 
@@ -19,13 +20,15 @@ interface NoticeProps {
   message: string;
   tone?: Tone;
   icon?: IconName;
+  action?: { label: string; onPress(): void };
 }
 
-/** An inline, tinted message. Children, such as a button, go beneath it. */
+/** An inline, tinted message. The action's button and the children go beneath it. */
 export function Notice({
   message,
   tone = 'brand',
   icon = TONE_ICONS[tone],
+  action,
   children,
 }: PropsWithChildren<NoticeProps>): ReactElement {
   const { tint, text } = useTheme().tones[tone];
@@ -37,6 +40,7 @@ export function Notice({
           {message}
         </AppText>
       </Row>
+      {action && <Button variant="floating" size="regular" {...action} />}
       {children}
     </Column>
   );

@@ -1,10 +1,7 @@
-import BottomSheet, { BottomSheetTextInput, type BottomSheetProps } from '@gorhom/bottom-sheet';
+import BottomSheet, { type BottomSheetProps } from '@gorhom/bottom-sheet';
 import type { ReactElement, Ref } from 'react';
 import { RADII } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
-import type { InputComponent } from './TextField';
-
-export const SheetTextInput = BottomSheetTextInput as unknown as InputComponent;
 
 /** A themed bottom sheet with fixed snap points. */
 export function Sheet(sheetProps: BottomSheetProps & { ref?: Ref<BottomSheet> }): ReactElement {

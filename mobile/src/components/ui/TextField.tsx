@@ -1,12 +1,10 @@
-import { useState, type ComponentType, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 import { RADII, SPACING, TOUCH_SIZES, TYPOGRAPHY } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText, MAX_FONT_SCALE } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
-
-export type InputComponent = ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
 
 export interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -17,8 +15,6 @@ export interface TextFieldProps extends TextInputProps {
   hint?: string;
   error?: string | null;
   containerStyle?: StyleProp<ViewStyle>;
-  /** Inside a sheet, pass `SheetTextInput`, which keeps the sheet above the keyboard. */
-  Input?: InputComponent;
 }
 
 export function TextField({
@@ -29,7 +25,6 @@ export function TextField({
   hint,
   error,
   containerStyle,
-  Input = TextInput,
   style,
   onFocus,
   onBlur,
@@ -45,7 +40,7 @@ export function TextField({
       <AppText variant="label">{label}</AppText>
       <Row gap="sm" style={[styles.frame, { borderColor, backgroundColor: colors.background }]}>
         {icon && <Icon name={icon} size={20} color={isFocused ? tones.brand.text : colors.mutedText} />}
-        <Input
+        <TextInput
           aria-label={label}
           placeholderTextColor={colors.mutedText}
           keyboardAppearance={isDark ? 'dark' : 'light'}

@@ -6,6 +6,7 @@ import { useServices } from '../../../hooks/useServices';
 import { Button } from '../../ui/Button';
 import { IconDisc } from '../../ui/IconDisc';
 import { Notice } from '../../ui/Notice';
+import { PermissionNotice } from '../../ui/PermissionNotice';
 import { SectionCard } from '../../ui/SectionCard';
 import { Row } from '../../ui/Stack';
 import { Touchable } from '../../ui/Touchable';
@@ -54,7 +55,7 @@ export function PhotoSection({
   removePhoto,
 }: DraftPhotos): ReactElement {
   const { t } = useTranslation();
-  const { photos, deviceControls } = useServices().platform;
+  const { photos } = useServices().platform;
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const buttonProps = { variant: 'tinted', size: 'regular', isLoading: isImporting, style: styles.button } as const;
 
@@ -82,17 +83,10 @@ export function PhotoSection({
           />
         </Row>
       )}
-      {error && (
-        <Notice tone="error" message={t(`reports.photos.errors.${error}`)}>
-          {error === 'cameraDenied' && (
-            <Button
-              variant="floating"
-              size="regular"
-              label={t('common.openPhoneSettings')}
-              onPress={deviceControls.openSettings}
-            />
-          )}
-        </Notice>
+      {error === 'cameraDenied' ? (
+        <PermissionNotice message={t('reports.photos.errors.cameraDenied')} />
+      ) : (
+        error && <Notice tone="error" message={t(`reports.photos.errors.${error}`)} />
       )}
       {isCameraOpen && (
         <CameraModal

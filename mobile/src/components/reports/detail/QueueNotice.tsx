@@ -5,7 +5,6 @@ import { useErrorToast } from '../../../hooks/useErrorToast';
 import { useAccount } from '../../../hooks/useServices';
 import { toErrorCode } from '../../../services/api/RequestError';
 import { findOperation } from '../../../services/reports/reportOperations';
-import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 
 /** Explains why the user's own report is not on the server yet. */
@@ -18,14 +17,13 @@ export function QueueNotice({ reportId }: { reportId: string }): ReactElement | 
   if (operation.status === 'queued') return <Notice message={t('reports.detail.queuedNotice')} />;
 
   return (
-    <Notice tone="error" message={t(`errors.${toErrorCode(operation.errorCode)}`)}>
-      <Button
-        variant="floating"
-        size="regular"
-        icon="refresh"
-        label={t('common.retry')}
-        onPress={() => void pendingOps.retryOperation(operation.id).catch(showErrorToast)}
-      />
-    </Notice>
+    <Notice
+      tone="error"
+      message={t(`errors.${toErrorCode(operation.errorCode)}`)}
+      action={{
+        label: t('common.retry'),
+        onPress: () => pendingOps.retryOperation(operation.id).catch(showErrorToast),
+      }}
+    />
   );
 }

@@ -15,7 +15,8 @@ import { IconDisc } from '../../ui/IconDisc';
 import { ListRow } from '../../ui/ListRow';
 import { LoadingState } from '../../ui/LoadingState';
 import { Notice } from '../../ui/Notice';
-import { SectionHeading } from '../SectionHeading';
+import { RetryNotice } from '../../ui/RetryNotice';
+import { SectionHeading } from '../../ui/SectionHeading';
 
 const COLLAPSED_PASSAGE_COUNT = 5;
 const DIRECTION_ICONS: Record<TravelDirection, IconName> = {
@@ -62,17 +63,7 @@ export function StructureActivity({ query }: { query: UseQueryResult<StructureDe
   if (query.isPending) return <LoadingState />;
   if (getErrorCode(query.error) === 'NOT_FOUND') return <Notice tone="warning" message={t('structures.removed')} />;
   if (!query.data) {
-    return (
-      <Notice tone="neutral" icon="cloud-offline" message={t('structures.detailFailed')}>
-        <Button
-          variant="floating"
-          size="regular"
-          icon="refresh"
-          label={t('common.retry')}
-          onPress={() => void query.refetch()}
-        />
-      </Notice>
-    );
+    return <RetryNotice message={t('structures.detailFailed')} onRetry={query.refetch} />;
   }
 
   const { reports, passages } = query.data;

@@ -13,9 +13,9 @@ import { Card } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
 import { ListRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
+import { SectionHeading } from '../../ui/SectionHeading';
 import { Row } from '../../ui/Stack';
 import { StructureSign } from '../LimitSign';
-import { SectionHeading } from '../SectionHeading';
 import { getStructureTitle, listLimitTexts, listStructureQualifiers } from '../structureDisplay';
 
 export function StructureHeader({ structure }: { structure: AssessedStructure }): ReactElement {

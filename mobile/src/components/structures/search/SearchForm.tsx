@@ -15,10 +15,10 @@ import { SPACING } from '../../../constants/theme';
 import { useDefaultConvoy } from '../../../hooks/map/useDefaultConvoy';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { getDimensionUnit } from '../../../services/i18n/formatter';
-import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
+import { SectionHeading } from '../../ui/SectionHeading';
 import { SegmentedTabs } from '../../ui/SegmentedTabs';
 import { Column, Row } from '../../ui/Stack';
 import { TextField } from '../../ui/TextField';
@@ -53,9 +53,7 @@ function MinimumsCard({ filters, onChange }: SearchFormProps): ReactElement {
   return (
     <Card>
       <Row isWrapping gap="sm" style={styles.cardHeader}>
-        <AppText variant="subtitle" role="heading">
-          {t('structures.search.minimums')}
-        </AppText>
+        <SectionHeading title={t('structures.search.minimums')} />
         {defaultConvoy && (
           <Button
             variant="tinted"

@@ -12,9 +12,9 @@ import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListRow } from '../../ui/ListRow';
+import { SectionHeading } from '../../ui/SectionHeading';
 import { StatusPill } from '../../ui/StatusPill';
 import { StructureSign } from '../LimitSign';
-import { SectionHeading } from '../SectionHeading';
 import { getStructureTitle, listLimitTexts, listStructureQualifiers } from '../structureDisplay';
 
 const SIGN_SIZE = 52;

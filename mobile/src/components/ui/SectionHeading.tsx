@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../ui/AppText';
+import { AppText } from './AppText';
 
 export function SectionHeading({ title, note }: { title: string; note?: string }): ReactElement {
   return (

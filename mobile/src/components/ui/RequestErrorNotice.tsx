@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import { getRetryDelayS } from '../../services/account/sessionActions';
 import { getErrorCode } from '../../services/api/RequestError';
-import { Notice } from '../ui/Notice';
+import { Notice } from './Notice';
 
 /** Renders nothing without an error. A throttled request says how long to wait. */
 export function RequestErrorNotice({ error }: { error: Error | null }): ReactElement | null {
