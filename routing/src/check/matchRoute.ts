@@ -1,15 +1,10 @@
 // Finds the arcs under a route's geometry, with no help from the search. A geometry from this graph repeats the arcs'
 // vertices, so it is followed from node to node. Any other stretch goes to the tolerant matcher.
 import { getBoundingBoxAround } from '@gabarit/core/geometry/boundingBox';
-import {
-  findSegmentIndex,
-  measureLine,
-  projectOntoLineSegment,
-  type MeasuredLine,
-} from '@gabarit/core/geometry/measuredLine';
+import { findSegmentIndex, projectOntoLineSegment, type MeasuredLine } from '@gabarit/core/geometry/measuredLine';
 import { interpolatePosition, projectOntoSegment } from '@gabarit/core/geometry/segment';
-import type { Position } from '@gabarit/core/schemas/geometry';
-import { COORDINATE_UNITS_PER_DEGREE, getDistanceAlongArcM, getEdgeCoordinates } from '../graph/edgeGeometry';
+import type { BoundingBox, Position } from '@gabarit/core/schemas/geometry';
+import { COORDINATE_UNITS_PER_DEGREE, getDistanceAlongArcM } from '../graph/edgeGeometry';
 import {
   getArcLengthM,
   getEdge,
@@ -21,6 +16,7 @@ import {
   type RoadNetwork,
 } from '../graph/roadGraph';
 import { searchSpatialIndex } from '../graph/spatialIndex';
+import { getEdgeLine, type EdgeLineCache } from '../matching/edgeLines';
 import { getOverlapM, mergeIntervals, type Interval } from '../matching/interval';
 import { matchLine, type LineMatch, type MatchedRange } from '../matching/matchLine';
 import { segmentTouchesBox } from '../matching/planarSegment';
@@ -64,25 +60,42 @@ function repeatsArc(graph: RoadNetwork, arc: number, coordinates: readonly Posit
   return true;
 }
 
+/** The index of the first segment of `vertices` that contains both `ends`, or -1. `box` lies between them. */
+function findContainingSegment(vertices: readonly Position[], ends: Position[], box: BoundingBox): number {
+  for (let index = 0; index < vertices.length - 1; index++) {
+    if (!segmentTouchesBox(vertices[index], vertices[index + 1], box)) continue;
+    const [start, end] = vertices.slice(index, index + 2);
+    if (ends.every((position) => projectOntoSegment(position, start, end).offsetM <= MAX_EXACT_OFFSET_M)) return index;
+  }
+  return -1;
+}
+
 /** Finds one segment of the line inside a segment of an edge, as at the route's start, its vias and its end. */
-function locateSegment(graph: RoadNetwork, line: MeasuredLine, index: number): MatchedRange[] {
+function locateSegment(
+  graph: RoadNetwork,
+  line: MeasuredLine,
+  index: number,
+  edgeLines: EdgeLineCache,
+): MatchedRange[] {
   const ends = line.coordinates.slice(index, index + 2);
   const box = getBoundingBoxAround(interpolatePosition(ends[0], ends[1], 0.5), MAX_EXACT_OFFSET_M);
-  return searchSpatialIndex(graph.edgeIndex, box).flatMap((edge) => {
-    const vertices = getEdgeCoordinates(graph, edge);
-    const endVertex = vertices.findIndex(
-      (vertex, vertexIndex) =>
-        vertexIndex > 0 &&
-        segmentTouchesBox(vertices[vertexIndex - 1], vertex, box) &&
-        ends.every((end) => projectOntoSegment(end, vertices[vertexIndex - 1], vertex).offsetM <= MAX_EXACT_OFFSET_M),
-    );
-    if (endVertex < 0) return [];
-    const edgeLine = measureLine(vertices);
-    const distancesM = ends.map((end) => projectOntoLineSegment(edgeLine, endVertex - 1, end).distanceAlongM);
+  const ranges: MatchedRange[] = [];
+  for (const edge of searchSpatialIndex(graph.edgeIndex, box)) {
+    const edgeLine = getEdgeLine(graph, edge, edgeLines);
+    const segmentIndex = findContainingSegment(edgeLine.coordinates, ends, box);
+    if (segmentIndex < 0) continue;
+    const distancesM = ends.map((end) => projectOntoLineSegment(edgeLine, segmentIndex, end).distanceAlongM);
     const arc = distancesM[0] < distancesM[1] ? getForwardArc(edge) : getOppositeArc(getForwardArc(edge));
     const [startM, endM] = distancesM.map((distanceM) => getDistanceAlongArcM(graph, arc, distanceM));
-    return [{ arc, startM, endM, lineStartM: line.distancesAlongM[index], lineEndM: line.distancesAlongM[index + 1] }];
-  });
+    ranges.push({
+      arc,
+      startM,
+      endM,
+      lineStartM: line.distancesAlongM[index],
+      lineEndM: line.distancesAlongM[index + 1],
+    });
+  }
+  return ranges;
 }
 
 /** The arcs after `range` that the line follows whole. There are two only where OSM has duplicate ways. */
@@ -97,6 +110,7 @@ function matchExactly(graph: RoadNetwork, line: MeasuredLine): LineMatch {
   const { distancesAlongM } = line;
   const ranges: MatchedRange[] = [];
   const gaps: Interval[] = [];
+  const edgeLines: EdgeLineCache = new Map();
   let previousRange: MatchedRange | undefined;
   for (let index = 0; index < line.coordinates.length - 1;) {
     const lineStartM = distancesAlongM[index];
@@ -107,7 +121,7 @@ function matchExactly(graph: RoadNetwork, line: MeasuredLine): LineMatch {
       ranges.push(previousRange);
     }
     if (arcs.length === 0 && distancesAlongM[index + 1] - lineStartM >= MIN_SEGMENT_LENGTH_M) {
-      const segmentRanges = locateSegment(graph, line, index);
+      const segmentRanges = locateSegment(graph, line, index, edgeLines);
       ranges.push(...segmentRanges);
       previousRange = segmentRanges.at(-1);
       if (!previousRange) {

@@ -2,8 +2,8 @@ import type { MeasuredLine } from '@gabarit/core/geometry/measuredLine';
 import type { ArcRange } from '../graph/placedStructure';
 import { getArcLengthM, getOppositeArc, type RoadNetwork } from '../graph/roadGraph';
 import { mergeIntervals, type Interval } from './interval';
-import { MAX_DETOUR_M, selectPlausibleCandidates, type MatchedSample } from './plausiblePaths';
-import { sampleLine, type Candidate, type SamplingOptions } from './sampleLine';
+import { MAX_DETOUR_M, selectPlausibleCandidates, type ArcPosition, type MatchedSample } from './plausiblePaths';
+import { sampleLine, type Candidate, type Sample, type SamplingOptions } from './sampleLine';
 
 /** A part of an arc, and the stretch of a line that runs on it. */
 export interface MatchedRange extends ArcRange {
@@ -34,15 +34,16 @@ export function getOppositeRange(graph: RoadNetwork, { arc, startM, endM }: ArcR
   return { arc: getOppositeArc(arc), startM: lengthM - endM, endM: lengthM - startM };
 }
 
-function createCandidateRange(graph: RoadNetwork, sample: Interval, candidate: Candidate): MatchedRange {
+function createCandidateRange(graph: RoadNetwork, sample: Interval, candidate: ArcPosition): MatchedRange {
   const lineShiftM = (sample.startM + sample.endM) / 2 - candidate.distanceAlongArcM;
   const startM = Math.max(0, sample.startM - lineShiftM);
   const endM = Math.min(getArcLengthM(graph, candidate.arc), sample.endM - lineShiftM);
   return { arc: candidate.arc, startM, endM, lineStartM: startM + lineShiftM, lineEndM: endM + lineShiftM };
 }
 
-function listRanges(graph: RoadNetwork, samples: MatchedSample[]): MatchedRange[] {
+function joinSamples(graph: RoadNetwork, samples: Iterable<MatchedSample>): LineMatch {
   const ranges: MatchedRange[] = [];
+  const gaps: Interval[] = [];
   const lastRangesByArc = new Map<number, MatchedRange>();
   const addRange = (range: MatchedRange): void => {
     const lastRange = lastRangesByArc.get(range.arc);
@@ -60,8 +61,10 @@ function listRanges(graph: RoadNetwork, samples: MatchedSample[]): MatchedRange[
       addRange({ arc, startM: 0, endM: getArcLengthM(graph, arc), lineStartM: sample.startM, lineEndM: sample.startM });
     }
     for (const candidate of sample.candidates) addRange(createCandidateRange(graph, sample, candidate));
+    if (sample.candidates.length === 0 || !sample.connectingArcs)
+      gaps.push({ startM: sample.startM, endM: sample.endM });
   }
-  return ranges;
+  return { ranges, gaps: mergeIntervals(gaps, 0) };
 }
 
 /** A line that cuts a corner skips the last meters of an arc, where a barrier may stand. */
@@ -71,9 +74,11 @@ function extendToArcEnds(graph: RoadNetwork, range: MatchedRange, stretch: Inter
   if (range.lineEndM < stretch.endM - 1 && arcLengthM - range.endM <= MAX_DETOUR_M) range.endM = arcLengthM;
 }
 
-function applyPenalties(candidates: Candidate[], getPenaltyM: (candidate: Candidate) => number): Candidate[] {
-  for (const candidate of candidates) candidate.offsetM += getPenaltyM(candidate);
-  return candidates.filter(({ offsetM }) => offsetM < Infinity);
+function* applyPenalties(samples: Iterable<Sample>, getPenaltyM: (candidate: Candidate) => number): Generator<Sample> {
+  for (const { startM, endM, candidates } of samples) {
+    for (const candidate of candidates) candidate.offsetM += getPenaltyM(candidate);
+    yield { startM, endM, candidates: candidates.filter(({ offsetM }) => offsetM < Infinity) };
+  }
 }
 
 /** Finds the arcs under a line that comes from another map, or from an older edition of this one. */
@@ -84,14 +89,8 @@ export function matchLine(
   stretch: Interval = { startM: 0, endM: line.lengthM },
 ): LineMatch {
   const samples = sampleLine(graph, line, stretch, options);
-  if (options.getPenaltyM) {
-    for (const sample of samples) sample.candidates = applyPenalties(sample.candidates, options.getPenaltyM);
-  }
-  const matchedSamples = selectPlausibleCandidates(graph, samples);
-  const ranges = listRanges(graph, matchedSamples);
-  for (const range of ranges) extendToArcEnds(graph, range, stretch);
-  const gaps = matchedSamples
-    .filter(({ candidates, connectingArcs }) => candidates.length === 0 || connectingArcs === null)
-    .map(({ startM, endM }) => ({ startM, endM }));
-  return { ranges, gaps: mergeIntervals(gaps, 0) };
+  const penalizedSamples = options.getPenaltyM ? applyPenalties(samples, options.getPenaltyM) : samples;
+  const match = joinSamples(graph, selectPlausibleCandidates(graph, penalizedSamples));
+  for (const range of match.ranges) extendToArcEnds(graph, range, stretch);
+  return match;
 }

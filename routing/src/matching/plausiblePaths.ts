@@ -1,6 +1,7 @@
 // Hidden Markov map matching (Newson and Krumm), with a forward and a backward min-sum pass instead of Viterbi's
 // single path. Invariant: a candidate is dropped only when every path through it costs clearly more than the best.
 import { getArcLengthM, getOppositeArc, listOutgoingArcs, type RoadNetwork } from '../graph/roadGraph';
+import type { Interval } from './interval';
 import type { Candidate, Sample } from './sampleLine';
 
 /** Costs are in meters of offset for one sample. */
@@ -15,38 +16,63 @@ const AMBIGUOUS_OFFSET_M = 3;
 /** How much longer than the line the graph may be between two samples, as where the line cuts a corner. */
 export const MAX_DETOUR_M = 25;
 
-interface State {
-  /** Null for a sample that lies on no road of the graph. */
-  candidate: Candidate | null;
-  ownCost: number;
-  /** The least cost of the samples before this state, and after it. */
-  costBefore: number;
-  costAfter: number;
+/** The arc of the state that stands for a sample on no road of the graph. */
+const OFF_GRAPH_ARC = -1;
+
+/** The samples and their states, as columns: a long line has too many for an object each. */
+interface Trellis {
+  sampleStartsM: number[];
+  sampleEndsM: number[];
+  /** The states of `sample` are `firstStates[sample]` to `firstStates[sample + 1]`, exclusive. */
+  firstStates: number[];
+  arcs: number[];
+  distancesAlongArcM: number[];
+  ownCosts: number[];
+  /** The least cost of the samples before each state, and after it. */
+  costsBefore: number[];
+  costsAfter: number[];
 }
 
-interface Transition {
-  from: State;
-  to: State;
-  /** The arcs between the two candidates. Null when the graph does not connect them. */
-  connectingArcs: number[] | null;
-  cost: number;
-}
+export type ArcPosition = Pick<Candidate, 'arc' | 'distanceAlongArcM'>;
 
 /** A sample with only its plausible candidates. */
-export interface MatchedSample extends Sample {
+export interface MatchedSample extends Interval {
+  candidates: ArcPosition[];
   /** The arcs that plausible paths cross between the previous sample and this one. Null at a discontinuity. */
   connectingArcs: number[] | null;
 }
 
-function createStates({ candidates }: Sample): State[] {
-  const nearestOffsetM = Math.min(...candidates.map(({ offsetM }) => offsetM));
-  const ambiguousOffsetM = nearestOffsetM * AMBIGUOUS_OFFSET_RATIO + AMBIGUOUS_OFFSET_M;
-  return [null, ...candidates].map((candidate) => ({
-    candidate,
-    ownCost: candidate ? Math.max(0, candidate.offsetM - ambiguousOffsetM) : OFF_GRAPH_COST,
-    costBefore: Infinity,
-    costAfter: Infinity,
-  }));
+function addState(trellis: Trellis, arc: number, distanceAlongArcM: number, ownCost: number): void {
+  trellis.arcs.push(arc);
+  trellis.distancesAlongArcM.push(distanceAlongArcM);
+  trellis.ownCosts.push(ownCost);
+  trellis.costsBefore.push(0);
+  trellis.costsAfter.push(0);
+}
+
+function buildTrellis(samples: Iterable<Sample>): Trellis {
+  const trellis: Trellis = {
+    sampleStartsM: [],
+    sampleEndsM: [],
+    firstStates: [0],
+    arcs: [],
+    distancesAlongArcM: [],
+    ownCosts: [],
+    costsBefore: [],
+    costsAfter: [],
+  };
+  for (const { startM, endM, candidates } of samples) {
+    const nearestOffsetM = candidates.reduce((minOffsetM, { offsetM }) => Math.min(minOffsetM, offsetM), Infinity);
+    const ambiguousOffsetM = nearestOffsetM * AMBIGUOUS_OFFSET_RATIO + AMBIGUOUS_OFFSET_M;
+    addState(trellis, OFF_GRAPH_ARC, 0, OFF_GRAPH_COST);
+    for (const { arc, distanceAlongArcM, offsetM } of candidates) {
+      addState(trellis, arc, distanceAlongArcM, Math.max(0, offsetM - ambiguousOffsetM));
+    }
+    trellis.sampleStartsM.push(startM);
+    trellis.sampleEndsM.push(endM);
+    trellis.firstStates.push(trellis.arcs.length);
+  }
+  return trellis;
 }
 
 /** Breadth-first search for the arcs between `fromArc` and `toArc`, at most `maxLengthM` long together. */
@@ -66,70 +92,95 @@ function findConnectingArcs(graph: RoadNetwork, fromArc: number, toArc: number, 
   return null;
 }
 
-function connectCandidates(graph: RoadNetwork, from: Candidate, to: Candidate, stepM: number): number[] | null {
-  if (from.arc === to.arc) return [];
-  const endLengthsM = getArcLengthM(graph, from.arc) - from.distanceAlongArcM + to.distanceAlongArcM;
-  return findConnectingArcs(graph, from.arc, to.arc, stepM + MAX_DETOUR_M - endLengthsM);
+/** The arcs between a state of the previous sample and one of `sample`. Null when the graph does not connect them. */
+function connectStates(
+  graph: RoadNetwork,
+  trellis: Trellis,
+  sample: number,
+  from: number,
+  to: number,
+): number[] | null {
+  const { arcs, distancesAlongArcM } = trellis;
+  if (arcs[from] === OFF_GRAPH_ARC || arcs[to] === OFF_GRAPH_ARC) return null;
+  if (arcs[from] === arcs[to]) return [];
+  const stepM = trellis.sampleEndsM[sample] - trellis.sampleStartsM[sample];
+  const endLengthsM = getArcLengthM(graph, arcs[from]) - distancesAlongArcM[from] + distancesAlongArcM[to];
+  return findConnectingArcs(graph, arcs[from], arcs[to], stepM + MAX_DETOUR_M - endLengthsM);
 }
 
-function listTransitions(graph: RoadNetwork, fromStates: State[], toStates: State[], stepM: number): Transition[] {
-  const transitions: Transition[] = [];
-  for (const from of fromStates) {
-    for (const to of toStates) {
-      const connectingArcs =
-        from.candidate && to.candidate && connectCandidates(graph, from.candidate, to.candidate, stepM);
-      const isContinuous = connectingArcs !== null || (!from.candidate && !to.candidate);
-      transitions.push({ from, to, connectingArcs, cost: isContinuous ? 0 : DISCONTINUITY_COST });
+function getTransitionCost(graph: RoadNetwork, trellis: Trellis, sample: number, from: number, to: number): number {
+  const isContinuous = trellis.arcs[from] === trellis.arcs[to] || connectStates(graph, trellis, sample, from, to);
+  return isContinuous ? 0 : DISCONTINUITY_COST;
+}
+
+function propagateCostsForward(graph: RoadNetwork, trellis: Trellis): void {
+  const { firstStates, ownCosts, costsBefore } = trellis;
+  for (let sample = 1; sample < trellis.sampleStartsM.length; sample++) {
+    for (let to = firstStates[sample]; to < firstStates[sample + 1]; to++) {
+      let cost = Infinity;
+      for (let from = firstStates[sample - 1]; from < firstStates[sample]; from++) {
+        cost = Math.min(cost, costsBefore[from] + ownCosts[from] + getTransitionCost(graph, trellis, sample, from, to));
+      }
+      costsBefore[to] = cost;
     }
   }
-  return transitions;
 }
 
-function propagateCosts(states: State[][], transitions: Transition[][]): void {
-  for (const state of states[0]) state.costBefore = 0;
-  for (const state of states[states.length - 1]) state.costAfter = 0;
-  for (const sampleTransitions of transitions) {
-    for (const { from, to, cost } of sampleTransitions) {
-      to.costBefore = Math.min(to.costBefore, from.costBefore + from.ownCost + cost);
-    }
-  }
-  for (const sampleTransitions of transitions.toReversed()) {
-    for (const { from, to, cost } of sampleTransitions) {
-      from.costAfter = Math.min(from.costAfter, cost + to.ownCost + to.costAfter);
+function propagateCostsBackward(graph: RoadNetwork, trellis: Trellis): void {
+  const { firstStates, ownCosts, costsAfter } = trellis;
+  for (let sample = trellis.sampleStartsM.length - 1; sample > 0; sample--) {
+    for (let from = firstStates[sample - 1]; from < firstStates[sample]; from++) {
+      let cost = Infinity;
+      for (let to = firstStates[sample]; to < firstStates[sample + 1]; to++) {
+        cost = Math.min(cost, getTransitionCost(graph, trellis, sample, from, to) + ownCosts[to] + costsAfter[to]);
+      }
+      costsAfter[from] = cost;
     }
   }
 }
 
-function getPathCost({ costBefore, ownCost, costAfter }: State): number {
-  return costBefore + ownCost + costAfter;
+function getPathCost({ costsBefore, ownCosts, costsAfter }: Trellis, state: number): number {
+  return costsBefore[state] + ownCosts[state] + costsAfter[state];
 }
 
-function collectConnectingArcs(transitions: Transition[], maxCost: number): number[] | null {
+function collectCandidates(trellis: Trellis, sample: number, maxCost: number): ArcPosition[] {
+  const candidates: ArcPosition[] = [];
+  for (let state = trellis.firstStates[sample]; state < trellis.firstStates[sample + 1]; state++) {
+    if (trellis.arcs[state] === OFF_GRAPH_ARC || getPathCost(trellis, state) > maxCost) continue;
+    candidates.push({ arc: trellis.arcs[state], distanceAlongArcM: trellis.distancesAlongArcM[state] });
+  }
+  return candidates;
+}
+
+function collectConnectingArcs(graph: RoadNetwork, trellis: Trellis, sample: number, maxCost: number): number[] | null {
+  const { firstStates, ownCosts, costsBefore, costsAfter } = trellis;
   let arcs: number[] | null = null;
-  for (const { from, to, connectingArcs } of transitions) {
-    if (connectingArcs && from.costBefore + from.ownCost + to.ownCost + to.costAfter <= maxCost) {
-      arcs = arcs ? connectingArcs.concat(arcs) : connectingArcs;
+  for (let from = firstStates[sample - 1]; from < firstStates[sample]; from++) {
+    for (let to = firstStates[sample]; to < firstStates[sample + 1]; to++) {
+      if (costsBefore[from] + ownCosts[from] + ownCosts[to] + costsAfter[to] > maxCost) continue;
+      const connectingArcs = connectStates(graph, trellis, sample, from, to);
+      if (connectingArcs) arcs = arcs ? connectingArcs.concat(arcs) : connectingArcs;
     }
   }
   return arcs;
 }
 
 /** Keeps the candidates that lie on the best path through `samples`, or on a path nearly as good. */
-export function selectPlausibleCandidates(graph: RoadNetwork, samples: Sample[]): MatchedSample[] {
-  if (samples.length === 0) return [];
-  const states = samples.map(createStates);
-  const transitions = samples.map(({ startM, endM }, index) =>
-    listTransitions(graph, states[index - 1] ?? [], states[index], endM - startM),
-  );
-  propagateCosts(states, transitions);
+export function* selectPlausibleCandidates(graph: RoadNetwork, samples: Iterable<Sample>): Generator<MatchedSample> {
+  const trellis = buildTrellis(samples);
+  propagateCostsForward(graph, trellis);
+  propagateCostsBackward(graph, trellis);
 
-  const maxCost = Math.min(...states[0].map(getPathCost)) + PLAUSIBILITY_MARGIN;
-  return samples.map(({ startM, endM }, index) => ({
-    startM,
-    endM,
-    candidates: states[index]
-      .map((state) => (getPathCost(state) <= maxCost ? state.candidate : null))
-      .filter((candidate) => candidate !== null),
-    connectingArcs: index === 0 ? [] : collectConnectingArcs(transitions[index], maxCost),
-  }));
+  const firstSampleCosts = Array.from({ length: trellis.firstStates.at(1) ?? 0 }, (_, state) =>
+    getPathCost(trellis, state),
+  );
+  const maxCost = Math.min(...firstSampleCosts) + PLAUSIBILITY_MARGIN;
+  for (let sample = 0; sample < trellis.sampleStartsM.length; sample++) {
+    yield {
+      startM: trellis.sampleStartsM[sample],
+      endM: trellis.sampleEndsM[sample],
+      candidates: collectCandidates(trellis, sample, maxCost),
+      connectingArcs: sample === 0 ? [] : collectConnectingArcs(graph, trellis, sample, maxCost),
+    };
+  }
 }

@@ -1,10 +1,10 @@
 import { getBoundingBox, padBoundingBox } from '@gabarit/core/geometry/boundingBox';
-import { getDistanceM, getMetersPerLongitudeDegree, RADIANS_PER_DEGREE } from '@gabarit/core/geometry/distance';
+import { getMetersPerLongitudeDegree, RADIANS_PER_DEGREE } from '@gabarit/core/geometry/distance';
 import { getPositionAlong, type MeasuredLine } from '@gabarit/core/geometry/measuredLine';
 import type { BoundingBox, Position } from '@gabarit/core/schemas/geometry';
-import { getEdgeCoordinates } from '../graph/edgeGeometry';
 import { getForwardArc, getOppositeArc, type RoadNetwork } from '../graph/roadGraph';
 import { searchSpatialIndex } from '../graph/spatialIndex';
+import { getEdgeLine, type EdgeLineCache } from './edgeLines';
 import type { Interval } from './interval';
 import { segmentTouchesBox, toAxisFrame, toPlanarSegment, type PlanarSegment } from './planarSegment';
 
@@ -37,21 +37,33 @@ interface EdgeSegment {
 /** Consecutive samples share one query of the spatial index. */
 const SAMPLES_PER_WINDOW = 16;
 
-function listEdgeSegments(graph: RoadNetwork, box: BoundingBox, metersPerLongitudeDegree: number): EdgeSegment[] {
+function listEdgeSegments(
+  graph: RoadNetwork,
+  box: BoundingBox,
+  metersPerLongitudeDegree: number,
+  edgeLines: EdgeLineCache,
+): EdgeSegment[] {
   const edgeSegments: EdgeSegment[] = [];
   for (const edge of searchSpatialIndex(graph.edgeIndex, box)) {
-    const coordinates = getEdgeCoordinates(graph, edge);
-    let distanceAlongEdgeM = 0;
-    for (let index = 1; index < coordinates.length; index++) {
-      const start = coordinates[index - 1];
-      const end = coordinates[index];
-      if (segmentTouchesBox(start, end, box)) {
-        edgeSegments.push({ edge, distanceAlongEdgeM, segment: toPlanarSegment(start, end, metersPerLongitudeDegree) });
-      }
-      distanceAlongEdgeM += getDistanceM(start, end);
+    const { coordinates, distancesAlongM } = getEdgeLine(graph, edge, edgeLines);
+    for (let index = 0; index < coordinates.length - 1; index++) {
+      if (!segmentTouchesBox(coordinates[index], coordinates[index + 1], box)) continue;
+      const segment = toPlanarSegment(coordinates[index], coordinates[index + 1], metersPerLongitudeDegree);
+      edgeSegments.push({ edge, distanceAlongEdgeM: distancesAlongM[index], segment });
     }
   }
   return edgeSegments;
+}
+
+/** Keeps `candidates` in order of offset, with only the nearest one of each arc. */
+function insertCandidate(candidates: Candidate[], candidate: Candidate): void {
+  let index = candidates.findIndex(({ arc }) => arc === candidate.arc);
+  if (index < 0) index = candidates.length;
+  else if (candidates[index].offsetM <= candidate.offsetM) return;
+  for (; index > 0 && candidates[index - 1].offsetM > candidate.offsetM; index--) {
+    candidates[index] = candidates[index - 1];
+  }
+  candidates[index] = candidate;
 }
 
 function findCandidates(
@@ -73,36 +85,34 @@ function findCandidates(
     const forwardDistanceM = distanceAlongEdgeM + alongM;
     const arc = cosine > 0 ? getForwardArc(edge) : getOppositeArc(getForwardArc(edge));
     const distanceAlongArcM = cosine > 0 ? forwardDistanceM : graph.edgeLengthsM[edge] - forwardDistanceM;
-    candidates.push({ arc, distanceAlongArcM, offsetM });
+    insertCandidate(candidates, { arc, distanceAlongArcM, offsetM });
   }
-  candidates.sort((left, right) => left.offsetM - right.offsetM);
-  return candidates.filter(({ arc }, index) => candidates.findIndex((other) => other.arc === arc) === index);
+  return candidates;
 }
 
-/** Divides `stretch` of `line` into equal steps of at most `stepM`, and finds the arcs beside each. */
-export function sampleLine(
+/** Divides `stretch` of `line` into equal steps of at most `stepM`, and yields each with the arcs beside it. */
+export function* sampleLine(
   graph: RoadNetwork,
   line: MeasuredLine,
   stretch: Interval,
   options: SamplingOptions,
-): Sample[] {
+): Generator<Sample> {
   const sampleCount = Math.ceil((stretch.endM - stretch.startM) / options.stepM);
   const getBoundaryM = (index: number): number =>
     stretch.startM + ((stretch.endM - stretch.startM) * index) / sampleCount;
-  const samples: Sample[] = [];
-  while (samples.length < sampleCount) {
+  const edgeLines: EdgeLineCache = new Map();
+  for (let firstSample = 0; firstSample < sampleCount; firstSample += SAMPLES_PER_WINDOW) {
     const boundaries: Position[] = [];
-    for (let index = samples.length; index <= Math.min(sampleCount, samples.length + SAMPLES_PER_WINDOW); index++) {
+    for (let index = firstSample; index <= Math.min(sampleCount, firstSample + SAMPLES_PER_WINDOW); index++) {
       boundaries.push(getPositionAlong(line, getBoundaryM(index)));
     }
     const metersPerLongitudeDegree = getMetersPerLongitudeDegree(boundaries[0][1]);
     const box = padBoundingBox(getBoundingBox(boundaries), options.maxOffsetM);
-    const edgeSegments = listEdgeSegments(graph, box, metersPerLongitudeDegree);
+    const edgeSegments = listEdgeSegments(graph, box, metersPerLongitudeDegree, edgeLines);
     for (let index = 1; index < boundaries.length; index++) {
       const chord = toPlanarSegment(boundaries[index - 1], boundaries[index], metersPerLongitudeDegree);
       const candidates = findCandidates(graph, edgeSegments, chord, options);
-      samples.push({ startM: getBoundaryM(samples.length), endM: getBoundaryM(samples.length + 1), candidates });
+      yield { startM: getBoundaryM(firstSample + index - 1), endM: getBoundaryM(firstSample + index), candidates };
     }
   }
-  return samples;
 }
