@@ -12,7 +12,6 @@ export interface CorridorQuery {
   boxes: BoundingBox[];
   structureIds: string[];
   prescriptionIds: string[];
-  viewerId: string;
 }
 
 /** What the database knows about a route's corridor. */
@@ -24,6 +23,8 @@ export interface CorridorRecords {
   prescriptions: Prescription[];
   datasets: Dataset[];
 }
+
+export type CorridorRecordReader = (query: CorridorQuery) => Promise<CorridorRecords>;
 
 const RECORD_QUERIES: Record<keyof CorridorRecords, string> = {
   communityStructures: `
@@ -53,11 +54,13 @@ const SELECT_CORRIDOR_RECORDS = `
     .join(',\n')}`;
 
 /** One prepared statement, because every `POST /route` waits for it. */
-export async function readCorridorRecords(database: Queryable, query: CorridorQuery): Promise<CorridorRecords> {
-  const { rows } = await database.query<CorridorRecords>({
-    name: 'readCorridorRecords',
-    text: SELECT_CORRIDOR_RECORDS,
-    values: [JSON.stringify(query.boxes), query.structureIds, query.prescriptionIds, query.viewerId],
-  });
-  return rows[0];
+export function createCorridorRecordReader(database: Queryable, viewerId: string): CorridorRecordReader {
+  return async ({ boxes, structureIds, prescriptionIds }) => {
+    const { rows } = await database.query<CorridorRecords>({
+      name: 'readCorridorRecords',
+      text: SELECT_CORRIDOR_RECORDS,
+      values: [JSON.stringify(boxes), structureIds, prescriptionIds, viewerId],
+    });
+    return rows[0];
+  };
 }

@@ -1,14 +1,12 @@
 import { availableParallelism } from 'node:os';
-import type { Convoy } from '@gabarit/core/schemas/convoy';
-import type { Position } from '@gabarit/core/schemas/geometry';
+import type { RouteCheckRequest } from '@gabarit/core/schemas/routeCheck';
 import type { RoutePlanRequest } from '@gabarit/core/schemas/routePlan';
-import type { GraphCheck } from '@gabarit/routing/check/checkGeometry';
 import { readActiveVersion, readSnapshot } from '@gabarit/routing/snapshot/snapshotStore';
 import { serializeError, type Logger } from '../config/logger';
 import { ApiError } from '../http/ApiError';
+import type { CorridorRecordReader } from '../repositories/routeCheckRepository';
 import { packCoordinates } from './packedCoordinates';
 import { startWorkerPool, type WorkerPool } from './workerPool';
-import type { PlannedRoute } from './workerTasks';
 
 const WORKER_URL = new URL('./worker.js', import.meta.url);
 const POLL_INTERVAL_MS = 1_000;
@@ -20,8 +18,10 @@ const MAX_DEFAULT_WORKER_COUNT = 4;
 export interface RoutingEngine {
   /** Whether a graph snapshot is loaded. */
   isReady(): boolean;
-  planRoute(request: RoutePlanRequest): Promise<PlannedRoute>;
-  checkGeometry(coordinates: Position[], convoy: Convoy | null): Promise<GraphCheck>;
+  /** Returns a `RoutePlan` as UTF-8 JSON. */
+  planRoute(request: RoutePlanRequest, readRecords: CorridorRecordReader): Promise<Uint8Array>;
+  /** Returns a `RouteCheck` as UTF-8 JSON. */
+  checkRoute(request: RouteCheckRequest, readRecords: CorridorRecordReader): Promise<Uint8Array>;
   /** Switches to the active snapshot now, instead of at the next poll. */
   reloadSnapshot(): Promise<void>;
   close(): Promise<void>;
@@ -31,6 +31,11 @@ export interface RoutingEngineOptions {
   dataDirectory: string;
   logger: Logger;
   workerCount?: number;
+}
+
+function createUncoveredGeometryError(): ApiError {
+  const message = 'Expected [longitude, latitude] positions inside the area of the imported roads';
+  return new ApiError('INVALID_INPUT', `geometry: ${message}`, { issues: [{ parameter: 'geometry', message }] });
 }
 
 export async function createRoutingEngine({
@@ -77,13 +82,16 @@ export async function createRoutingEngine({
 
   return {
     isReady: () => pool !== undefined,
-    async planRoute(request) {
-      const result = await getPool().runTask('planRoute', request);
+    async planRoute(request, readRecords) {
+      const result = await getPool().runTask('planRoute', request, readRecords);
       if ('code' in result) throw new ApiError(result.code, result.message, { pointIndex: result.pointIndex });
       return result;
     },
-    async checkGeometry(coordinates, convoy) {
-      return getPool().runTask('checkRoute', { packedCoordinates: packCoordinates(coordinates), convoy });
+    async checkRoute({ geometry, convoy }, readRecords) {
+      const input = { packedCoordinates: packCoordinates(geometry.coordinates), convoy };
+      const checkJson = await getPool().runTask('checkRoute', input, readRecords);
+      if (!checkJson) throw createUncoveredGeometryError();
+      return checkJson;
     },
     reloadSnapshot,
     async close() {

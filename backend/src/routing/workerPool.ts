@@ -2,15 +2,21 @@ import type { RoutingSnapshot } from '@gabarit/routing/hierarchy/hierarchy';
 import { Piscina } from 'piscina';
 import { serializeError, type Logger } from '../config/logger';
 import { ApiError, createUnavailableError } from '../http/ApiError';
+import type { CorridorRecordReader } from '../repositories/routeCheckRepository';
+import { runWithRecordPort } from './recordChannel';
 import type * as tasks from './workerTasks';
 
 /** Large enough for a route's short-lived objects to die before a garbage collection copies them. */
 const YOUNG_GENERATION_SIZE_MB = 96;
 
-type Tasks = typeof tasks;
+type Tasks = Omit<typeof tasks, 'confirmStart'>;
 
 export interface WorkerPool {
-  runTask<Name extends keyof Tasks>(name: Name, input: Parameters<Tasks[Name]>[0]): Promise<ReturnType<Tasks[Name]>>;
+  runTask<Name extends keyof Tasks>(
+    name: Name,
+    input: Parameters<Tasks[Name]>[0]['input'],
+    readRecords: CorridorRecordReader,
+  ): Promise<Awaited<ReturnType<Tasks[Name]>>>;
   /** Finishes the accepted tasks first. */
   close(): Promise<void>;
 }
@@ -53,7 +59,7 @@ export async function startWorkerPool(
   }
 
   return {
-    async runTask(name, input) {
+    async runTask(name, input, readRecords) {
       if (pool.queueSize >= maxQueueLength) {
         throw new ApiError(
           'SERVICE_UNAVAILABLE',
@@ -62,7 +68,9 @@ export async function startWorkerPool(
       }
       const signal = AbortSignal.timeout(taskTimeoutMs);
       try {
-        return await pool.run(input, { name, signal });
+        return await runWithRecordPort(readRecords, (recordPort) =>
+          pool.run({ input, recordPort }, { name, signal, transferList: [recordPort] }),
+        );
       } catch (error) {
         if (signal.aborted) throw new ApiError('SERVICE_UNAVAILABLE', `Routing took more than ${taskTimeoutMs} ms`);
         throw isWorkerCrash(error) ? createUnavailableError('A routing worker crashed', error) : error;

@@ -1,9 +1,7 @@
 import { getOffNetworkDistanceM } from '@gabarit/core/conflicts/reassessCheck';
 import { assessStructure } from '@gabarit/core/conflicts/severity';
-import { indexLine, type IndexedLine } from '@gabarit/core/geometry/indexedLine';
 import { compareRouteOrder } from '@gabarit/core/routes/routeOrder';
 import type { Convoy } from '@gabarit/core/schemas/convoy';
-import type { Position } from '@gabarit/core/schemas/geometry';
 import type { Measurement } from '@gabarit/core/schemas/measurement';
 import type { RouteCheck, RouteReport, RouteStructure } from '@gabarit/core/schemas/routeCheck';
 import { findBufferPassesM } from '@gabarit/routing/check/bufferPasses';
@@ -11,14 +9,11 @@ import type { GraphCheck } from '@gabarit/routing/check/checkGeometry';
 import { createPrescriptionStructure, listPrescriptionStretches } from '@gabarit/routing/check/prescriptionLimits';
 import { createRouteStructure } from '@gabarit/routing/check/routeStructure';
 import { appendToGroup } from '@gabarit/routing/graph/grouping';
-import type { Queryable } from '../database/database';
-import { readCorridorRecords, type CorridorRecords } from '../repositories/routeCheckRepository';
+import type { CorridorRecordReader, CorridorRecords } from '../repositories/routeCheckRepository';
 import { toStructure } from '../repositories/structureColumns';
 
 interface CheckContext {
   graphCheck: GraphCheck;
-  /** Indexes the geometry on first use: most routes have nothing to place on it. */
-  getLine: () => IndexedLine;
   convoy: Convoy | null;
   records: CorridorRecords;
   measurementsByStructureId: Map<string, Measurement[]>;
@@ -54,33 +49,33 @@ function listAdjacentStructures({ graphCheck, measurementsByStructureId }: Check
 }
 
 /** A community structure is a point, and lasts while it has a measurement. */
-function listCommunityStructures({ graphCheck, getLine, convoy, records }: CheckContext): RouteStructure[] {
+function listCommunityStructures({ graphCheck, convoy, records }: CheckContext): RouteStructure[] {
   return records.communityStructures
     .filter(({ measurements }) => measurements.length > 0)
     .flatMap((row) =>
-      findBufferPassesM(getLine(), row.location.coordinates).map((distanceM) => {
+      findBufferPassesM(graphCheck.line, row.location.coordinates).map((distanceM) => {
         const pass = { startM: distanceM, endM: distanceM };
         return createRouteStructure(toStructure(row), pass, graphCheck.roadContext, convoy);
       }),
     );
 }
 
-function listPrescriptionLimits({ graphCheck, getLine, convoy, records }: CheckContext): RouteStructure[] {
+function listPrescriptionLimits({ graphCheck, convoy, records }: CheckContext): RouteStructure[] {
   const edition = records.datasets.find(({ provider }) => provider === 'ignTe')?.sourceUpdatedAt ?? null;
   return records.prescriptions
     .filter(({ maxHeightM, maxWidthM }) => maxHeightM !== null || maxWidthM !== null)
     .flatMap((prescription) =>
       listPrescriptionStretches(graphCheck, prescription.id).map((stretch) => {
-        const structure = createPrescriptionStructure(prescription, stretch, getLine(), edition);
+        const structure = createPrescriptionStructure(prescription, stretch, graphCheck.line, edition);
         return createRouteStructure(structure, stretch, graphCheck.roadContext, convoy);
       }),
     );
 }
 
 /** A report counts on each pass within 25 m. One made farther away counts where the route meets its structure. */
-function listRouteReports({ graphCheck, getLine, records }: CheckContext): RouteReport[] {
+function listRouteReports({ graphCheck, records }: CheckContext): RouteReport[] {
   const routeReports = records.reports.flatMap((report) => {
-    const passesM = findBufferPassesM(getLine(), report.location.coordinates);
+    const passesM = findBufferPassesM(graphCheck.line, report.location.coordinates);
     if (passesM.length === 0 && report.structureId) {
       const structures = graphCheck.structures.filter(({ id }) => id === report.structureId);
       passesM.push(...structures.map(({ distanceAlongM }) => distanceAlongM));
@@ -90,24 +85,19 @@ function listRouteReports({ graphCheck, getLine, records }: CheckContext): Route
   return routeReports.sort(compareRouteOrder);
 }
 
-/** Adds to a worker's check what changes between imports: measurements, reports and the prescriptions in force. */
+/** Adds to `graphCheck` what changes between imports: measurements, reports and the prescriptions in force. */
 export async function completeRouteCheck(
-  database: Queryable,
   graphCheck: GraphCheck,
-  coordinates: Position[],
   convoy: Convoy | null,
-  viewerId: string,
+  readRecords: CorridorRecordReader,
 ): Promise<RouteCheck> {
   const { teSections, warnings, tollPlazas } = graphCheck;
   const prescriptionIds = listPrescriptionIds(graphCheck);
   const structureIds = [...graphCheck.structures, ...graphCheck.adjacentStructures].map(({ id }) => id);
-  const boxes = graphCheck.corridorBoxes;
-  const records = await readCorridorRecords(database, { boxes, structureIds, prescriptionIds, viewerId });
+  const records = await readRecords({ boxes: graphCheck.corridorBoxes, structureIds, prescriptionIds });
 
-  let line: IndexedLine | undefined;
-  const getLine = (): IndexedLine => (line ??= indexLine(coordinates));
   const measurementsByStructureId = groupMeasurements(records.measurements);
-  const context: CheckContext = { graphCheck, getLine, convoy, records, measurementsByStructureId };
+  const context: CheckContext = { graphCheck, convoy, records, measurementsByStructureId };
   const prescriptionsById = new Map(records.prescriptions.map((prescription) => [prescription.id, prescription]));
   return {
     convoy,

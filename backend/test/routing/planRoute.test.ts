@@ -6,6 +6,7 @@ import { writeAsciiMapPbf } from '@gabarit/routing/testing/asciiMap';
 import { createDetourMap } from '@gabarit/routing/testing/testRouter';
 import { expect, test } from 'vitest';
 import { importRoads } from '../../src/importers/roads/importRoads';
+import { createCorridorRecordReader } from '../../src/repositories/routeCheckRepository';
 import { startTestApi } from '../support/testApi';
 
 const api = await startTestApi();
@@ -22,6 +23,7 @@ await routingEngine.reloadSnapshot();
 
 const locatePoints = (names) => [...names].map((name) => toLatLng(positions[name]));
 const request = routePlanRequestSchema.parse({ points: locatePoints('AD'), convoy: TEST_CONVOY });
+const readRecords = createCorridorRecordReader(api.database, crypto.randomUUID());
 const postRoute = (overrides) => client.post('/route').send({ ...request, ...overrides });
 
 test('the response is exactly a route plan of the shared schema', async () => {
@@ -74,14 +76,30 @@ test('a request without a session gets a 401', async () => {
 });
 
 test('a burst beyond the queue is refused with a 503, and the rest is served', async () => {
-  const results = await Promise.allSettled(Array.from({ length: 100 }, () => routingEngine.planRoute(request)));
+  const results = await Promise.allSettled(
+    Array.from({ length: 100 }, () => routingEngine.planRoute(request, readRecords)),
+  );
 
   expect(results[0]).toMatchObject({ status: 'fulfilled' });
   expect(results.at(-1)).toMatchObject({ reason: { status: 503, message: expect.stringContaining('queue is full') } });
 });
 
 test('a task that throws in the worker leaves it serving', async () => {
-  await expect(routingEngine.planRoute({ ...request, points: null })).rejects.toThrow();
+  await expect(routingEngine.planRoute({ ...request, points: null }, readRecords)).rejects.toThrow();
+
+  expect((await postRoute()).status).toBe(200);
+});
+
+test('a failed database read rejects the plan with its own error', async () => {
+  const error = new Error('Connection terminated');
+
+  await expect(routingEngine.planRoute(request, () => Promise.reject(error))).rejects.toBe(error);
+});
+
+test('a failed database read leaves the worker serving', async () => {
+  await Promise.allSettled([
+    routingEngine.planRoute(request, () => Promise.reject(new Error('Connection terminated'))),
+  ]);
 
   expect((await postRoute()).status).toBe(200);
 });

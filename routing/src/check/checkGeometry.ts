@@ -1,7 +1,7 @@
 import { STRUCTURE_BUFFER_M } from '@gabarit/core/conflicts/severity';
 import { selectWarnings } from '@gabarit/core/conflicts/warnings';
 import { padBoundingBox } from '@gabarit/core/geometry/boundingBox';
-import { indexLine } from '@gabarit/core/geometry/indexedLine';
+import { indexLine, type IndexedLine } from '@gabarit/core/geometry/indexedLine';
 import { compareRouteOrder } from '@gabarit/core/routes/routeOrder';
 import type { Convoy } from '@gabarit/core/schemas/convoy';
 import type { BoundingBox, Position } from '@gabarit/core/schemas/geometry';
@@ -31,11 +31,10 @@ export interface GraphCheck extends Pick<
   'structures' | 'adjacentStructures' | 'teSections' | 'warnings' | 'tollPlazas'
 > {
   lengthM: number;
+  line: IndexedLine;
   roadContext: RoadContext;
   /** Together they contain everything within 25 m of the route. */
   corridorBoxes: BoundingBox[];
-  /** False when no part of the geometry is near the imported roads, so that empty lists would mean nothing. */
-  isCovered: boolean;
 }
 
 function readStructure(snapshot: Snapshot<CheckData>, structureIndex: number): Structure {
@@ -76,17 +75,20 @@ export function checkGeometry(
   const roadContext = buildRoadContext(graph, route.ranges);
   const warnings = listRouteWarnings(graph, route);
   const tollPlazas = warnings.filter(({ code }) => code === 'TOLL_PLAZA');
-  const coverageBox = padBoundingBox(extension.coverageBox, COVERAGE_MARGIN_M);
   return {
     ...listStructures(snapshot, route, roadContext, convoy),
     teSections: listRouteTeSections(graph, extension.teSections, route),
     warnings: selectWarnings({ warnings, tollPlazas }, convoy),
     tollPlazas,
     lengthM: line.lengthM,
+    line,
     roadContext,
     corridorBoxes: listChunks(line, CORRIDOR_CHUNK_LENGTH_M, STRUCTURE_BUFFER_M).map(({ box }) => box),
-    isCovered: coordinates.some(
-      (end, index) => index > 0 && segmentTouchesBox(coordinates[index - 1], end, coverageBox),
-    ),
   };
+}
+
+/** False when no part of the geometry is near the imported roads, so that an empty check would mean nothing. */
+export function isGeometryCovered({ extension }: Snapshot<CheckData>, coordinates: Position[]): boolean {
+  const coverageBox = padBoundingBox(extension.coverageBox, COVERAGE_MARGIN_M);
+  return coordinates.some((end, index) => index > 0 && segmentTouchesBox(coordinates[index - 1], end, coverageBox));
 }
