@@ -1,6 +1,10 @@
-import { STRUCTURE_BUFFER_M } from '../conflicts/severity';
+import { LIMIT_FIELDS } from '../conflicts/margin';
+import { hasUnknownClearance, STRUCTURE_BUFFER_M } from '../conflicts/severity';
 import { compareRouteOrder } from '../routes/routeOrder';
-import type { Margin, RouteStructure } from '../schemas/routeCheck';
+import type { AssessedStructure, Margin, RouteStructure } from '../schemas/routeCheck';
+
+/** A roundabout or an interchange interrupts a road's limit for up to this distance. */
+const MAX_LIMIT_GAP_M = 500;
 
 /** A point that the driver is alerted to: the start of a structure, or an underpass or tunnel inside a height limit. */
 export interface AlertTarget {
@@ -15,12 +19,29 @@ export function isConflict({ severity }: Pick<RouteStructure, 'severity'>): bool
   return severity === 'red' || severity === 'amber';
 }
 
-/** The worst limit of each dimension that gives a conflict its severity; for any other structure, its first limit. */
+/** Also true for a conflict in another dimension, whose severity would hide that the height is unknown. */
+export function hasUnverifiedHeight(structure: AssessedStructure): boolean {
+  const hasHeightConflict = structure.margins.some((margin) => margin.dimension === 'height' && isConflict(margin));
+  return hasUnknownClearance(structure) && !hasHeightConflict;
+}
+
+/** Whether `target` is the height limit of `previous` again. A conflict never is: it keeps its own alerts. */
+export function resumesLimit(previous: AlertTarget, target: AlertTarget): boolean {
+  const areMildLimits = [previous, target].every(
+    ({ structure, isInsideLimit }) => structure.subtype === 'heightLimit' && !isInsideLimit && !isConflict(structure),
+  );
+  return (
+    areMildLimits &&
+    target.distanceAlongM - previous.exitDistanceAlongM <= MAX_LIMIT_GAP_M &&
+    Object.values(LIMIT_FIELDS).every((field) => target.structure[field] === previous.structure[field])
+  );
+}
+
+/** The worst red or amber limit of each dimension; for a structure that the convoy clears, its first limit. */
 export function listDecisiveMargins({ severity, margins }: RouteStructure): Margin[] {
   if (severity === 'none') return margins.slice(0, 1);
   return margins.filter(
-    (margin) =>
-      margin.severity === severity && margin === margins.find(({ dimension }) => dimension === margin.dimension),
+    (margin) => isConflict(margin) && margin === margins.find(({ dimension }) => dimension === margin.dimension),
   );
 }
 

@@ -1,9 +1,12 @@
 import type { AlertTarget } from './alertTargets';
-import { isRedAlert, type Announcement, type GuidanceUpdate, type StructureAlert } from './guidanceEvent';
+import { isRedAlert, type Announcement, type Cue, type GuidanceUpdate, type StructureAlert } from './guidanceEvent';
 import type { GuidanceRoute } from './guidanceRoute';
 import type { GuidanceState } from './guidanceState';
 
 const RED_REPEAT_INTERVAL_MS = 10_000;
+
+/** Weak fixes can place the vehicle this far ahead of where it is. */
+const MAX_OVERSHOOT_M = 300;
 
 /** The red conflicts close ahead that the driver has not silenced, nearest first. */
 export function listRepeatingTargets(route: GuidanceRoute, state: GuidanceState): AlertTarget[] {
@@ -28,12 +31,14 @@ function omitPassedTargets(announcement: Announcement, progressM: number): Annou
   return { ...announcement, targets, distanceAlongM: targets[0].distanceAlongM };
 }
 
-/** The announcements due at the current position, red conflicts first. */
+/** The announcements due at the current position, red conflicts first. A cue that weak fixes overshot is still due. */
 export function announceCues(route: GuidanceRoute, state: GuidanceState, timestampMs: number): GuidanceUpdate {
-  const activeCues = route.cues.findItems(state.furthestDistanceAlongM);
-  const events = activeCues
-    .filter(({ key }) => !state.announcedCueKeys.includes(key))
-    .map(({ announcement }) => omitPassedTargets(announcement, state.furthestDistanceAlongM));
+  const furthestM = state.furthestDistanceAlongM;
+  const progressM = Math.max(state.distanceAlongM, furthestM - MAX_OVERSHOOT_M);
+  const isAnnounced = ({ key }: Cue): boolean => state.announcedCueKeys.includes(key);
+  const announcedCues = route.cues.findItems(furthestM - MAX_OVERSHOOT_M, furthestM).filter(isAnnounced);
+  const dueCues = route.cues.findItems(progressM, furthestM).filter((cue) => !isAnnounced(cue));
+  const events = dueCues.map(({ announcement }) => omitPassedTargets(announcement, progressM));
 
   const repeatingTarget = listRepeatingTargets(route, state).at(0);
   let { lastRedAlertAtMs } = state;
@@ -46,7 +51,7 @@ export function announceCues(route: GuidanceRoute, state: GuidanceState, timesta
     if (isRepeatDue || isAlerted) lastRedAlertAtMs = timestampMs;
   }
   return {
-    state: { ...state, lastRedAlertAtMs, announcedCueKeys: activeCues.map(({ key }) => key) },
+    state: { ...state, lastRedAlertAtMs, announcedCueKeys: [...announcedCues, ...dueCues].map(({ key }) => key) },
     events: [...events.filter(isRedAlert), ...events.filter((event) => !isRedAlert(event))],
   };
 }

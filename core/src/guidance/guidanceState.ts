@@ -24,7 +24,7 @@ export const guidanceStateSchema = z.object({
   /** The consecutive fixes that contradict `status`. */
   pendingTransition: z.object({ startedAtMs: z.number(), fixCount: z.int() }).nullable(),
   weakSignalSinceMs: z.number().nullable(),
-  /** The cues already announced that have not ended yet. */
+  /** The cues already announced that could still fall due. */
   announcedCueKeys: z.array(z.string()),
   lastRedAlertAtMs: z.number().nullable(),
   silencedTargetKeys: z.array(z.string()),

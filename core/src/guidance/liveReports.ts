@@ -5,6 +5,9 @@ import type { Report } from '../schemas/report';
 import { routeStructureSchema, type RouteReport, type RouteStructure } from '../schemas/routeCheck';
 import type { RoutePlan } from '../schemas/routePlan';
 
+/** The reports of one structure are made within this distance of each other. */
+const MAX_REPORT_SPREAD_M = 250;
+
 /** A report counts on each pass within 25 m. One made farther away counts where the route meets its structure. */
 function placeReport(plan: RoutePlan, line: IndexedLine, report: Report): RouteReport[] {
   const nearbyPasses = findPasses(line, report.location.coordinates, STRUCTURE_BUFFER_M);
@@ -30,6 +33,10 @@ function createCommunityStructure(report: RouteReport): RouteStructure {
   });
 }
 
+function isSamePass(left: RouteStructure, right: RouteStructure): boolean {
+  return left.id === right.id && Math.abs(left.distanceAlongM - right.distanceAlongM) <= MAX_REPORT_SPREAD_M;
+}
+
 /**
  * Replaces a plan's reports with those of `reports` that lie on it. A measurement that the plan's check has not seen
  * is added to its structure, where it can only worsen the severity.
@@ -42,7 +49,8 @@ export function applyLiveReports(plan: RoutePlan, line: IndexedLine, reports: Re
   const knownIds = new Set([...plan.structures, ...plan.adjacentStructures].map(({ id }) => id));
   const newStructures = measuredReports
     .filter((report) => !knownIds.has(getMeasuredStructureId(report)))
-    .map(createCommunityStructure);
+    .map(createCommunityStructure)
+    .filter((structure, _index, candidates) => structure === candidates.find((other) => isSamePass(other, structure)));
 
   const structures = [...plan.structures, ...newStructures].sort(compareRouteOrder).map((structure) => {
     const ownReports = measuredReports.filter((report) => getMeasuredStructureId(report) === structure.id);

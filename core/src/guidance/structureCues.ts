@@ -1,6 +1,6 @@
 import { MOTORWAY_CLEARANCE_M } from '../conflicts/severity';
 import type { Convoy } from '../schemas/convoy';
-import { isConflict, type AlertTarget } from './alertTargets';
+import { isConflict, resumesLimit, type AlertTarget } from './alertTargets';
 import type { AlertStage, Cue } from './guidanceEvent';
 import type { Stretch } from './stretch';
 import { advanceBeforeTunnel, findTunnel } from './tunnels';
@@ -67,28 +67,44 @@ function listSeries(targets: AlertTarget[], convoy: Convoy | null): AlertTarget[
   return allSeries.filter((series) => series.length > 1);
 }
 
+function extendsGroup(group: AlertTarget[], target: AlertTarget): boolean {
+  const isNearby = target.distanceAlongM - group[0].distanceAlongM <= MAX_GROUP_LENGTH_M;
+  return isNearby || resumesLimit(group[group.length - 1], target);
+}
+
 function groupNearbyTargets(targets: AlertTarget[]): AlertTarget[][] {
   const groups: AlertTarget[][] = [];
   for (const target of targets) {
     const group = groups.at(-1);
-    if (!group || target.distanceAlongM - group[0].distanceAlongM > MAX_GROUP_LENGTH_M) groups.push([target]);
+    if (!group || !extendsGroup(group, target)) groups.push([target]);
     else if (!group.some(({ structure }) => structure === target.structure)) group.push(target);
   }
   return groups;
 }
 
+/**
+ * Replaces the alerts that fall due in a tunnel, where no fix arrives, with one before its entrance. A conflict gets it
+ * when either alert is lost, another structure when both are.
+ */
+function listTunnelCues(group: AlertTarget[], triggersM: number[], tunnels: Stretch[]): Cue[] {
+  const [farTunnel, nearTunnel] = triggersM.map((triggerM) => findTunnel(tunnels, triggerM));
+  const tunnel = farTunnel ?? nearTunnel;
+  const hasConflict = group.some(({ structure }) => isConflict(structure));
+  if (!tunnel || (!hasConflict && farTunnel !== nearTunnel)) return [];
+  const [farTriggerM, nearTriggerM] = triggersM;
+  if (farTunnel) return [createAlertCue('beforeTunnel', group, tunnel.startM, farTriggerM - 1)];
+  const followsFarAlert = tunnel.startM - farTriggerM < MIN_STAGE_SPACING_M;
+  return followsFarAlert ? [] : [createAlertCue('beforeTunnel', group, tunnel.startM, nearTriggerM - 1)];
+}
+
 function listGroupCues(group: AlertTarget[], distances: AlertDistances, tunnels: Stretch[]): Cue[] {
   const farTriggerM = group[0].distanceAlongM - distances.farAlertDistanceM;
   const nearTriggerM = group[0].distanceAlongM - distances.nearAlertDistanceM;
-  const cues = [
+  return [
     createAlertCue('far', group, farTriggerM, nearTriggerM - MIN_STAGE_SPACING_M),
     createAlertCue('near', group, nearTriggerM, getExitDistanceAlongM(group)),
+    ...listTunnelCues(group, [farTriggerM, nearTriggerM], tunnels),
   ];
-  const tunnel = findTunnel(tunnels, farTriggerM);
-  if (tunnel && (nearTriggerM <= tunnel.endM || group.some(({ structure }) => isConflict(structure)))) {
-    cues.push(createAlertCue('beforeTunnel', group, tunnel.startM, farTriggerM - 1));
-  }
-  return cues;
 }
 
 /** A red conflict never shares a sentence with a milder structure, so that nothing delays or dilutes it. */

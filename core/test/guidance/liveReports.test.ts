@@ -31,6 +31,16 @@ describe('reports that arrive while driving', () => {
     expect(structures).toMatchObject([{ source: 'community', severity: 'red', distanceAlongM: 2_000 }]);
   });
 
+  test('two measurements of a structure that the plan lacks add it once', () => {
+    const emptyPlan = buildRoutePlan();
+    const secondReport = buildReport({ location, structureId: bridge.id, measurements: [buildMeasurement()] });
+    const line = indexLine(emptyPlan.geometry.coordinates);
+
+    const { structures } = applyLiveReports(emptyPlan, line, [lowMeasurementReport, secondReport]);
+
+    expect(structures).toHaveLength(1);
+  });
+
   test('a measurement of a structure on another road is no conflict', () => {
     expect(applyReport(lowMeasurementReport, buildRoutePlan({ adjacentStructures: [bridge] })).structures).toEqual([]);
   });

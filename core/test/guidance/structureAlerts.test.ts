@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { listDecisiveMargins } from '../../src/guidance/alertTargets';
 import { silenceTarget } from '../../src/guidance/announceCues';
 import { getGuidanceProgress } from '../../src/guidance/guidanceProgress';
 import { buildPosition, buildRoutePlan, buildRouteStructure, TEST_CONVOY } from '../support/builders';
@@ -46,6 +47,26 @@ describe('thresholds', () => {
     expect(drive.listEvents('structureAlert')).toMatchObject([{ stage: 'near', distanceM: 250 }]);
   });
 
+  test('an alert that weak fixes overshot is given once the position is corrected', () => {
+    const plan = buildRoutePlan({ structures: [buildRouteStructure()] });
+    const drive = new TestDrive(plan, { farAlertDistanceM: 1_000, nearAlertDistanceM: 150 }).followRoute({
+      toM: 1_840,
+    });
+
+    drive.deliverEach(drive.buildStationaryFixes(buildPosition(2_020), 2, { accuracyM: 200 }));
+    drive.followRoute({ fromM: 1_860 });
+
+    expect(drive.listAlerts()).toEqual(['far 1000', 'near 150']);
+  });
+
+  test('backing up past a structure does not repeat its alert', () => {
+    const drive = startDrive([CLEAR]).followRoute({ toM: 2_030 });
+
+    drive.deliverEach(drive.buildStationaryFixes(buildPosition(1_980), 3)).followRoute({ fromM: 1_990 });
+
+    expect(drive.listAlerts()).toEqual(['far 1000', 'near 300']);
+  });
+
   test('a trip that starts inside a limit is alerted to it', () => {
     const drive = startDrive([{ ...RED, distanceAlongM: 0, exitDistanceAlongM: 900 }]).followRoute({ fromM: 20 });
 
@@ -66,6 +87,30 @@ describe('shared sentences', () => {
     const drive = startDrive([CLEAR, { distanceAlongM: 2_040 }]).followRoute();
 
     expect(drive.listEvents('structureAlert').map(({ targets }) => targets.length)).toEqual([2, 2]);
+  });
+
+  const buildLimit = (distanceAlongM, fields) => ({
+    type: 'other',
+    subtype: 'heightLimit',
+    distanceAlongM,
+    exitDistanceAlongM: distanceAlongM + 1_000,
+    ...fields,
+  });
+
+  test('a limit that resumes after a junction is announced as one', () => {
+    const drive = startDrive([buildLimit(1_500), buildLimit(2_600), buildLimit(3_700)]).followRoute();
+
+    expect(drive.listAlerts()).toEqual(['far 1000', 'near 300']);
+  });
+
+  test.each([
+    ['with another figure', CLEAR, { maxHeightM: 4.8 }],
+    ['as an underpass', {}, { type: 'underpass', subtype: null }],
+    ['and is a conflict', RED, RED],
+  ])('a limit that resumes %s has its own alerts', (_description, firstFields, secondFields) => {
+    const drive = startDrive([buildLimit(1_500, firstFields), buildLimit(2_600, secondFields)]).followRoute();
+
+    expect(drive.listAlerts()).toHaveLength(4);
   });
 
   test('a red conflict is announced before a milder structure at the same spot', () => {
@@ -106,6 +151,20 @@ describe('red conflicts', () => {
     drive.deliverEach(drive.buildStationaryFixes(buildPosition(1_710), 35));
 
     expect(drive.listRepeats()).toHaveLength(3);
+  });
+
+  test('a red weight does not hide a tight height', () => {
+    const margins = listDecisiveMargins(buildRouteStructure({ maxWeightT: 19, maxHeightM: 4.55 }));
+
+    expect(margins.map(({ dimension }) => dimension)).toEqual(['weight', 'height']);
+  });
+
+  test('a conflict 600 m inside a tunnel is announced again at the entrance', () => {
+    const tunnel = { ...CLEAR, type: 'tunnel', distanceAlongM: 2_000, exitDistanceAlongM: 2_800 };
+
+    const drive = startDrive([tunnel, { ...RED, distanceAlongM: 2_600 }]).followRoute({ toM: 1_990 });
+
+    expect(drive.events.at(-1)).toMatchObject({ stage: 'beforeTunnel', distanceAlongM: 2_600 });
   });
 
   test('an amber conflict does not repeat', () => {

@@ -18,7 +18,7 @@ function getFirstSentence(planFields, language = 'en') {
 
 describe('wording', () => {
   test.each([
-    ['fr', 'Danger. Dans un kilomètre, tunnel, hauteur 4 mètres 30. Votre convoi : 4 mètres 50.'],
+    ['fr', 'Danger. Dans un kilomètre, tunnel, hauteur limitée à 4 mètres 30. Votre convoi\u00A0: 4 mètres 50.'],
     ['en', 'Danger. In one kilometre, tunnel, height 4 metres 30. Your convoy: 4 metres 50.'],
     ['es', 'Peligro. A un kilómetro, túnel, altura 4 metros 30. Su convoy: 4 metros 50.'],
     ['it', 'Pericolo. Tra un chilometro, galleria, altezza 4 metri e 30. Il tuo convoglio: 4 metri e 50.'],
@@ -52,6 +52,18 @@ describe('wording', () => {
       [{ type: 'other', subtype: 'levelCrossing' }, { maxHeightM: 5 }],
       'In one kilometre, 2 structures: level crossing; underpass, height 5 metres.',
     ],
+    [[{}, { distanceAlongM: 2_040 }], 'In one kilometre, 2 underpasses in a row, clearance not verified.'],
+    [
+      [
+        { type: 'other', subtype: 'heightLimit', exitDistanceAlongM: 2_600 },
+        { type: 'other', subtype: 'heightLimit', distanceAlongM: 2_700, exitDistanceAlongM: 3_300 },
+      ],
+      'In one kilometre, clearance not verified, for 1300 metres.',
+    ],
+    [
+      [{ type: 'tunnel', maxWeightT: 19 }],
+      'Danger. In one kilometre, tunnel, weight limit 19 tonnes, clearance not verified. Your convoy: 60 tonnes.',
+    ],
     [
       [{ isOnMotorway: true }, { isOnMotorway: true, distanceAlongM: 4_000 }],
       'In one kilometre, 2 bridges not verified over 2 kilometres.',
@@ -65,8 +77,9 @@ describe('wording', () => {
   test.each([
     [
       { type: 'roundabout', exitNumber: 2, roadNumber: 'D 67' },
-      'Dans 700 mètres, au rond-point, prenez la deuxième sortie, D 67.',
+      'Dans 700 mètres, au rond-point, prenez la deuxième sortie vers la D 67.',
     ],
+    [{ type: 'merge', roadNumber: 'A 46' }, 'Dans 700 mètres, insérez-vous sur l’A 46.'],
     [
       { type: 'offRamp', direction: 'slightRight', destination: 'Redon, Vannes' },
       'Dans 2 kilomètres, prenez la sortie à droite, direction Redon.',

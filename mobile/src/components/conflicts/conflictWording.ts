@@ -1,5 +1,6 @@
 import { countConflicts } from '@gabarit/core/conflicts/conflictCounts';
 import { SIGNING_HEIGHT_M } from '@gabarit/core/conflicts/severity';
+import { hasUnverifiedHeight, isConflict } from '@gabarit/core/guidance/alertTargets';
 import type { AssessedStructure, RouteCheck, RouteWarning } from '@gabarit/core/schemas/routeCheck';
 import type { TFunction } from 'i18next';
 import type { Tone } from '../../constants/theme';
@@ -34,7 +35,8 @@ export function getWarningText({ code, condition }: RouteWarning, t: TFunction):
 }
 
 /** What qualifies a structure's worst limit: its community origin, its lanes, an exemption. Empty when nothing does. */
-export function getConflictNote({ severity, margins, exemption }: AssessedStructure, t: TFunction): string {
+export function getConflictNote(structure: AssessedStructure, t: TFunction): string {
+  const { severity, margins, exemption } = structure;
   if (severity === 'unknown') return t('conflicts.unknownClearance');
   const { measurementMethod, failingLanes, isUpperBound } = margins.at(0) ?? {};
   return joinDetails([
@@ -42,5 +44,6 @@ export function getConflictNote({ severity, margins, exemption }: AssessedStruct
     failingLanes && t('conflicts.failingLanes', { count: failingLanes.length, lanes: failingLanes.join(', ') }),
     isUpperBound && t('conflicts.upperBound'),
     exemption && t(`conflicts.exemptions.${exemption}`),
+    isConflict(structure) && hasUnverifiedHeight(structure) && t('conflicts.unknownClearance'),
   ]);
 }

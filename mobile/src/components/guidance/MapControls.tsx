@@ -65,7 +65,7 @@ export function MapControls({
           size="large"
           variant={isFollowing ? 'floating' : 'solid'}
           icon={isFollowing ? 'map-outline' : 'navigate'}
-          label={t(isFollowing ? 'guidance.overview' : 'guidance.recenter')}
+          label={t(isFollowing ? 'editor.showRoute' : 'guidance.recenter')}
           onPress={onToggleCamera}
         />
         {onShowPrescriptions && (

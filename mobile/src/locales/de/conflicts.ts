@@ -8,7 +8,7 @@ export const conflicts: typeof englishMessages = {
   measurements: {
     sign: 'Community: vom Schild abgelesen',
     laser: 'Community: mit Laser gemessen',
-    rangefinder: 'Community: mit Entfernungsmesser gemessen',
+    rangefinder: 'Community: mit Distanzmesser gemessen',
   },
   exemptions: {
     destination: 'Anlieger frei',
@@ -42,7 +42,6 @@ export const conflicts: typeof englishMessages = {
   needsConvoy: 'Nicht geprüft. Geben Sie den Transport ein, um ihn mit jedem Bauwerk zu vergleichen.',
   enterConvoy: 'Transport eingeben',
   previousGeometry: 'Diese Liste gilt für die vorherige Route',
-  dataSources: 'Datenquellen',
   checkedAt: 'Geprüft am {{date}}',
   avoidLocation: 'Gemiedene Stelle {{number}}',
   removeAvoidLocation: 'Stelle {{number}} nicht mehr meiden',
@@ -62,8 +61,6 @@ export const conflicts: typeof englishMessages = {
     tooManyLocations: 'Eine Route meidet höchstens {{maxCount}} Stellen. Entfernen Sie zuerst eine.',
   },
   groups: {
-    unknown_one: '{{count}} unbekannte Durchfahrtshöhe',
-    unknown_other: '{{count}} unbekannte Durchfahrtshöhen',
     levelCrossings_one: '{{count}} Bahnübergang',
     levelCrossings_other: '{{count}} Bahnübergänge',
     others_one: '{{count}} weiteres Bauwerk',

@@ -31,7 +31,7 @@ export const convoy: typeof englishMessages = {
     nameMissing: 'Geben Sie dem Transport einen Namen',
     dimensions: 'Abmessungen',
     emptyTitle: 'Kein gespeicherter Transport',
-    emptyMessage: 'Speichern Sie häufige Transporte und übernehmen Sie sie mit einem Tipp in eine Route.',
+    emptyMessage: 'Speichern Sie häufige Transporte und übernehmen Sie sie mit einem Fingertipp in eine Route.',
     storedLocally: 'Gespeicherte Transporte bleiben bis zur Abmeldung auf diesem Telefon.',
     deleteLabel: 'Diesen Transport löschen',
     delete: {

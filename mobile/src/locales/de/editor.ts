@@ -17,7 +17,7 @@ export const editor: typeof englishMessages = {
   schedule: 'Planen',
   share: 'Teilen',
   navigate: 'Starten',
-  recompute: 'Für Transport berechnen',
+  recompute: 'Für Transport neu berechnen',
   routeSaved: 'Route gespeichert',
   outOfDate: 'Veraltet',
   offline: 'Ihre Änderungen bleiben erhalten. Die Route wird neu berechnet, sobald Sie online sind.',
@@ -77,10 +77,10 @@ export const editor: typeof englishMessages = {
   coordinates: {
     title: 'Koordinaten',
     examples: 'Zum Beispiel 47,7419; -0,934 oder 47°44′31″N 0°56′02″W oder ein Kartenlink, der sie enthält.',
-    label: 'Breite und Länge',
+    label: 'Breiten- und Längengrad',
     paste: 'Einfügen',
     recognized: 'Gelesen als {{coordinates}}',
-    invalid: 'Geben Sie erst die Breite, dann die Länge ein, wie in den Beispielen.',
+    invalid: 'Geben Sie erst den Breiten-, dann den Längengrad ein, wie in den Beispielen.',
     add: {
       start: 'Start hinzufügen',
       via: 'Zwischenziel hinzufügen',

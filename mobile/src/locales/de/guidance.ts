@@ -18,8 +18,6 @@ export const guidance: typeof englishMessages = {
     acknowledged: '{{doneCount}} von {{totalCount}} bestätigt',
     amberHint: 'In Schrittgeschwindigkeit passieren.',
     unknownHint: 'Keine Höhe bekannt. Frankreich beschildert nur unter 4,30 m.',
-    levelCrossings_one: '{{count}} Bahnübergang',
-    levelCrossings_other: '{{count}} Bahnübergänge',
     levelCrossingHint: 'Bodenfreiheit, Oberleitung und Räumzeit prüfen.',
     showMore: 'Mehr anzeigen',
     role: 'Ihre Rolle auf dieser Fahrt',
@@ -53,14 +51,13 @@ export const guidance: typeof englishMessages = {
   offRoute: {
     unchecked: 'Diese Straße wurde nicht geprüft',
     distance: 'Geplante Route: {{distance}}',
-    findWayBack: 'Rückweg suchen',
+    findWayBack: 'Zurück zur Route',
   },
   exit: 'Ausfahrt {{exitNumber}}',
   arrivalTime: 'Ankunft um {{time}}',
   speedUnit: 'km/h',
   mute: 'Ansagen ausschalten',
   unmute: 'Ansagen einschalten',
-  overview: 'Ganze Route anzeigen',
   recenter: 'Zentrieren',
   report: 'Gefahr melden',
   prescriptions: 'Auflagen',
@@ -119,7 +116,7 @@ export const guidance: typeof englishMessages = {
   settings: {
     title: 'Ansagen und Warnungen',
     voice: 'Sprachansagen',
-    voiceOff: 'Die Ansagen sind aus. Konflikte vibrieren nur und werden angezeigt.',
+    voiceOff: 'Die Ansagen sind aus. Ein Konflikt wird angezeigt und lässt das Telefon vibrieren.',
     test: 'Ton testen',
     testHint:
       'Nichts gehört? Erhöhen Sie die Lautstärke, prüfen Sie Bluetooth und installieren Sie die deutsche Offline-Stimme in den Telefoneinstellungen.',

@@ -15,10 +15,10 @@ export const voice: typeof englishMessages = {
   noNetwork: 'Offline kann kein Rückweg berechnet werden.',
   noDetour: 'Es konnte kein Rückweg berechnet werden.',
   pointer: {
-    ahead: 'Die geplante Route liegt in {{distance}} vor Ihnen.',
-    behind: 'Die geplante Route liegt in {{distance}} hinter Ihnen.',
-    left: 'Die geplante Route liegt in {{distance}} links von Ihnen.',
-    right: 'Die geplante Route liegt in {{distance}} rechts von Ihnen.',
+    ahead: 'Die geplante Route liegt in {{distance}} Entfernung vor Ihnen.',
+    behind: 'Die geplante Route liegt in {{distance}} Entfernung hinter Ihnen.',
+    left: 'Die geplante Route liegt in {{distance}} Entfernung links von Ihnen.',
+    right: 'Die geplante Route liegt in {{distance}} Entfernung rechts von Ihnen.',
     unknown: 'Die geplante Route liegt in {{distance}} Entfernung.',
   },
   ahead: 'In {{distance}}: {{subject}}.',
@@ -29,6 +29,7 @@ export const voice: typeof englishMessages = {
   bridgeOrTunnel: 'Brücke oder Tunnel',
   overLength: 'auf {{distance}}',
   group: '{{structureCount}} Bauwerke, {{descriptions}}',
+  underpasses: '{{structureCount}} Unterführungen hintereinander, {{limits}}',
   series: '{{structureCount}} Brücken mit ungeprüfter Höhe auf {{distance}}',
   lastJunction: 'letzte Abzweigung vor einem Konflikt, {{limits}}',
   report: 'Meldung, {{reportType}}',
@@ -63,6 +64,7 @@ export const voice: typeof englishMessages = {
     withOneDigit: '{{meters}} null {{centimeters}}',
     withTwoDigits: '{{meters}} {{centimeters}}',
     tonnes: '{{value}} Tonnen',
+    tonnesAndHalf: '{{tonnes}},5 Tonnen',
   },
   ordinals: {
     first: 'erste',
@@ -71,6 +73,12 @@ export const voice: typeof englishMessages = {
     fourth: 'vierte',
     fifth: 'fünfte',
     sixth: 'sechste',
+  },
+  roads: {
+    startingWithVowel: 'die {{roadNumber}}',
+    other: 'die {{roadNumber}}',
+    onto: '{{instruction}}, auf {{road}}',
+    toward: '{{instruction}}, auf {{road}}',
   },
   maneuvers: {
     turn: {

@@ -25,7 +25,7 @@ export const conflicts = {
   },
   prescriptions: {
     general: 'General prescription',
-    particular: 'Particular prescription',
+    particular: 'Specific prescription',
     validFrom: 'From {{date}}',
     validUntil: 'Until {{date}}',
     expand: 'Read all',
@@ -40,7 +40,6 @@ export const conflicts = {
   needsConvoy: 'Not checked. Enter the convoy to compare it with each structure.',
   enterConvoy: 'Enter the convoy',
   previousGeometry: 'This list describes the previous route',
-  dataSources: 'Data sources',
   checkedAt: 'Checked {{date}}',
   avoidLocation: 'Avoided location {{number}}',
   removeAvoidLocation: 'Stop avoiding location {{number}}',
@@ -60,8 +59,6 @@ export const conflicts = {
     tooManyLocations: 'A route avoids at most {{maxCount}} locations. Remove one first.',
   },
   groups: {
-    unknown_one: '{{count}} unknown clearance',
-    unknown_other: '{{count}} unknown clearances',
     levelCrossings_one: '{{count}} level crossing',
     levelCrossings_other: '{{count}} level crossings',
     others_one: '{{count}} other structure',

@@ -15,8 +15,6 @@ export const guidance = {
     acknowledged: '{{doneCount}} of {{totalCount}} acknowledged',
     amberHint: 'Pass at walking pace.',
     unknownHint: 'No height is on record. France signs a clearance only below 4.30 m.',
-    levelCrossings_one: '{{count}} level crossing',
-    levelCrossings_other: '{{count}} level crossings',
     levelCrossingHint: 'Check ground clearance, overhead lines and crossing time.',
     showMore: 'Show more',
     role: 'Your role on this trip',
@@ -57,8 +55,7 @@ export const guidance = {
   speedUnit: 'km/h',
   mute: 'Mute the voice',
   unmute: 'Turn the voice on',
-  overview: 'Show the whole route',
-  recenter: 'Recenter',
+  recenter: 'Recentre',
   report: 'Report a hazard',
   prescriptions: 'Prescriptions',
   alerts: {
@@ -116,7 +113,7 @@ export const guidance = {
   settings: {
     title: 'Voice and alerts',
     voice: 'Voice guidance',
-    voiceOff: 'The voice is off. Conflicts only vibrate and appear on screen.',
+    voiceOff: 'The voice is off. A conflict appears on screen and makes the phone vibrate.',
     test: 'Test the sound',
     testHint:
       'Heard nothing? Raise the media volume, check Bluetooth, and install this language’s offline voice in the phone’s settings.',

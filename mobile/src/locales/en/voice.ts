@@ -27,6 +27,7 @@ export const voice = {
   bridgeOrTunnel: 'bridge or tunnel',
   overLength: 'for {{distance}}',
   group: '{{structureCount}} structures: {{descriptions}}',
+  underpasses: '{{structureCount}} underpasses in a row, {{limits}}',
   series: '{{structureCount}} bridges not verified over {{distance}}',
   lastJunction: 'last junction before a conflict: {{limits}}',
   report: 'reported: {{reportType}}',
@@ -61,6 +62,7 @@ export const voice = {
     withOneDigit: '{{meters}} oh {{centimeters}}',
     withTwoDigits: '{{meters}} {{centimeters}}',
     tonnes: '{{value}} tonnes',
+    tonnesAndHalf: '{{tonnes}}.5 tonnes',
   },
   ordinals: {
     first: 'first',
@@ -69,6 +71,12 @@ export const voice = {
     fourth: 'fourth',
     fifth: 'fifth',
     sixth: 'sixth',
+  },
+  roads: {
+    startingWithVowel: 'the {{roadNumber}}',
+    other: 'the {{roadNumber}}',
+    onto: '{{instruction}} onto {{road}}',
+    toward: '{{instruction}} for {{road}}',
   },
   maneuvers: {
     turn: {

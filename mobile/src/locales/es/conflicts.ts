@@ -42,7 +42,6 @@ export const conflicts: typeof englishMessages = {
   needsConvoy: 'Sin comprobar. Indique el convoy para compararlo con cada estructura.',
   enterConvoy: 'Indicar el convoy',
   previousGeometry: 'Esta lista describe el trazado anterior',
-  dataSources: 'Fuentes de datos',
   checkedAt: 'Comprobado el {{date}}',
   avoidLocation: 'Lugar evitado {{number}}',
   removeAvoidLocation: 'Dejar de evitar el lugar {{number}}',
@@ -62,8 +61,6 @@ export const conflicts: typeof englishMessages = {
     tooManyLocations: 'Una ruta evita como máximo {{maxCount}} lugares. Quite uno primero.',
   },
   groups: {
-    unknown_one: '{{count}} gálibo desconocido',
-    unknown_other: '{{count}} gálibos desconocidos',
     levelCrossings_one: '{{count}} paso a nivel',
     levelCrossings_other: '{{count}} pasos a nivel',
     others_one: '{{count}} estructura más',

@@ -19,7 +19,7 @@ export const editor: typeof englishMessages = {
   navigate: 'Navegar',
   recompute: 'Recalcular para este convoy',
   routeSaved: 'Ruta guardada',
-  outOfDate: 'Desactualizada',
+  outOfDate: 'Por recalcular',
   offline: 'Sus cambios se conservan. La ruta se recalculará al volver la conexión.',
   tabs: {
     points: 'Puntos',

@@ -23,12 +23,13 @@ export const voice: typeof englishMessages = {
   },
   ahead: 'A {{distance}}, {{subject}}.',
   danger: 'Peligro.',
-  tightMargin: 'Margen escaso.',
+  tightMargin: 'Margen justo.',
   newMeasurement: 'Nueva medición.',
   yourConvoy: 'Su convoy: {{values}}.',
   bridgeOrTunnel: 'puente o túnel',
   overLength: 'durante {{distance}}',
   group: '{{structureCount}} estructuras: {{descriptions}}',
+  underpasses: '{{structureCount}} puentes seguidos, {{limits}}',
   series: '{{structureCount}} puentes de altura no verificada en {{distance}}',
   lastJunction: 'último cruce antes de un conflicto: {{limits}}',
   report: 'aviso: {{reportType}}',
@@ -36,7 +37,7 @@ export const voice: typeof englishMessages = {
   prescriptions: 'En este tramo se aplican prescripciones.',
   warnings: {
     TOLL_PLAZA: 'peaje: tome el carril ancho',
-    BARRIER: 'verja o barrera',
+    BARRIER: 'puerta o barrera',
     ACCESS_BAN: 'carretera prohibida a vehículos pesados',
   },
   limits: {
@@ -63,6 +64,7 @@ export const voice: typeof englishMessages = {
     withOneDigit: '{{meters}} cero {{centimeters}}',
     withTwoDigits: '{{meters}} {{centimeters}}',
     tonnes: '{{value}} toneladas',
+    tonnesAndHalf: '{{tonnes}} toneladas y media',
   },
   ordinals: {
     first: 'primera',
@@ -71,6 +73,12 @@ export const voice: typeof englishMessages = {
     fourth: 'cuarta',
     fifth: 'quinta',
     sixth: 'sexta',
+  },
+  roads: {
+    startingWithVowel: 'la {{roadNumber}}',
+    other: 'la {{roadNumber}}',
+    onto: '{{instruction}} hacia {{road}}',
+    toward: '{{instruction}} hacia {{road}}',
   },
   maneuvers: {
     turn: {

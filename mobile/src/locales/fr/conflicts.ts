@@ -42,7 +42,6 @@ export const conflicts: typeof englishMessages = {
   needsConvoy: 'Non vérifié. Saisissez le convoi pour le comparer à chaque ouvrage.',
   enterConvoy: 'Saisir le convoi',
   previousGeometry: 'Cette liste décrit le tracé précédent',
-  dataSources: 'Sources des données',
   checkedAt: 'Vérifié le {{date}}',
   avoidLocation: 'Lieu évité {{number}}',
   removeAvoidLocation: 'Ne plus éviter le lieu {{number}}',
@@ -53,7 +52,7 @@ export const conflicts: typeof englishMessages = {
   avoidConflicts: {
     title: 'Éviter les conflits',
     on: 'Désactivez pour suivre l’itinéraire d’une autorisation malgré les limitations',
-    off: 'Le tracé ignore les limitations. Les conflits restent signalés.',
+    off: 'Le tracé ignore les limitations. Les conflits restent affichés.',
   },
   detour: {
     find: 'Contourner',
@@ -62,8 +61,6 @@ export const conflicts: typeof englishMessages = {
     tooManyLocations: 'Un itinéraire évite au plus {{maxCount}} lieux. Retirez-en un d’abord.',
   },
   groups: {
-    unknown_one: '{{count}} hauteur libre inconnue',
-    unknown_other: '{{count}} hauteurs libres inconnues',
     levelCrossings_one: '{{count}} passage à niveau',
     levelCrossings_other: '{{count}} passages à niveau',
     others_one: '{{count}} autre ouvrage',

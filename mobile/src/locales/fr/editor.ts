@@ -76,7 +76,7 @@ export const editor: typeof englishMessages = {
   },
   coordinates: {
     title: 'Coordonnées',
-    examples: 'Par exemple 47,7419 ; -0,934 ou 47°44′31″N 0°56′02″O, ou un lien de carte qui les contient.',
+    examples: 'Par exemple 47,7419\u00A0; -0,934 ou 47°44′31″N 0°56′02″O, ou un lien de carte qui les contient.',
     label: 'Latitude et longitude',
     paste: 'Coller',
     recognized: 'Lu comme {{coordinates}}',

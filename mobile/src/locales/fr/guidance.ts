@@ -18,8 +18,6 @@ export const guidance: typeof englishMessages = {
     acknowledged: '{{doneCount}} sur {{totalCount}} pris en compte',
     amberHint: 'À franchir au pas.',
     unknownHint: 'Aucune hauteur connue. Le panneau n’est obligatoire que sous 4,30 m.',
-    levelCrossings_one: '{{count}} passage à niveau',
-    levelCrossings_other: '{{count}} passages à niveau',
     levelCrossingHint: 'Vérifiez la garde au sol, les caténaires et la durée de traversée.',
     showMore: 'Afficher la suite',
     role: 'Votre rôle sur ce trajet',
@@ -27,10 +25,10 @@ export const guidance: typeof englishMessages = {
   roles: {
     convoy: 'Convoi',
     escort: 'Escorte',
-    survey: 'Repérage',
+    survey: 'Reconnaissance',
   },
   roleHints: {
-    convoy: 'Vous conduisez le chargement.',
+    convoy: 'Vous conduisez le convoi.',
     escort: 'Vous accompagnez le convoi et recevez ses alertes.',
     survey: 'Sans le convoi : aucun passage n’est enregistré.',
   },
@@ -40,7 +38,7 @@ export const guidance: typeof englishMessages = {
     none: 'La navigation a besoin de votre position pour annoncer chaque ouvrage. Activez la localisation et autorisez Gabarit.',
     foregroundOnly:
       'Le guidage s’arrête si l’écran est verrouillé ou Gabarit masqué. Autorisez la position « Toujours » pour qu’il continue.',
-    keepOpen: 'S’arrête écran verrouillé',
+    keepOpen: 'Gardez l’écran allumé',
   },
   status: {
     noLocation: 'Position indisponible',
@@ -53,14 +51,13 @@ export const guidance: typeof englishMessages = {
   offRoute: {
     unchecked: 'Cette route n’a pas été vérifiée',
     distance: 'Itinéraire prévu : {{distance}}',
-    findWayBack: 'Calculer le retour',
+    findWayBack: 'Rejoindre l’itinéraire',
   },
   exit: 'Sortie {{exitNumber}}',
   arrivalTime: 'Arrivée à {{time}}',
   speedUnit: 'km/h',
   mute: 'Couper la voix',
   unmute: 'Activer la voix',
-  overview: 'Voir tout l’itinéraire',
   recenter: 'Recentrer',
   report: 'Signaler un danger',
   prescriptions: 'Prescriptions',
@@ -119,7 +116,7 @@ export const guidance: typeof englishMessages = {
   settings: {
     title: 'Voix et alertes',
     voice: 'Guidage vocal',
-    voiceOff: 'La voix est coupée. Les conflits ne font que vibrer et s’afficher.',
+    voiceOff: 'La voix est coupée. Un conflit s’affiche et fait vibrer le téléphone.',
     test: 'Tester le son',
     testHint:
       'Rien entendu ? Montez le volume, vérifiez le Bluetooth et installez la voix française hors ligne dans les réglages du téléphone.',

@@ -6,9 +6,9 @@ export const conflicts: typeof englishMessages = {
   upperBound: 'Altezza libera esatta sconosciuta',
   unknownClearance: 'Altezza libera non verificata',
   measurements: {
-    sign: 'Comunità: letto su un cartello',
-    laser: 'Comunità: misurato con laser',
-    rangefinder: 'Comunità: misurato con telemetro',
+    sign: 'Community: letto su un cartello',
+    laser: 'Community: misurato con laser',
+    rangefinder: 'Community: misurato con telemetro',
   },
   exemptions: {
     destination: 'Eccetto traffico locale',
@@ -42,8 +42,7 @@ export const conflicts: typeof englishMessages = {
   needsConvoy: 'Non verificato. Inserisci il convoglio per confrontarlo con ogni opera.',
   enterConvoy: 'Inserisci il convoglio',
   previousGeometry: 'Questo elenco descrive il tracciato precedente',
-  dataSources: 'Fonti dei dati',
-  checkedAt: 'Verificato {{date}}',
+  checkedAt: 'Verificato il {{date}}',
   avoidLocation: 'Luogo evitato {{number}}',
   removeAvoidLocation: 'Non evitare più il luogo {{number}}',
   noRoute: {
@@ -62,8 +61,6 @@ export const conflicts: typeof englishMessages = {
     tooManyLocations: 'Un percorso evita al massimo {{maxCount}} luoghi. Rimuovine prima uno.',
   },
   groups: {
-    unknown_one: '{{count}} altezza libera sconosciuta',
-    unknown_other: '{{count}} altezze libere sconosciute',
     levelCrossings_one: '{{count}} passaggio a livello',
     levelCrossings_other: '{{count}} passaggi a livello',
     others_one: '{{count}} altra opera',
@@ -76,7 +73,7 @@ export const conflicts: typeof englishMessages = {
   groupHints: {
     unknown: 'Misura prima di partire',
     levelCrossings: 'Verifica l’altezza da terra',
-    others: 'Sempre sul percorso',
+    others: 'Anche sul percorso',
     avoided: 'Il motivo della deviazione',
     adjacent: 'Sopra, sotto o accanto al percorso',
   },

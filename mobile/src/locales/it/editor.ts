@@ -14,7 +14,7 @@ export const editor: typeof englishMessages = {
   swap: 'Inverti partenza e arrivo',
   showRoute: 'Mostra tutto il percorso',
   resizeSheet: 'Cambia l’altezza del pannello',
-  schedule: 'Pianifica',
+  schedule: 'Programma',
   share: 'Condividi',
   navigate: 'Naviga',
   recompute: 'Ricalcola per questo convoglio',

@@ -17,8 +17,6 @@ export const guidance: typeof englishMessages = {
     acknowledged: '{{doneCount}} su {{totalCount}} confermati',
     amberHint: 'Da superare a passo d’uomo.',
     unknownHint: 'Altezza non nota. In Francia è segnalata solo sotto i 4,30 m.',
-    levelCrossings_one: '{{count}} passaggio a livello',
-    levelCrossings_other: '{{count}} passaggi a livello',
     levelCrossingHint: 'Verifica altezza da terra, linea aerea e tempo di attraversamento.',
     showMore: 'Mostra altro',
     role: 'Il tuo ruolo in questo viaggio',
@@ -59,7 +57,6 @@ export const guidance: typeof englishMessages = {
   speedUnit: 'km/h',
   mute: 'Disattiva la voce',
   unmute: 'Attiva la voce',
-  overview: 'Mostra tutto il percorso',
   recenter: 'Ricentra',
   report: 'Segnala un pericolo',
   prescriptions: 'Prescrizioni',
@@ -118,7 +115,7 @@ export const guidance: typeof englishMessages = {
   settings: {
     title: 'Voce e avvisi',
     voice: 'Guida vocale',
-    voiceOff: 'La voce è disattivata. I conflitti vibrano e compaiono soltanto.',
+    voiceOff: 'La voce è disattivata. Un conflitto compare sullo schermo e fa vibrare il telefono.',
     test: 'Prova l’audio',
     testHint:
       'Non hai sentito nulla? Alza il volume, controlla il Bluetooth e installa la voce italiana offline nelle impostazioni del telefono.',

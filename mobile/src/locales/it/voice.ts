@@ -29,6 +29,7 @@ export const voice: typeof englishMessages = {
   bridgeOrTunnel: 'ponte o galleria',
   overLength: 'per {{distance}}',
   group: '{{structureCount}} opere: {{descriptions}}',
+  underpasses: '{{structureCount}} sottopassi consecutivi, {{limits}}',
   series: '{{structureCount}} ponti di altezza non verificata in {{distance}}',
   lastJunction: 'ultimo incrocio prima di un conflitto: {{limits}}',
   report: 'segnalazione: {{reportType}}',
@@ -63,6 +64,7 @@ export const voice: typeof englishMessages = {
     withOneDigit: '{{meters}} e zero {{centimeters}}',
     withTwoDigits: '{{meters}} e {{centimeters}}',
     tonnes: '{{value}} tonnellate',
+    tonnesAndHalf: '{{tonnes}} tonnellate e mezza',
   },
   ordinals: {
     first: 'prima',
@@ -71,6 +73,12 @@ export const voice: typeof englishMessages = {
     fourth: 'quarta',
     fifth: 'quinta',
     sixth: 'sesta',
+  },
+  roads: {
+    startingWithVowel: '{{roadNumber}}',
+    other: '{{roadNumber}}',
+    onto: '{{instruction}} su {{road}}',
+    toward: '{{instruction}} verso {{road}}',
   },
   maneuvers: {
     turn: {

@@ -4,7 +4,7 @@ export const conflicts: typeof englishMessages = {
   failingLanes_one: 'Rijstrook {{lanes}} is te laag',
   failingLanes_other: 'Rijstroken {{lanes}} zijn te laag',
   upperBound: 'Exacte doorrijhoogte onbekend',
-  unknownClearance: 'Doorrijhoogte niet geverifieerd',
+  unknownClearance: 'Doorrijhoogte niet gecontroleerd',
   measurements: {
     sign: 'Community: afgelezen van een bord',
     laser: 'Community: gemeten met laser',
@@ -42,7 +42,6 @@ export const conflicts: typeof englishMessages = {
   needsConvoy: 'Niet gecontroleerd. Voer het transport in om het met elk kunstwerk te vergelijken.',
   enterConvoy: 'Transport invoeren',
   previousGeometry: 'Deze lijst geldt voor de vorige route',
-  dataSources: 'Gegevensbronnen',
   checkedAt: 'Gecontroleerd op {{date}}',
   avoidLocation: 'Vermeden plek {{number}}',
   removeAvoidLocation: 'Plek {{number}} niet meer vermijden',
@@ -62,8 +61,6 @@ export const conflicts: typeof englishMessages = {
     tooManyLocations: 'Een route vermijdt hoogstens {{maxCount}} plekken. Verwijder er eerst een.',
   },
   groups: {
-    unknown_one: '{{count}} onbekende doorrijhoogte',
-    unknown_other: '{{count}} onbekende doorrijhoogtes',
     levelCrossings_one: '{{count}} overweg',
     levelCrossings_other: '{{count}} overwegen',
     others_one: '{{count}} ander kunstwerk',
@@ -87,7 +84,7 @@ export const conflicts: typeof englishMessages = {
     followed: '{{distance}} gevolgd',
     crossed: 'Gekruist',
     unnamedRoad: 'Weg zonder naam',
-    emptyTitle: 'Geen TE-traject',
+    emptyTitle: 'Geen TE-wegvak',
     emptyMessage: 'Deze route volgt of kruist geen netwerk voor exceptioneel transport.',
   },
 };

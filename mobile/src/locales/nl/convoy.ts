@@ -32,7 +32,7 @@ export const convoy: typeof englishMessages = {
     dimensions: 'Afmetingen',
     emptyTitle: 'Geen opgeslagen transport',
     emptyMessage: 'Sla vaste transporten op en zet ze met één tik op een route.',
-    storedLocally: 'Opgeslagen transporten blijven op deze telefoon tot u zich afmeldt.',
+    storedLocally: 'Opgeslagen transporten blijven op deze telefoon tot u uitlogt.',
     deleteLabel: 'Dit transport verwijderen',
     delete: {
       title: 'Dit transport verwijderen?',

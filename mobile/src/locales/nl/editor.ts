@@ -72,7 +72,7 @@ export const editor: typeof englishMessages = {
     moveUp: 'Omhoog',
     moveDown: 'Omlaag',
     deleted: 'Punt verwijderd',
-    currentPosition: 'Mijn locatie',
+    currentPosition: 'Mijn positie',
   },
   coordinates: {
     title: 'Coördinaten',

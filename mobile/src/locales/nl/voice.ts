@@ -29,11 +29,12 @@ export const voice: typeof englishMessages = {
   bridgeOrTunnel: 'viaduct of tunnel',
   overLength: 'over een lengte van {{distance}}',
   group: '{{structureCount}} kunstwerken, {{descriptions}}',
-  series: '{{structureCount}} viaducten met onbevestigde hoogte binnen {{distance}}',
+  underpasses: '{{structureCount}} viaducten na elkaar, {{limits}}',
+  series: '{{structureCount}} viaducten met niet-gecontroleerde hoogte binnen {{distance}}',
   lastJunction: 'laatste afslag vóór een conflict, {{limits}}',
   report: 'melding, {{reportType}}',
   newReport: 'nieuwe melding, {{reportType}}',
-  prescriptions: 'Op dit traject gelden voorschriften.',
+  prescriptions: 'Op dit wegvak gelden voorschriften.',
   warnings: {
     TOLL_PLAZA: 'tolplein, neem de brede doorgang',
     BARRIER: 'hek of slagboom',
@@ -46,7 +47,7 @@ export const voice: typeof englishMessages = {
     length: 'lengte maximaal {{value}}',
     weight: 'gewicht maximaal {{value}}',
     axleLoad: 'aslast maximaal {{value}}',
-    unknown: 'hoogte niet bevestigd',
+    unknown: 'hoogte niet gecontroleerd',
     community: 'volgens de community',
     lanes_one: 'op rijstrook {{lanes}} van links',
     lanes_other: 'op rijstroken {{lanes}} van links',
@@ -63,6 +64,7 @@ export const voice: typeof englishMessages = {
     withOneDigit: '{{meters}} nul {{centimeters}}',
     withTwoDigits: '{{meters}} {{centimeters}}',
     tonnes: '{{value}} ton',
+    tonnesAndHalf: '{{tonnes}},5 ton',
   },
   ordinals: {
     first: 'eerste',
@@ -71,6 +73,12 @@ export const voice: typeof englishMessages = {
     fourth: 'vierde',
     fifth: 'vijfde',
     sixth: 'zesde',
+  },
+  roads: {
+    startingWithVowel: 'de {{roadNumber}}',
+    other: 'de {{roadNumber}}',
+    onto: '{{instruction}} naar {{road}}',
+    toward: '{{instruction}} naar {{road}}',
   },
   maneuvers: {
     turn: {

@@ -66,7 +66,7 @@ export function GroupRow({ item: { group, count, isExpanded }, onPress }: RowPro
       <ListRow
         icon={GROUP_ICONS[group]}
         tone={isExpanded ? 'brand' : 'neutral'}
-        title={t(`conflicts.groups.${group}`, { count })}
+        title={t(group === 'unknown' ? 'common.severityCounts.unknown' : `conflicts.groups.${group}`, { count })}
         subtitle={t(`conflicts.groupHints.${group}`)}
         trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={20} color={colors.mutedText} />}
       />

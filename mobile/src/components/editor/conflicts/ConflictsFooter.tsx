@@ -30,7 +30,7 @@ export function ConflictsFooter({ check: { checkedAt } }: { check: RouteCheck })
       <ListRow
         icon="server-outline"
         tone="neutral"
-        title={t('conflicts.dataSources')}
+        title={t('settings.sources.title')}
         subtitle={checkedAt && t('conflicts.checkedAt', { date: formatter.formatDateTime(checkedAt) })}
         onPress={() => navigation.navigate('DataSources')}
       />

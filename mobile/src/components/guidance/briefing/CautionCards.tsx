@@ -27,7 +27,7 @@ export function CautionCards({ check: { structures, warnings } }: { check: Route
       <StructureListCard
         icon="train"
         tone="accent"
-        title={t('guidance.briefing.levelCrossings', { count: levelCrossings.length })}
+        title={t('conflicts.groups.levelCrossings', { count: levelCrossings.length })}
         subtitle={t('guidance.briefing.levelCrossingHint')}
         structures={levelCrossings}
       />

@@ -45,9 +45,21 @@ export function describeInstruction(
   }
 }
 
-/** A sign can list several numbers or towns. The first is enough to recognize it. */
+/** The first of a sign's numbers or towns, without the superscripts that speech engines skip, as in "Sᵗ Dié". */
 function getFirstItem(list: string | undefined): string | undefined {
-  return list?.split(/[;,]/)[0];
+  return list?.split(/[;,]/)[0].normalize('NFKC');
+}
+
+/** "turn right onto the D 67". A road's name follows a pause instead, since its gender is unknown. */
+function describeInstructionWithRoad(maneuver: Maneuver, t: TFunction): string {
+  const { type, roadName } = maneuver;
+  const instruction = describeInstruction(maneuver, t);
+  const roadNumber = getFirstItem(maneuver.roadNumber);
+  if (type === 'via' || type === 'arrive') return instruction;
+  if (!roadNumber) return joinParts([instruction, roadName], ', ');
+  const road = t(`voice.roads.${/^[AE]/.test(roadNumber) ? 'startingWithVowel' : 'other'}`, { roadNumber });
+  const leadsToRoad = type === 'roundabout' || type === 'onRamp' || type === 'offRamp';
+  return t(leadsToRoad ? 'voice.roads.toward' : 'voice.roads.onto', { instruction, road });
 }
 
 /** The signs "Toutes directions" and "Autres directions" are read as they are. */
@@ -63,10 +75,8 @@ export function describeManeuverPrompt(
   const { t } = wording;
   if (stage === 'continue') return t('voice.maneuvers.continue', { distance: describeDistance(distanceM, wording) });
   const destination = getFirstItem(maneuver.destination);
-  const hasRoad = maneuver.type !== 'via' && maneuver.type !== 'arrive';
   const parts = [
-    describeInstruction(maneuver, t),
-    hasRoad && (getFirstItem(maneuver.roadNumber) ?? maneuver.roadName),
+    describeInstructionWithRoad(maneuver, t),
     destination && describeDestination(destination, t),
     chainedManeuver && t('voice.maneuvers.then', { instruction: describeInstruction(chainedManeuver, t) }),
   ];

@@ -19,17 +19,23 @@ function getRoundingStepM(distanceM: number): number {
 }
 
 /** "300 metres", "one kilometre". In German it is in the dative, which every sentence that takes it requires. */
-export function describeDistance(distanceM: number, { t, formatter }: Wording): string {
+export function describeDistance(distanceM: number, { t }: Wording): string {
   const stepM = getRoundingStepM(distanceM);
   const roundedM = Math.max(stepM, Math.round(distanceM / stepM) * stepM);
-  if (roundedM < 1_000) return t('voice.distances.meters', { value: roundedM });
   if (roundedM === 1_000) return t('voice.distances.oneKilometer');
-  return t('voice.distances.kilometers', { value: formatter.formatNumber(roundedM / 1_000, 0, 1) });
+  if (roundedM < 2_000) return t('voice.distances.meters', { value: roundedM });
+  return t('voice.distances.kilometers', { value: roundedM / 1_000 });
+}
+
+function describeMass(massT: number, { t, formatter }: Wording): string {
+  if (massT % 1 === 0.5) return t('voice.quantities.tonnesAndHalf', { tonnes: Math.floor(massT) });
+  return t('voice.quantities.tonnes', { value: formatter.formatNumber(massT, 0, 2) });
 }
 
 /** "4 metres 30", as drivers say it, and "7.5 tonnes". Units are spelled out, since engines misread symbols. */
-export function describeQuantity(dimension: Dimension, value: number, { t, formatter }: Wording): string {
-  if (isMassDimension(dimension)) return t('voice.quantities.tonnes', { value: formatter.formatNumber(value, 0, 2) });
+export function describeQuantity(dimension: Dimension, value: number, wording: Wording): string {
+  if (isMassDimension(dimension)) return describeMass(value, wording);
+  const { t } = wording;
   const totalCm = Math.round(value * 100);
   if (totalCm < 100) return t('voice.quantities.centimeters', { centimeters: totalCm });
   const meters = t('voice.quantities.meters', { count: Math.floor(totalCm / 100) });

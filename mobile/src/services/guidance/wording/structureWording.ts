@@ -1,5 +1,11 @@
 import { compareSeverities } from '@gabarit/core/conflicts/severity';
-import { isConflict, listDecisiveMargins, type AlertTarget } from '@gabarit/core/guidance/alertTargets';
+import {
+  hasUnverifiedHeight,
+  isConflict,
+  listDecisiveMargins,
+  resumesLimit,
+  type AlertTarget,
+} from '@gabarit/core/guidance/alertTargets';
 import type { StructureAlert } from '@gabarit/core/guidance/guidanceEvent';
 import type { Margin, RouteStructure } from '@gabarit/core/schemas/routeCheck';
 import {
@@ -30,10 +36,8 @@ function describeLimit(
 }
 
 export function describeLimits(structure: RouteStructure, wording: Wording): string {
-  if (structure.severity === 'unknown') return wording.t('voice.limits.unknown');
-  return listDecisiveMargins(structure)
-    .map((margin) => describeLimit(margin, wording))
-    .join(', ');
+  const limitTexts = listDecisiveMargins(structure).map((margin) => describeLimit(margin, wording));
+  return joinParts([...limitTexts, hasUnverifiedHeight(structure) && wording.t('voice.limits.unknown')], ', ');
 }
 
 function describeTarget(target: AlertTarget, progressM: number, wording: Wording): string {
@@ -50,17 +54,34 @@ function describeTarget(target: AlertTarget, progressM: number, wording: Wording
   return joinParts(parts, ', ');
 }
 
-function describeSubject({ stage, targets }: StructureAlert, progressM: number, wording: Wording): string {
-  const { t } = wording;
-  if (stage === 'repeat') return describeLimits(targets[0].structure, wording);
-  if (targets.length === 1) return describeTarget(targets[0], progressM, wording);
-  const structureCount = targets.length;
-  if (stage === 'series') {
-    const lengthM = targets[structureCount - 1].exitDistanceAlongM - targets[0].distanceAlongM;
-    return t('voice.series', { structureCount, distance: describeDistance(lengthM, wording) });
+/** Joins the stretches of an interrupted limit into one target. */
+function mergeResumedLimits(targets: AlertTarget[]): AlertTarget[] {
+  const mergedTargets: AlertTarget[] = [];
+  for (const target of targets) {
+    const previous = mergedTargets.at(-1);
+    if (previous && resumesLimit(previous, target)) previous.exitDistanceAlongM = target.exitDistanceAlongM;
+    else mergedTargets.push({ ...target });
   }
+  return mergedTargets;
+}
+
+function describeGroup(targets: AlertTarget[], progressM: number, wording: Wording): string {
+  const { t } = wording;
+  const structureCount = targets.length;
   const descriptions = targets.map((target) => describeTarget(target, progressM, wording));
+  if (structureCount === 1) return descriptions[0];
+  const { structure } = targets[0];
+  if (structure.type === 'underpass' && new Set(descriptions).size === 1) {
+    return t('voice.underpasses', { structureCount, limits: describeLimits(structure, wording) });
+  }
   return t('voice.group', { structureCount, descriptions: joinParts(descriptions, '; ') });
+}
+
+function describeSubject({ stage, targets }: StructureAlert, progressM: number, wording: Wording): string {
+  if (stage === 'repeat') return describeLimits(targets[0].structure, wording);
+  if (stage !== 'series' || targets.length === 1) return describeGroup(mergeResumedLimits(targets), progressM, wording);
+  const lengthM = targets[targets.length - 1].exitDistanceAlongM - targets[0].distanceAlongM;
+  return wording.t('voice.series', { structureCount: targets.length, distance: describeDistance(lengthM, wording) });
 }
 
 function describeConvoy(conflicts: RouteStructure[], wording: Wording): string {
