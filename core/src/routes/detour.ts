@@ -4,9 +4,11 @@ import { getPositionAlong, measureLine } from '../geometry/measuredLine';
 import { toLatLng, toPosition } from '../geometry/position';
 import type { LatLng, LineString } from '../schemas/geometry';
 import type { RouteContent } from '../schemas/route';
-import type { RouteReport, RouteStructure } from '../schemas/routeCheck';
+import type { RouteCheck, RouteReport, RouteStructure } from '../schemas/routeCheck';
 
 export type RouteHazard = RouteStructure | RouteReport;
+
+export type DetourResult = 'found' | 'foundWithConflict' | 'notFound';
 
 const DUPLICATE_DISTANCE_M = 10;
 
@@ -30,4 +32,12 @@ export function listDetourLocations(route: RouteContent, geometry: LineString, h
     (location) => getDistanceM(toPosition(location), position) < DUPLICATE_DISTANCE_M,
   );
   return isListed ? avoidLocations : [...avoidLocations, toLatLng(position)];
+}
+
+/** `foundWithConflict`: the only way round `hazard` passes a red conflict that the route did not have. */
+export function assessDetour(hazard: RouteHazard, previousCheck: RouteCheck, check: RouteCheck): DetourResult {
+  if ([...check.structures, ...check.reports].some(({ id }) => id === hazard.id)) return 'notFound';
+  const previousIds = new Set(previousCheck.structures.map(({ id }) => id));
+  const hasNewConflict = check.structures.some(({ id, severity }) => severity === 'red' && !previousIds.has(id));
+  return hasNewConflict ? 'foundWithConflict' : 'found';
 }

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { getDistanceM } from '../../src/geometry/distance';
 import { toLatLng, toPosition } from '../../src/geometry/position';
-import { listDetourLocations } from '../../src/routes/detour';
+import { assessDetour, listDetourLocations } from '../../src/routes/detour';
 import {
   buildMeasurement,
   buildPosition,
@@ -52,4 +52,15 @@ test('a location that is already avoided is not added again', () => {
   const avoidLocations = [toLatLng(buildPosition(2_003))];
 
   expect(listAvoidedDistancesM(buildRouteStructure(), { avoidLocations })).toEqual([2_003]);
+});
+
+test.each([
+  [4.3, 'foundWithConflict'],
+  [5, 'found'],
+])('a way round that passes under %s m is %s', (maxHeightM, expectedResult) => {
+  const hazard = buildRouteStructure();
+  const previousCheck = buildRoutePlan({ structures: [hazard] });
+  const check = buildRoutePlan({ structures: [buildRouteStructure({ maxHeightM })] });
+
+  expect(assessDetour(hazard, previousCheck, check)).toBe(expectedResult);
 });

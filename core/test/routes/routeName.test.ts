@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { appendNameSuffix } from '../../src/routes/routeName';
+import { appendNameSuffix, buildEndpointsName } from '../../src/routes/routeName';
 
 test('an imported name gets the suffix', () => {
   expect(appendNameSuffix('Crane', 'imported', 'en')).toBe('Crane (imported)');
@@ -19,4 +19,16 @@ test("the user's own parentheses are kept", () => {
 
 test('shortening does not split a surrogate pair', () => {
   expect(appendNameSuffix(`${'x'.repeat(48)}🚚`, 'imported', 'en')).toBe(`${'x'.repeat(48)} (imported)`);
+});
+
+test.each([
+  ['D 164', 'D 65', 'D 164 → D 65'],
+  ['D 389', 'D 389', 'D 389'],
+  ['D 164', null, null],
+  ['a'.repeat(40), 'b'.repeat(40), `${'a'.repeat(28)} → ${'b'.repeat(29)}`],
+])('a route from %s to %s is named %s', (startRoad, endRoad, expectedName) => {
+  const points = ['start', 'end'].map((kind) => ({ kind, label: null }));
+  const snappedPoints = [startRoad, endRoad].map((roadName) => ({ roadName }));
+
+  expect(buildEndpointsName({ points, snappedPoints })).toBe(expectedName);
 });

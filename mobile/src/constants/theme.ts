@@ -117,7 +117,13 @@ export const DARK_THEME: Theme = {
   shadows: { card: '0 2px 10px rgba(0, 0, 0, 0.25)', floating: '0 3px 12px rgba(0, 0, 0, 0.45)' },
 };
 
-export const ROAD_SIGN_COLORS = { ring: '#DC2626', face: '#FFFFFF', text: '#111827' } as const;
+/** `alertBackground` is a red against which the ring still shows. */
+export const ROAD_SIGN_COLORS = {
+  ring: '#DC2626',
+  face: '#FFFFFF',
+  text: '#111827',
+  alertBackground: '#991B1B',
+} as const;
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const RADII = { input: 16, card: 22, sheet: 28, header: 30, pill: 999 } as const;

@@ -94,6 +94,17 @@ describe('points', () => {
     expect(listPointRows()).toEqual(['47.65000, -2.08000, Start']);
   });
 
+  test('the coordinates dialog reopens with the text that was typed before closing it', async () => {
+    await openEditor();
+    await pressButton('Coordinates');
+    await typeText('Latitude and longitude', '47,65;');
+    await pressButton('Close');
+
+    await pressButton('Coordinates');
+
+    expect(screen.getByLabelText('Latitude and longitude')).toHaveDisplayValue('47,65;');
+  });
+
   test('a 26th via is refused with the reason', async () => {
     await openEditor();
 
@@ -113,6 +124,27 @@ describe('points', () => {
     await pressButton('Redo');
 
     expect(listPointRows()).toEqual(['Road 3000, Start', 'Road 0, End']);
+  });
+});
+
+describe('route name', () => {
+  test('an unnamed route follows the roads of its start and its end', async () => {
+    await openEditor([0, 3_000]);
+
+    await fireCoordinateEvent(getMarker('End'), 'dragEnd', buildPosition(4_000));
+
+    expect(screen.getByText('Road 0 → Road 4000')).toBeOnTheScreen();
+  });
+
+  test('a typed name outlasts later edits', async () => {
+    await openEditor([0, 3_000]);
+    await pressButton('Route options');
+    await typeText('Route name', 'Lyon → Redon');
+    await pressButton('Done');
+
+    await pressButton('Swap start and end');
+
+    expect(screen.getByText('Lyon → Redon')).toBeOnTheScreen();
   });
 });
 

@@ -82,11 +82,11 @@ test('launched in the background and offline, the task calls expo-speech at both
 
   expect(speak.mock.calls).toMatchObject([
     [
-      'Danger. Dans un kilomètre, passage sous pont, hauteur 4 mètres 30. Votre convoi : 4 mètres 50.',
+      'Danger. Dans un kilomètre, passage sous pont, hauteur limitée à 4 mètres 30. Votre convoi\u00A0: 4 mètres 50.',
       { language: 'fr' },
     ],
     [
-      'Danger. Dans 300 mètres, passage sous pont, hauteur 4 mètres 30. Votre convoi : 4 mètres 50.',
+      'Danger. Dans 300 mètres, passage sous pont, hauteur limitée à 4 mètres 30. Votre convoi\u00A0: 4 mètres 50.',
       { language: 'fr' },
     ],
   ]);

@@ -8,11 +8,11 @@ import { ConvoyCategoryCard } from '../convoy/ConvoyCategoryCard';
 import { ConvoyFields } from '../convoy/ConvoyFields';
 import { formatConvoyInput } from '../convoy/convoyInput';
 import { ConvoyProfileChips } from '../convoy/ConvoyProfileChips';
-import { SaveConvoyButton } from '../convoy/SaveConvoyButton';
 import { Card } from '../ui/Card';
 import { Column } from '../ui/Stack';
 import { useRouteEditor, useRouteState } from './editorContext';
 import { RecomputeButton } from './RecomputeButton';
+import { SaveConvoyButton } from './SaveConvoyButton';
 import { tabStyles } from './sheetLayout';
 
 interface ConvoyTabProps {

@@ -40,8 +40,7 @@ function BarButton({ icon, label, isActive, ...touchableProps }: BarButtonProps)
   );
 }
 
-/** `showsBlocker` is false while the sheet is too low for the reason that Navigate is disabled to lie over it. */
-export function EditorActionBar({ showsBlocker }: { showsBlocker: boolean }): ReactElement {
+export function EditorActionBar(): ReactElement {
   const { t } = useTranslation();
   const { neutral } = useTheme().tones;
   const navigation = useAppNavigation();
@@ -63,7 +62,7 @@ export function EditorActionBar({ showsBlocker }: { showsBlocker: boolean }): Re
 
   return (
     <View style={isKeyboardVisible && styles.hidden}>
-      {reason && showsBlocker && (
+      {reason && (
         <AppText
           variant="caption"
           color={neutral.text}

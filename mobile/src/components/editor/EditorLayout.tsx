@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'rea
 import { TOUCH_SIZES } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { BannerHeightContext } from '../ui/BannerLayout';
+import { useToastTop } from '../ui/Toast';
 import { AdvisoryBanner } from './AdvisoryBanner';
 import { EditorActionBar } from './EditorActionBar';
 import { EditorHeader } from './EditorHeader';
@@ -14,7 +15,7 @@ import { useRouteEditor } from './editorContext';
 import { PointDialog } from './points/PointDialog';
 import { getSheetHeights, SHEET_INDEXES } from './sheetLayout';
 
-/** The map lies beneath the header, the disclaimer and the sheet. The sheet never rises over the disclaimer. */
+/** The map lies beneath the header, the disclaimer and the sheet. Neither the sheet nor a toast covers the disclaimer. */
 export function EditorLayout(): ReactElement {
   const { colors } = useTheme();
   const { openRoute } = useRouteEditor();
@@ -29,6 +30,8 @@ export function EditorLayout(): ReactElement {
     bottom: sheetHeights[Math.min(sheetIndex, SHEET_INDEXES.tall)],
     left: 0,
   };
+
+  useToastTop(sheetArea.y);
 
   const focusMap = useCallback((positions: Position[]) => {
     setSheetIndex((index) => Math.min(index, SHEET_INDEXES.half));
@@ -61,7 +64,7 @@ export function EditorLayout(): ReactElement {
           />
         </View>
       </View>
-      <EditorActionBar showsBlocker={sheetIndex > SHEET_INDEXES.collapsed} />
+      <EditorActionBar />
       {selectedPointId && <PointDialog pointId={selectedPointId} onClose={() => setSelectedPointId(null)} />}
     </KeyboardAvoidingView>
   );

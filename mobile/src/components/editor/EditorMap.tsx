@@ -10,7 +10,7 @@ import { useAccount } from '../../hooks/useServices';
 import { useTheme } from '../../hooks/useTheme';
 import type { MapHandle, MapPadding, MapViewport } from '../../platform/mapView';
 import { useRouteState } from './editorContext';
-import { buildRouteLines } from './routeMapLayers';
+import { buildRouteLines, fadeLines } from './routeMapLayers';
 import { useAddPoint } from './useAddPoint';
 import { useEditorMarkers } from './useEditorMarkers';
 
@@ -43,7 +43,10 @@ export function EditorMap({ padding, focusedPositions, onSelectPoint }: EditorMa
   const teLines = useTeLines(viewport, networks);
   const markers = useEditorMarkers(viewport, onSelectPoint);
   const lines = useMemo(
-    () => (geometry ? [...teLines, ...buildRouteLines(geometry.coordinates, theme, isGeometryStale)] : teLines),
+    () =>
+      geometry
+        ? [...fadeLines(teLines, theme), ...buildRouteLines(geometry.coordinates, theme, isGeometryStale)]
+        : teLines,
     [teLines, geometry, theme, isGeometryStale],
   );
 

@@ -13,11 +13,12 @@ export function RouteMenuDialog({ onClose }: { onClose(): void }): ReactElement 
   const navigation = useAppNavigation();
   const { openRoute } = useRouteEditor();
   const route = useRouteState((state) => state.route);
-  const [name, setName] = useState(route.name);
+  // Null until the user types, so that closing does not revert a name that changed meanwhile.
+  const [typedName, setTypedName] = useState<string | null>(null);
 
   /** Every way out of the dialog keeps the typed name. */
   function closeDialog(): void {
-    if (name.trim() !== route.name) openRoute.updateRoute({ name: name.trim() });
+    if (typedName !== null) openRoute.updateRoute({ name: typedName.trim() });
     onClose();
   }
 
@@ -36,12 +37,12 @@ export function RouteMenuDialog({ onClose }: { onClose(): void }): ReactElement 
       <TextField
         label={t('editor.menu.name')}
         icon="create-outline"
-        value={name}
+        value={typedName ?? route.name}
         placeholder={route.name}
         maxLength={MAX_ROUTE_NAME_LENGTH}
         selectTextOnFocus
         returnKeyType="done"
-        onChangeText={setName}
+        onChangeText={setTypedName}
         onSubmitEditing={closeDialog}
       />
       <Button

@@ -25,3 +25,9 @@ export function useRouteState<Value>(selectValue: (state: OpenRouteState) => Val
 export function usePlanningState<Value>(selectValue: (state: PlanningState) => Value): Value {
   return useStore(useRouteEditor().planner.store, selectValue);
 }
+
+/** Like `useState`, for a dialog's text that must survive closing the dialog. */
+export function useDialogText(name: 'coordinates' | 'convoyName'): [string, (text: string) => void] {
+  const { dialogTexts } = useRouteEditor();
+  return [useStore(dialogTexts, (texts) => texts[name]), (text) => dialogTexts.setState({ [name]: text })];
+}

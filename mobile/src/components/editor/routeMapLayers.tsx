@@ -6,6 +6,7 @@ import type { BoundingBox, Point, Position } from '@gabarit/core/schemas/geometr
 import type { RoutePoint } from '@gabarit/core/schemas/route';
 import type { AssessedStructure } from '@gabarit/core/schemas/routeCheck';
 import type { TFunction } from 'i18next';
+import { interpolateColor } from 'react-native-reanimated';
 import type { Theme } from '../../constants/theme';
 import type { MapLine, MapMarker } from '../../platform/mapView';
 import { getPointKindLabel, PointPin } from './PointPin';
@@ -15,6 +16,17 @@ const ROUTE_Z_INDEX = 20;
 
 /** A cell is about the size of a pin on a phone's screen. */
 const PIN_GRID = { columnCount: 4, rowCount: 12 };
+
+const FADED_LINE = { widthRatio: 0.6, landColorRatio: 0.6 };
+
+/** Thins lines and mixes their color with the map's. Transparency would blend the stripes of a shared road. */
+export function fadeLines(lines: MapLine[], { map }: Theme): MapLine[] {
+  return lines.map((line) => ({
+    ...line,
+    color: interpolateColor(FADED_LINE.landColorRatio, [0, 1], [line.color, map.land], 'RGB', { gamma: 1 }),
+    widthPx: line.widthPx * FADED_LINE.widthRatio,
+  }));
+}
 
 /** The route's line on its casing. */
 export function buildRouteLines(coordinates: Position[], { map }: Theme, isDimmed = false): MapLine[] {

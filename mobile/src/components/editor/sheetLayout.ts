@@ -3,8 +3,8 @@ import { SPACING } from '../../constants/theme';
 
 export const SHEET_INDEXES = { collapsed: 0, half: 1, tall: 2, full: 3 } as const;
 
-/** The summary and the tabs. */
-const COLLAPSED_HEIGHT = 120;
+/** The summary, the tabs, and the reason shown above a disabled Navigate button. */
+const COLLAPSED_HEIGHT = 148;
 
 /** Adds two rows, which a small screen would otherwise hide at half height. */
 const MIN_HALF_HEIGHT = 240;

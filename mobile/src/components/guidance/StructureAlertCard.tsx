@@ -2,7 +2,7 @@ import { isConflict, listDecisiveMargins, type AlertTarget } from '@gabarit/core
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { RADII, ROAD_SIGN_COLORS, SPACING } from '../../constants/theme';
+import { ROAD_SIGN_COLORS, SPACING } from '../../constants/theme';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTheme } from '../../hooks/useTheme';
 import { getConflictNote, joinDetails } from '../conflicts/conflictWording';
@@ -29,6 +29,7 @@ function ConflictCard({ target, progressM, onSilence }: StructureAlertCardProps)
   const { tones, shadows } = useTheme();
   const { structure } = target;
   const { solid, onSolid } = tones[SEVERITY_STYLES[structure.severity].tone];
+  const backgroundColor = structure.severity === 'red' ? ROAD_SIGN_COLORS.alertBackground : solid;
   const { dimension, convoyValue } = structure.margins[0];
   const isInside = target.distanceAlongM < progressM;
   const label = structure.severity === 'red' ? t(`guidance.alerts.red.${dimension}`) : t('guidance.alerts.amber');
@@ -39,11 +40,9 @@ function ConflictCard({ target, progressM, onSilence }: StructureAlertCardProps)
   ]);
 
   return (
-    <Card accessible style={[styles.card, { backgroundColor: solid, boxShadow: shadows.floating }]} onPress={onSilence}>
+    <Card accessible style={[styles.card, { backgroundColor, boxShadow: shadows.floating }]} onPress={onSilence}>
       <Row>
-        <View style={styles.signBorder}>
-          <StructureSign structure={structure} size={64} />
-        </View>
+        <StructureSign structure={structure} size={68} />
         <View style={styles.texts}>
           <DrivingText variant="figure" color={onSolid}>
             {joinDetails([label, !isInside && formatter.formatDistance(target.distanceAlongM - progressM)])}
@@ -112,7 +111,6 @@ export function StructureAlertCard(cardProps: StructureAlertCardProps): ReactEle
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, padding: SPACING.md },
-  signBorder: { padding: 2, borderRadius: RADII.pill, backgroundColor: ROAD_SIGN_COLORS.face },
   texts: { flex: 1 },
   hint: { justifyContent: 'center' },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'r
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
+import { useToastTop } from '../ui/Toast';
 import type { MapArea } from './map/TripMap';
 
 const SIDE_COLUMN_RATIO = 0.42;
@@ -15,7 +16,10 @@ interface TripLayoutProps {
   renderMap(area: MapArea): ReactNode;
 }
 
-/** A full-screen map under the trip's parts. In landscape, the header and the panel share a column on the left. */
+/**
+ * A full-screen map under the trip's parts, with toasts below the alerts. In landscape, the header and the panel share a
+ * column on the left.
+ */
 export function TripLayout({ header, alerts, controls, panel, renderMap }: TripLayoutProps): ReactElement {
   const { map } = useTheme();
   const { width, height } = useWindowDimensions();
@@ -40,6 +44,7 @@ export function TripLayout({ header, alerts, controls, panel, renderMap }: TripL
     () => ({ padding: { top, right, bottom, left }, heightPx }),
     [top, right, bottom, left, heightPx],
   );
+  useToastTop(top);
 
   return (
     <View style={[styles.fill, { backgroundColor: map.land }]} onLayout={measureHeight('screen')}>

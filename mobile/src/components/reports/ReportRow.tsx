@@ -10,10 +10,11 @@ interface ReportRowProps {
   report: Report;
   /** Replaces the author's alias, such as with a distance along a route. */
   detail?: string;
+  /** Replaces opening the report's detail. */
+  onPress?(): void;
 }
 
-/** Opens the report's detail. */
-export function ReportRow({ report, detail = report.authorAlias }: ReportRowProps): ReactElement {
+export function ReportRow({ report, detail = report.authorAlias, onPress }: ReportRowProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const navigation = useAppNavigation();
@@ -27,7 +28,7 @@ export function ReportRow({ report, detail = report.authorAlias }: ReportRowProp
       tone="warning"
       title={t(`common.reportTypes.${report.type}`)}
       subtitle={[`${detail} · ${formatter.formatAge(report.createdAt)}`, ...measurementLines].join('\n')}
-      onPress={() => navigation.navigate('ReportDetail', { reportId: report.id })}
+      onPress={onPress ?? (() => navigation.navigate('ReportDetail', { reportId: report.id }))}
     />
   );
 }

@@ -1,7 +1,9 @@
-import { use, type ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { use, useCallback, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastMessage, { type ToastConfig } from 'react-native-toast-message';
+import { createStore, useStore } from 'zustand';
 import { RADII, SPACING, TOUCH_SIZES, type Tone } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
@@ -14,6 +16,8 @@ import { Row } from './Stack';
 /** Below the screen header, so that a toast never covers the back button. */
 const TOP_OFFSET = 84;
 
+const toastPlacement = createStore<{ topPx: number | null }>(() => ({ topPx: null }));
+
 interface ToastProps {
   message: string;
   tone: Tone;
@@ -24,6 +28,16 @@ export function showToast(message: string, tone: Tone = 'success', action?: Toas
   const props: ToastProps = { message, tone, action };
   ToastMessage.show({ type: 'card', props, visibilityTime: action || tone === 'error' ? 5_000 : 2_500 });
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** While its screen is focused, shows toasts below `topPx`, measured from the top of that screen. */
+export function useToastTop(topPx: number): void {
+  useFocusEffect(
+    useCallback(() => {
+      toastPlacement.setState({ topPx: topPx + SPACING.xs });
+      return () => toastPlacement.setState({ topPx: null });
+    }, [topPx]),
+  );
 }
 
 function ToastCard({ message, tone, action }: ToastProps): ReactElement {
@@ -53,8 +67,9 @@ function ToastCard({ message, tone, action }: ToastProps): ReactElement {
 const TOAST_CONFIG: ToastConfig = { card: ({ props }) => <ToastCard {...props} /> };
 
 export function ToastHost(): ReactElement {
-  const screenTop = use(BannerHeightContext) + useSafeAreaInsets().top;
-  return <ToastMessage config={TOAST_CONFIG} topOffset={screenTop + TOP_OFFSET} />;
+  const defaultTopPx = useSafeAreaInsets().top + TOP_OFFSET;
+  const topPx = useStore(toastPlacement).topPx ?? defaultTopPx;
+  return <ToastMessage config={TOAST_CONFIG} topOffset={use(BannerHeightContext) + topPx} />;
 }
 
 const styles = StyleSheet.create({

@@ -57,6 +57,7 @@ export const conflicts: typeof englishMessages = {
   detour: {
     find: 'Umfahrung suchen',
     found: 'Die Route umfährt die Stelle jetzt',
+    foundWithConflict: 'Die Umfahrung hat einen neuen Konflikt',
     notFound: 'Keine Umfahrung gefunden. Verschieben Sie einen Punkt.',
     tooManyLocations: 'Eine Route meidet höchstens {{maxCount}} Stellen. Entfernen Sie zuerst eine.',
   },

@@ -55,6 +55,7 @@ export const conflicts = {
   detour: {
     find: 'Find a way round',
     found: 'The route now goes round it',
+    foundWithConflict: 'The way round has a new conflict',
     notFound: 'No way round was found. Try moving a point.',
     tooManyLocations: 'A route avoids at most {{maxCount}} locations. Remove one first.',
   },

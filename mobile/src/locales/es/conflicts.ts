@@ -57,6 +57,7 @@ export const conflicts: typeof englishMessages = {
   detour: {
     find: 'Buscar un desvío',
     found: 'La ruta ya lo evita',
+    foundWithConflict: 'El desvío tiene un conflicto nuevo',
     notFound: 'No se encontró ningún desvío. Pruebe a mover un punto.',
     tooManyLocations: 'Una ruta evita como máximo {{maxCount}} lugares. Quite uno primero.',
   },

@@ -57,6 +57,7 @@ export const conflicts: typeof englishMessages = {
   detour: {
     find: 'Contourner',
     found: 'L’itinéraire le contourne désormais',
+    foundWithConflict: 'Le contournement comporte un nouveau conflit',
     notFound: 'Aucun contournement trouvé. Essayez de déplacer un point.',
     tooManyLocations: 'Un itinéraire évite au plus {{maxCount}} lieux. Retirez-en un d’abord.',
   },

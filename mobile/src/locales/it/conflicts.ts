@@ -57,6 +57,7 @@ export const conflicts: typeof englishMessages = {
   detour: {
     find: 'Cerca una deviazione',
     found: 'Ora il percorso lo evita',
+    foundWithConflict: 'La deviazione presenta un nuovo conflitto',
     notFound: 'Nessuna deviazione trovata. Prova a spostare un punto.',
     tooManyLocations: 'Un percorso evita al massimo {{maxCount}} luoghi. Rimuovine prima uno.',
   },

@@ -57,6 +57,7 @@ export const conflicts: typeof englishMessages = {
   detour: {
     find: 'Omweg zoeken',
     found: 'De route gaat er nu omheen',
+    foundWithConflict: 'De omleiding heeft een nieuw conflict',
     notFound: 'Geen omweg gevonden. Probeer een punt te verplaatsen.',
     tooManyLocations: 'Een route vermijdt hoogstens {{maxCount}} plekken. Verwijder er eerst een.',
   },

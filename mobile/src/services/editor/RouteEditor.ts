@@ -1,5 +1,5 @@
 import { parseConvoyInput } from '@gabarit/core/convoy/parseConvoyInput';
-import { listDetourLocations, type RouteHazard } from '@gabarit/core/routes/detour';
+import { assessDetour, listDetourLocations, type DetourResult, type RouteHazard } from '@gabarit/core/routes/detour';
 import { addPoint, canAddPoint, updatePoint } from '@gabarit/core/routes/editPoints';
 import { applyRoutingInput, type RoutingInput, type RoutingResult } from '@gabarit/core/routes/routeGeometry';
 import {
@@ -19,6 +19,7 @@ import { randomUUID } from 'expo-crypto';
 import { createStore } from 'zustand';
 import type { AccountServices } from '../createAccountServices';
 import type { OpenRoute } from '../routes/openRoute';
+import { maintainAutomaticName } from './automaticName';
 import { RoutePlanner } from './RoutePlanner';
 
 /** Undo restores the geometry too, so it works offline and gives back the exact previous line. */
@@ -28,16 +29,18 @@ interface Snapshot {
 }
 
 /** `interrupted`: the request failed, or a later edit replaced it. */
-export type DetourOutcome = 'found' | 'notFound' | 'tooManyLocations' | 'interrupted';
+export type DetourOutcome = DetourResult | 'tooManyLocations' | 'interrupted';
 
 /** The editor's commands on an open route. The name, the schedule and the convoy are outside the undo history. */
 export class RouteEditor {
   readonly history = createStore<UndoHistory<Snapshot>>(() => EMPTY_HISTORY);
+  /** The text of dialogs that were closed without submitting it. They reopen with it. */
+  readonly dialogTexts = createStore(() => ({ coordinates: '', convoyName: '' }));
   readonly planner: RoutePlanner;
 
   constructor(
     readonly openRoute: OpenRoute,
-    private readonly account: Pick<AccountServices, 'api' | 'connection' | 'convoyProfiles'>,
+    private readonly account: Pick<AccountServices, 'api' | 'connection' | 'convoyProfiles' | 'i18n'>,
   ) {
     this.planner = new RoutePlanner(openRoute, account.api);
   }
@@ -52,7 +55,9 @@ export class RouteEditor {
       this.history.setState(EMPTY_HISTORY);
       void this.planner.refreshRoute();
     });
+    const stopNaming = maintainAutomaticName(this.openRoute, this.account.i18n.t);
     return () => {
+      stopNaming();
       unsubscribeFromConnection();
       unsubscribeFromRoute();
       this.planner.cancelRequest();
@@ -95,13 +100,13 @@ export class RouteEditor {
   }
 
   async findDetour(hazard: RouteHazard): Promise<DetourOutcome> {
-    const route = this.getRoute();
-    if (!route.geometry) return 'interrupted';
+    const { route, check: previousCheck } = this.openRoute.getState();
+    if (!route.geometry || !previousCheck) return 'interrupted';
     const avoidLocations = listDetourLocations(route, route.geometry, hazard);
     if (avoidLocations.length > MAX_AVOID_LOCATION_COUNT) return 'tooManyLocations';
-    if (!(await this.recomputeRoute({ avoidLocations }))) return 'interrupted';
-    const { structures = [], reports = [] } = this.openRoute.getState().check ?? {};
-    return [...structures, ...reports].some(({ id }) => id === hazard.id) ? 'notFound' : 'found';
+    const isComputed = await this.recomputeRoute({ avoidLocations });
+    const { check } = this.openRoute.getState();
+    return isComputed && check ? assessDetour(hazard, previousCheck, check) : 'interrupted';
   }
 
   undoEdit(): void {

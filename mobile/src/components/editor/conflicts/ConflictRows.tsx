@@ -1,10 +1,14 @@
 import type { ConflictItem, StructureGroup } from '@gabarit/core/routes/conflictItems';
 import { formatCoordinates } from '@gabarit/core/routes/coordinates';
+import type { RouteHazard } from '@gabarit/core/routes/detour';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useFormatter } from '../../../hooks/useFormatter';
 import { useTheme } from '../../../hooks/useTheme';
+import { useAppNavigation } from '../../../navigators/screenParams';
 import { ConflictRow } from '../../conflicts/ConflictRow';
+import { ReportRow } from '../../reports/ReportRow';
 import { Button } from '../../ui/Button';
 import { Icon, type IconName } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
@@ -28,32 +32,52 @@ interface RowProps<Type extends ConflictItem['type']> {
   onPress(): void;
 }
 
+/** `hazard` is absent for a structure that the route does not pass. */
+function HazardActions({ hazard, onOpenDetails }: { hazard?: RouteHazard; onOpenDetails(): void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row gap="sm" isWrapping>
+      {hazard && <DetourButton hazard={hazard} style={styles.action} />}
+      <Button
+        variant="tinted"
+        tone="neutral"
+        size="regular"
+        label={t('conflicts.details')}
+        style={styles.action}
+        onPress={onOpenDetails}
+      />
+    </Row>
+  );
+}
+
 /** A red conflict always offers a detour. Another structure offers its actions once it is selected. */
 export function StructureRow({
   item,
   isSelected,
   onPress,
 }: RowProps<'routeStructure' | 'offRouteStructure'> & { isSelected: boolean }): ReactElement {
-  const { t } = useTranslation();
   const openStructure = useOpenStructure();
-  const isOnRoute = item.type === 'routeStructure';
+  const hazard = item.type === 'routeStructure' ? item.structure : undefined;
   return (
     <>
       <ConflictRow structure={item.structure} onPress={onPress} />
-      {(isSelected || (isOnRoute && item.structure.severity === 'red')) && (
-        <Row gap="sm" isWrapping>
-          {isOnRoute && <DetourButton hazard={item.structure} style={styles.action} />}
-
-          <Button
-            variant="tinted"
-            tone="neutral"
-            size="regular"
-            label={t('conflicts.details')}
-            style={styles.action}
-            onPress={() => openStructure(item.structure)}
-          />
-        </Row>
+      {(isSelected || hazard?.severity === 'red') && (
+        <HazardActions hazard={hazard} onOpenDetails={() => openStructure(item.structure)} />
       )}
+    </>
+  );
+}
+
+export function RouteReportRow({ item: { report }, onPress }: RowProps<'report'>): ReactElement {
+  const formatter = useFormatter();
+  const navigation = useAppNavigation();
+  return (
+    <>
+      <ReportRow report={report} detail={formatter.formatDistanceAlong(report.distanceAlongM)} onPress={onPress} />
+      <HazardActions
+        hazard={report}
+        onOpenDetails={() => navigation.navigate('ReportDetail', { reportId: report.id })}
+      />
     </>
   );
 }

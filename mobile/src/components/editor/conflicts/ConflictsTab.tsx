@@ -5,17 +5,14 @@ import type { LineString, Position } from '@gabarit/core/schemas/geometry';
 import type { RouteCheck } from '@gabarit/core/schemas/routeCheck';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
-import { useFormatter } from '../../../hooks/useFormatter';
 import { WarningRow } from '../../conflicts/WarningRow';
-import { ReportRow } from '../../reports/ReportRow';
 import { Card } from '../../ui/Card';
 import { useRouteState, type MapFocusProps } from '../editorContext';
 import { MissingCheck } from '../MissingCheck';
 import { tabStyles } from '../sheetLayout';
-import { AvoidLocationRow, GroupRow, StructureRow } from './ConflictRows';
+import { AvoidLocationRow, GroupRow, RouteReportRow, StructureRow } from './ConflictRows';
 import { ConflictsFooter } from './ConflictsFooter';
 import { ConflictsHeader } from './ConflictsHeader';
-import { DetourButton } from './DetourButton';
 
 interface ConflictsTabProps extends MapFocusProps {
   onEnterConvoy(): void;
@@ -27,7 +24,6 @@ interface ConflictListProps extends ConflictsTabProps {
 }
 
 function ConflictList({ check, geometry, onFocusMap, onEnterConvoy }: ConflictListProps): ReactElement {
-  const formatter = useFormatter();
   const listRef = useRef<FlashListRef<ConflictItem>>(null);
   const route = useRouteState((state) => state.route);
   const [expandedGroups, setExpandedGroups] = useState<StructureGroup[]>([]);
@@ -67,12 +63,7 @@ function ConflictList({ check, geometry, onFocusMap, onEnterConvoy }: ConflictLi
       case 'warning':
         return <WarningRow warning={item.warning} onPress={() => selectItem(item, getRoutePosition(item.warning))} />;
       case 'report':
-        return (
-          <>
-            <ReportRow report={item.report} detail={formatter.formatDistanceAlong(item.report.distanceAlongM)} />
-            <DetourButton hazard={item.report} />
-          </>
-        );
+        return <RouteReportRow item={item} onPress={() => selectItem(item, item.report.location.coordinates)} />;
       case 'avoidLocation':
         return <AvoidLocationRow item={item} onPress={() => selectItem(item, toPosition(item.location))} />;
     }

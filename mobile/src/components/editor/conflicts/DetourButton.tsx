@@ -18,10 +18,10 @@ export function DetourButton({ hazard, style }: { hazard: RouteHazard; style?: S
   async function findDetour(): Promise<void> {
     const outcome = await editor.findDetour(hazard);
     if (outcome === 'interrupted') return;
-    showToast(
-      t(`conflicts.detour.${outcome}`, { maxCount: MAX_AVOID_LOCATION_COUNT }),
-      outcome === 'found' ? 'success' : 'warning',
-    );
+    const message = t(`conflicts.detour.${outcome}`, { maxCount: MAX_AVOID_LOCATION_COUNT });
+    if (outcome === 'foundWithConflict')
+      showToast(message, 'error', { label: t('editor.undo'), onPress: () => editor.undoEdit() });
+    else showToast(message, outcome === 'found' ? 'success' : 'warning');
   }
 
   return (

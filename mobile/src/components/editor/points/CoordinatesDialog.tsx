@@ -11,7 +11,7 @@ import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { IconButton } from '../../ui/IconButton';
 import { TextField } from '../../ui/TextField';
-import { useRouteState } from '../editorContext';
+import { useDialogText, useRouteState } from '../editorContext';
 
 interface CoordinatesDialogProps {
   onSubmit(position: Position): void;
@@ -23,13 +23,14 @@ export function CoordinatesDialog({ onSubmit, onClose }: CoordinatesDialogProps)
   const { language } = useFormatter();
   const showError = useErrorToast();
   const nextKind = useRouteState(({ route }) => getNextPointKind(route.points));
-  const [text, setText] = useState('');
+  const [text, setText] = useDialogText('coordinates');
   const [isSubmitted, setIsSubmitted] = useState(false);
   const location = parseCoordinates(text, language);
 
   function submitCoordinates(): void {
     setIsSubmitted(true);
     if (!location) return;
+    setText('');
     onClose();
     onSubmit(toPosition(location));
   }

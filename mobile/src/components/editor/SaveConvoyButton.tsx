@@ -5,16 +5,20 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useAccount } from '../../hooks/useServices';
+import { ProfileNameField } from '../convoy/ProfileNameField';
+import { useSaveConvoyProfile } from '../convoy/useSaveConvoyProfile';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
-import { ProfileNameField } from './ProfileNameField';
-import { useSaveConvoyProfile } from './useSaveConvoyProfile';
+import { useDialogText } from './editorContext';
 
 function SaveConvoyDialog({ convoy, onClose }: { convoy: Convoy; onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const [name, setName] = useState('');
-  const { isSubmitted, submitProfile } = useSaveConvoyProfile(onClose);
+  const [name, setName] = useDialogText('convoyName');
+  const { isSubmitted, submitProfile } = useSaveConvoyProfile(() => {
+    setName('');
+    onClose();
+  });
   const handleSubmit = (): void => submitProfile(name, convoy);
 
   return (
