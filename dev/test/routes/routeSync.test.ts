@@ -42,7 +42,7 @@ test("a route created offline reaches the account's other device", async () => {
   await phone.syncRoutes();
   await tablet.syncRoutes();
 
-  expect((await tablet.routes.loadRoute(routeId)).route).toMatchObject(content);
+  expect((await tablet.routes.openRoute(routeId)).getState().route).toMatchObject(content);
 });
 
 test("an open route follows another device's edit", async () => {

@@ -8,9 +8,14 @@ import { createAccountContext, type DeviceContext } from './accountContext';
 import { createApiClient, type ApiClient } from './api/apiClient';
 import { createAccountServices, type AccountServices } from './createAccountServices';
 import { createI18n, getDeviceLanguage } from './i18n/createI18n';
+import { logFailure } from './logFailure';
+import { deleteAccountStorage } from './storage/accountStorage';
+
+/** Holds the user's ID during a sign-out, so that the next launch can finish an interrupted one. */
+const SIGN_OUT_KEY = 'signOutUserId';
 
 interface AppState {
-  /** `failed`: the phone's stored data could not be read. It is left untouched. */
+  /** `failed`: the phone's storage is unavailable, or holds a later release's data. It is left untouched. */
   status: 'loading' | 'ready' | 'failed';
   account: AccountServices | null;
 }
@@ -49,17 +54,36 @@ export function createServices(platform: Platform): Services {
     appState.setState({ account: await createAccountServices(context) });
   }
 
+  async function completeSignOut(userId: string): Promise<void> {
+    await deleteAccountStorage(platform, userId);
+    // The next driver must not inherit a muted voice or shortened alert distances.
+    await settings.saveState(DEFAULT_SETTINGS);
+    await platform.keyValueStorage.removeItem(SIGN_OUT_KEY);
+  }
+
+  async function resumeSignOut(): Promise<void> {
+    const userId = await platform.keyValueStorage.getItem(SIGN_OUT_KEY);
+    if (userId) await completeSignOut(userId);
+  }
+
   async function loadStoredState(): Promise<void> {
     try {
       await Promise.all([settings.loadState(), session.loadSession()]);
       const { user } = session.getState();
       if (user) await openAccount(user.id);
+      else await logFailure('Resuming the sign-out', resumeSignOut());
       appState.setState({ status: 'ready' });
     } catch (error) {
       console.error('Loading the stored state failed', error);
+      closeAccount();
       appState.setState({ status: 'failed' });
     }
   }
+
+  // iOS can launch the app before the first unlock, when its storage is still encrypted.
+  platform.deviceStatus.subscribe(({ isForeground }, previousStatus) => {
+    if (isForeground && !previousStatus.isForeground && appState.getState().status === 'failed') void loadStoredState();
+  });
 
   return {
     ...device,
@@ -73,12 +97,14 @@ export function createServices(platform: Platform): Services {
       if (appState.getState().account?.userId !== newSession.user.id) await openAccount(newSession.user.id);
     },
     async endSession() {
-      const { account } = appState.getState();
+      const { user } = session.getState();
+      if (!user) return;
       closeAccount();
-      await session.clearSession();
-      await account?.storage.deleteAll();
-      // The next driver must not inherit a muted voice or shortened alert distances.
-      await settings.saveState(DEFAULT_SETTINGS);
+      await Promise.all([
+        logFailure('Recording the sign-out', platform.keyValueStorage.setItem(SIGN_OUT_KEY, user.id)),
+        session.clearSession(),
+      ]);
+      await completeSignOut(user.id);
     },
   };
 }

@@ -1,7 +1,8 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { KeyValueStorage } from '../platform/keyValueStorage';
 import { createSerialExecutor } from '../services/storage/serialExecutor';
-import { decodeStoredValue, encodeStoredValue, type StoredFormat } from '../services/storage/storedFormat';
+import { encodeStoredValue, type StoredFormat } from '../services/storage/storedFormat';
+import { readStoredValue } from '../services/storage/storedValues';
 
 export type ReadonlyStore<State> = Omit<StoreApi<State>, 'setState'>;
 
@@ -22,8 +23,8 @@ export function createPersistedStore<State extends object>(
   return {
     ...store,
     async loadState() {
-      const text = await storage.getItem(format.name);
-      if (text !== null) setState(decodeStoredValue(format, text));
+      const storedState = await readStoredValue(storage, format.name, format);
+      if (storedState) setState(storedState);
     },
     saveState(changes) {
       setState(changes);

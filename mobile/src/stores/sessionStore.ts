@@ -2,7 +2,8 @@ import type { Session } from '@gabarit/core/schemas/auth';
 import { userSchema, type User } from '@gabarit/core/schemas/user';
 import { createStore } from 'zustand';
 import type { Platform } from '../platform/platform';
-import { decodeStoredValue, encodeStoredValue, type StoredFormat } from '../services/storage/storedFormat';
+import { encodeStoredValue, type StoredFormat } from '../services/storage/storedFormat';
+import { readStoredValue } from '../services/storage/storedValues';
 import type { ReadonlyStore } from './persistedStore';
 
 const USER_FORMAT: StoredFormat<User> = { name: 'user', version: 1, schema: userSchema };
@@ -31,9 +32,9 @@ export function createSessionStore({ keyValueStorage, tokenStorage }: Platform):
     ...store,
     async loadSession() {
       // The iOS keychain survives a reinstall, so a token counts only beside its user.
-      const text = await keyValueStorage.getItem(USER_FORMAT.name);
-      if (text !== null)
-        setState({ user: decodeStoredValue(USER_FORMAT, text), token: await tokenStorage.readToken() });
+      const user = await readStoredValue(keyValueStorage, USER_FORMAT.name, USER_FORMAT);
+      // Android's keystore can lose the token's key for good. Signing in again replaces the token.
+      if (user) setState({ user, token: await tokenStorage.readToken().catch(() => null) });
     },
     async saveSession({ user, token }) {
       // In this order, a crash never pairs one account's user with another's token.
@@ -54,8 +55,7 @@ export function createSessionStore({ keyValueStorage, tokenStorage }: Platform):
     },
     async clearSession() {
       setState({ user: null, token: null });
-      await tokenStorage.deleteToken();
-      await keyValueStorage.removeItem(USER_FORMAT.name);
+      await Promise.all([tokenStorage.deleteToken(), keyValueStorage.removeItem(USER_FORMAT.name)]);
     },
   };
 }

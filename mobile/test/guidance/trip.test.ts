@@ -205,3 +205,12 @@ describe('ending a trip', () => {
     expect(trip.account.guidance.hasActiveTrip()).toBe(false);
   });
 });
+
+test('of two simultaneous starts, the second is refused', async () => {
+  const { account, trip } = await startTestTrip();
+  await account.guidance.endTrip({ shouldLogPassages: false });
+
+  const results = await Promise.allSettled([account.guidance.startTrip(trip), account.guidance.startTrip(trip)]);
+
+  expect(results.map(({ status }) => status)).toEqual(['fulfilled', 'rejected']);
+});

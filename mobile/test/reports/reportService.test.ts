@@ -317,3 +317,15 @@ describe('queued operations', () => {
     expect(listOperations()).toEqual([]);
   });
 });
+
+test('a block made on another phone is known after a restart without a network', async () => {
+  const { authorId } = buildReport();
+  platform.fakeApi.setHandler('GET /blocks', () => ({ users: [{ id: authorId }] }));
+  await restartApp();
+  await flushPromises();
+  await setOnline(false);
+
+  await restartApp();
+
+  expect(account.reports.blockList.getState().userIds).toEqual([authorId]);
+});

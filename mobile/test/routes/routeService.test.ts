@@ -47,7 +47,7 @@ test('a route stored offline is read with its check after a restart', async () =
 
   const { account } = await launchServices(platform);
 
-  expect(await account.routes.loadRoute(route.id)).toEqual({ route, check });
+  expect((await account.routes.openRoute(route.id)).getState()).toEqual(expect.objectContaining({ route, check }));
 });
 
 test('edits made offline are sent as one save', async () => {
@@ -141,4 +141,45 @@ test('an edit that could not be stored is found when the route is reopened', asy
   const reopenedRoute = await routes.openRoute(openRoute.getState().route.id);
 
   expect(reopenedRoute.getState()).toMatchObject({ route: { name: 'Unstored' }, saveState: 'storageFailed' });
+});
+
+/** Restarts the app as after a kill between writing a new route's file and writing its summary. */
+async function restartWithoutSummary({ platform, services, account }, routeId) {
+  await account.storage.keyValues.removeItem(`routeSummaries/${routeId}`);
+  services.closeAccount();
+  return (await launchServices(platform)).account.routes;
+}
+
+test('a draft whose first save was interrupted is listed at the next launch, offline too', async () => {
+  const launch = await launchRouteServices();
+  launch.platform.deviceStatus.setState({ isOnline: false });
+  const { route } = (await launch.storeRoute()).getState();
+
+  const routes = await restartWithoutSummary(launch, route.id);
+
+  expect([...routes.summaries.getState().summariesById.keys()]).toEqual([route.id]);
+});
+
+test('a route whose download was interrupted is listed after the next pull', async () => {
+  const launch = await launchRouteServices();
+  const { route } = (await launch.storeRoute()).getState();
+  const routes = await restartWithoutSummary(launch, route.id);
+  launch.fakeApi.setHandler('GET /routes', () => ({ routes: [route], deletedRouteIds: [] }));
+  launch.fakeApi.setHandler('GET /routes/:id', () => route);
+
+  await routes.pullRoutes();
+
+  expect([...routes.summaries.getState().summariesById.keys()]).toEqual([route.id]);
+});
+
+test("a route whose check holds a newer API's warning opens unchecked", async () => {
+  const { platform, services, storeRoute } = await launchRouteServices();
+  platform.deviceStatus.setState({ isOnline: false });
+  const newerPlan = { ...BRIDGE_PLAN, warnings: [{ code: 'NEWER_CODE', distanceAlongM: 0 }] };
+  const { route } = (await storeRoute({}, newerPlan)).getState();
+  services.closeAccount();
+
+  const openRoute = await (await launchServices(platform)).account.routes.openRoute(route.id);
+
+  expect(openRoute.getState()).toMatchObject({ route, check: null });
 });

@@ -178,3 +178,18 @@ test('discarding an operation in backoff sends the next one at once', async () =
 
   expect(listSentTexts()).toEqual(['first', 'second']);
 });
+
+test('on a full disk, a refused operation does not hold back the next one', async () => {
+  const { platform, enqueueNote, setOnline, listSentTexts } = await createQueueFixture(({ body }) =>
+    body.text === 'refused' ? Promise.reject(createApiError('INVALID_INPUT')) : {},
+  );
+  await setOnline(false);
+  await enqueueNote('refused');
+  await enqueueNote('accepted');
+  platform.keyValueStorage.setItem = () => Promise.reject(new Error('Database or disk is full'));
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+
+  await setOnline(true);
+
+  expect(listSentTexts()).toEqual(['refused', 'accepted']);
+});

@@ -29,9 +29,11 @@ export function createConnectionStore(
 
   const { setState, ...store } = createStore(computeConnection);
   const updateConnection = (): void => setState(computeConnection());
-  closeSignal.addEventListener('abort', updateConnection);
-  closeSignal.addEventListener('abort', session.subscribe(updateConnection));
-  closeSignal.addEventListener('abort', deviceStatus.subscribe(updateConnection));
+  const unsubscribers = [session.subscribe(updateConnection), deviceStatus.subscribe(updateConnection)];
+  closeSignal.addEventListener('abort', () => {
+    for (const unsubscribe of unsubscribers) unsubscribe();
+    updateConnection();
+  });
 
   return {
     ...store,

@@ -2,6 +2,7 @@ import { coverArea } from '@gabarit/core/map/areaCoverage';
 import type { LayerPart, MapArea } from '@gabarit/core/map/mapArea';
 import { MAX_CLUSTER_ZOOM } from '@gabarit/core/map/pinGroups';
 import type { BoundingBox } from '@gabarit/core/schemas/geometry';
+import { logFailure } from '../logFailure';
 import type { AccountStorage } from '../storage/accountStorage';
 import type { ApiClient } from './apiClient';
 import { BoundedFileCache, type CacheLimits } from './BoundedFileCache';
@@ -39,11 +40,6 @@ export interface ResponseCache {
 function isTransientError(error: unknown): boolean {
   if (!(error instanceof RequestError)) return false;
   return !isClientError(error) || error.code === 'UNAUTHENTICATED' || error.code === 'RATE_LIMITED';
-}
-
-/** A full disk must not fail a request that the API answered. */
-function logWriteError(error: unknown): void {
-  console.warn('Writing to the response cache failed', error);
 }
 
 function getLayerKey(path: string, { zoom, boundingBox }: MapArea): string {
@@ -98,10 +94,10 @@ export function createResponseCache(
       async function sendRequest(): Promise<Result> {
         try {
           const result = await api.get<Result>(path, { params, signal });
-          responses.writeValue(key, result).catch(logWriteError);
+          void logFailure('Caching a response', responses.writeValue(key, result));
           return result;
         } catch (error) {
-          if (getErrorCode(error) === 'NOT_FOUND') responses.deleteValue(key).catch(logWriteError);
+          if (getErrorCode(error) === 'NOT_FOUND') void logFailure('Evicting a response', responses.deleteValue(key));
           throw error;
         }
       }
@@ -112,7 +108,7 @@ export function createResponseCache(
       async function sendRequest(): Promise<LoadedLayer<Layer>> {
         const params = { bbox: area.boundingBox.join(','), zoom: area.zoom };
         const layer = await api.get<Layer>(source.path, { params, signal });
-        layers.writeValue(getLayerKey(source.path, area), layer).catch(logWriteError);
+        void logFailure('Caching a layer', layers.writeValue(getLayerKey(source.path, area), layer));
         return { layer, zoom: area.zoom };
       }
       return fetchWithFallback(sendRequest, () => readStoredLayer(layers, source, area));

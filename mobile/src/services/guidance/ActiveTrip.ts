@@ -7,7 +7,7 @@ import type { AccountContext } from '../accountContext';
 import type { ReportService } from '../reports/reportService';
 import { fetchDetour } from './fetchDetour';
 import { createLocationFeed, type LocationAccess, type LocationFeed } from './locationFeed';
-import { logFailure } from './logFailure';
+import { logFailure } from '../logFailure';
 import { TripAnnouncer } from './TripAnnouncer';
 import { TripNotifications } from './TripNotifications';
 import {

@@ -2,7 +2,7 @@
 // states the distance of that moment, or is dropped as stale.
 import type { Language } from '@gabarit/core/schemas/user';
 import type { Speech } from '../../platform/speech';
-import { logFailure } from './logFailure';
+import { logFailure } from '../logFailure';
 
 /** From most to least important. */
 const PRIORITIES = ['redAlert', 'redRepeat', 'warning', 'turn', 'structure', 'notice'] as const;

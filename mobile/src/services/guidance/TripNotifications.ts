@@ -1,7 +1,7 @@
 import type { DeviceContext } from '../accountContext';
 import { createSerialExecutor } from '../storage/serialExecutor';
 import type { LocalNotification } from '../../platform/notifications';
-import { logFailure } from './logFailure';
+import { logFailure } from '../logFailure';
 import type { TripSnapshot } from './tripSnapshot';
 
 const STATUS_ID = 'guidanceStatus';

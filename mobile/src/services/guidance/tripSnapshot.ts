@@ -7,13 +7,12 @@ import { prepareGuidanceRoute, type GuidanceRoute, type PlannedRoute } from '@ga
 import { INITIAL_GUIDANCE_STATE, type GuidanceState } from '@gabarit/core/guidance/guidanceState';
 import { applyLiveReports } from '@gabarit/core/guidance/liveReports';
 import type { AlertDistances } from '@gabarit/core/guidance/structureCues';
-import type { Trip } from '@gabarit/core/guidance/trip';
 import { updateGuidanceState } from '@gabarit/core/guidance/updateGuidanceState';
 import type { LocationFix } from '@gabarit/core/schemas/locationFix';
 import type { Passage } from '@gabarit/core/schemas/passage';
 import type { Report } from '@gabarit/core/schemas/report';
 import { randomUUID } from 'expo-crypto';
-import type { StoredTrip } from './tripStorage';
+import { listDistinctReports, type StoredTrip } from './tripStorage';
 
 export interface TripSnapshot extends StoredTrip {
   plannedRoute: PlannedRoute;
@@ -26,21 +25,12 @@ export interface TripUpdate {
   events: GuidanceEvent[];
 }
 
-function listDistinctReports(reports: Report[]): Report[] {
-  return [...new Map(reports.map((report) => [report.id, report])).values()];
-}
-
 function prepareRoute(
   { trip, detour, reports }: StoredTrip,
   line: IndexedLine,
   distances: AlertDistances,
 ): GuidanceRoute {
   return prepareGuidanceRoute(applyLiveReports(detour?.plan ?? trip.plan, line, reports), distances, line);
-}
-
-export function createStoredTrip(trip: Trip): StoredTrip {
-  const reports = listDistinctReports(trip.plan.reports);
-  return { geometryId: randomUUID(), trip, detour: null, state: INITIAL_GUIDANCE_STATE, passages: [], reports };
 }
 
 export function createSnapshot(storedTrip: StoredTrip, alertDistances: AlertDistances): TripSnapshot {

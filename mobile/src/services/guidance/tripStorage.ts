@@ -1,12 +1,14 @@
 import { detourSchema } from '@gabarit/core/guidance/detour';
 import { guidanceStateSchema, INITIAL_GUIDANCE_STATE } from '@gabarit/core/guidance/guidanceState';
-import { tripSchema } from '@gabarit/core/guidance/trip';
+import { tripSchema, type Trip } from '@gabarit/core/guidance/trip';
 import { passageSchema } from '@gabarit/core/schemas/passage';
-import { reportSchema } from '@gabarit/core/schemas/report';
+import { reportSchema, type Report } from '@gabarit/core/schemas/report';
+import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 import type { FileStorage } from '../../platform/fileStorage';
 import { createSerialExecutor } from '../storage/serialExecutor';
-import { decodeStoredValue, encodeStoredValue, type StoredFormat } from '../storage/storedFormat';
+import { encodeStoredValue, type StoredFormat } from '../storage/storedFormat';
+import { readStoredFile } from '../storage/storedValues';
 
 const DIRECTORY = 'trip';
 
@@ -29,23 +31,36 @@ export interface TripStorage {
   deleteTrip(): Promise<void>;
 }
 
+export function listDistinctReports(reports: Report[]): Report[] {
+  return [...new Map(reports.map((report) => [report.id, report])).values()];
+}
+
+export function createStoredTrip(trip: Trip): StoredTrip {
+  const reports = listDistinctReports(trip.plan.reports);
+  return { geometryId: randomUUID(), trip, detour: null, state: INITIAL_GUIDANCE_STATE, passages: [], reports };
+}
+
+function getPartPath({ name }: { name: string }): string {
+  return `${DIRECTORY}/${name}.json`;
+}
+
 export function createTripStorage(files: FileStorage): TripStorage {
   const runSerially = createSerialExecutor();
   let savedTrip: StoredTrip | null = null;
 
-  async function readPart<Value>(format: StoredFormat<Value>): Promise<Value | null> {
-    const text = await files.readText(`${DIRECTORY}/${format.name}.json`);
-    return text === null ? null : decodeStoredValue(format, text);
+  function readPart<Value>(format: StoredFormat<Value>): Promise<Value | null> {
+    return readStoredFile(files, getPartPath(format), format);
   }
 
   function writePart<Value>(format: StoredFormat<Value>, value: Value): Promise<void> {
-    return files.writeText(`${DIRECTORY}/${format.name}.json`, encodeStoredValue(format, value));
+    return files.writeText(getPartPath(format), encodeStoredValue(format, value));
   }
 
   async function loadTrip(): Promise<StoredTrip | null> {
     const itinerary = await readPart(ITINERARY_FORMAT);
-    const log = await readPart(LOG_FORMAT);
-    if (!itinerary || !log) return null;
+    if (!itinerary) return null;
+    // A phone that loses power can leave its last written file empty. Guidance needs only the itinerary.
+    const log = (await readPart(LOG_FORMAT)) ?? { passages: [], reports: createStoredTrip(itinerary.trip).reports };
     const progress = await readPart(PROGRESS_FORMAT);
     const state = progress?.geometryId === itinerary.geometryId ? progress.state : INITIAL_GUIDANCE_STATE;
     savedTrip = { ...itinerary, ...log, state };
@@ -61,9 +76,11 @@ export function createTripStorage(files: FileStorage): TripStorage {
     savedTrip = storedTrip;
   }
 
-  function deleteTrip(): Promise<void> {
+  async function deleteTrip(): Promise<void> {
     savedTrip = null;
-    return files.deleteDirectory(DIRECTORY);
+    // The itinerary goes first, so that a crash never leaves a part of the trip to resume.
+    await files.deleteFile(getPartPath(ITINERARY_FORMAT));
+    await files.deleteDirectory(DIRECTORY);
   }
 
   return {

@@ -72,7 +72,7 @@ export class PendingOpQueue {
   async retryOperation(id: string): Promise<void> {
     await this.runSerially(async () => {
       const operation = this.findOperation(id);
-      if (operation?.status === 'failed') await this.store.putOperation({ ...operation, ...QUEUED_STATE });
+      if (operation?.status === 'failed') await this.store.updateOperation({ ...operation, ...QUEUED_STATE });
     });
     this.cancelBackoff();
     this.sendQueuedOperations();
@@ -142,7 +142,7 @@ export class PendingOpQueue {
     const status = isClientError(error) || attempts >= MAX_ATTEMPT_COUNT ? 'failed' : 'queued';
     if (status === 'queued') this.startBackoff(BASE_BACKOFF_MS * 2 ** (attempts - 1));
     await this.updateUnlessReplaced(operation, () =>
-      this.store.putOperation({ ...operation, attempts, status, errorCode: getErrorCode(error) }),
+      this.store.updateOperation({ ...operation, attempts, status, errorCode: getErrorCode(error) }),
     );
   }
 

@@ -1,6 +1,7 @@
 import { reportSchema } from '@gabarit/core/schemas/report';
 import { z } from 'zod';
 import type { AccountContext } from '../accountContext';
+import { logFailure } from '../logFailure';
 import { decodeStoredValue, encodeStoredValue } from '../storage/storedFormat';
 import type { ReportStore } from './reportStore';
 
@@ -22,14 +23,10 @@ async function readCache({ storage }: AccountContext, store: ReportStore): Promi
   store.setFreshness({ lastUpdatedAtMs });
 }
 
-function logCacheError(error: unknown): void {
-  console.warn('The report cache is unavailable', error);
-}
-
 /** Restores the last known reports and keeps their file current, for a launch without a network. */
 export async function attachReportCache(context: AccountContext, store: ReportStore): Promise<void> {
   const { storage, platform, closeSignal } = context;
-  await readCache(context, store).catch(logCacheError);
+  await logFailure('Reading the report cache', readCache(context, store));
   let writtenReports = store.getState().reportsById;
   let writeTimeMs = 0;
 
@@ -41,9 +38,8 @@ export async function attachReportCache(context: AccountContext, store: ReportSt
     writtenReports = reportsById;
     writeTimeMs = Date.now();
     const reports = [...reportsById.values()].slice(-MAX_CACHED_REPORT_COUNT);
-    storage.cacheFiles
-      .writeText(CACHE_PATH, encodeStoredValue(FORMAT, { reports, lastUpdatedAtMs }))
-      .catch(logCacheError);
+    const text = encodeStoredValue(FORMAT, { reports, lastUpdatedAtMs });
+    void logFailure('Writing the report cache', storage.cacheFiles.writeText(CACHE_PATH, text));
   }
 
   store.subscribe(writeCache);

@@ -1,6 +1,7 @@
 // A route in memory. Every change, from the user or from sync, applies to this one state synchronously and is stored
 // afterwards, so a slow write or response never overwrites a newer edit.
 import { createStore, type StoreApi } from 'zustand';
+import { logFailure } from '../logFailure';
 import type { PendingOpQueue } from '../pendingOps/PendingOpQueue';
 import type { SerialExecutor } from '../storage/serialExecutor';
 import { enqueueRouteOperation } from './routeOperations';
@@ -71,7 +72,7 @@ export class RouteDocument {
 
   /** Reports a failure through `hasWriteFailed` only. */
   async tryStoreChanges(): Promise<void> {
-    await this.storeChanges().catch((error) => console.warn('Storing a route failed', error));
+    await logFailure('Storing a route', this.storeChanges());
   }
 
   cancelAutosave(): void {

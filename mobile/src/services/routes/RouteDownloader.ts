@@ -3,11 +3,11 @@
 import type { Route } from '@gabarit/core/schemas/route';
 import type { RouteHeader, RouteList } from '@gabarit/core/schemas/routeSync';
 import type { AccountContext } from '../accountContext';
-import { getErrorCode } from '../api/RequestError';
+import { getErrorCode, RequestError } from '../api/RequestError';
 import { createSerialExecutor } from '../storage/serialExecutor';
 import { fetchDocumentCheck, fetchRouteCheck } from './routeChecks';
 import type { RouteDocumentPool } from './RouteDocumentPool';
-import type { RouteOperationPayload } from './routeOperations';
+import { listQueuedRouteIds } from './routeOperations';
 import type { RouteSummaryStore } from './routeStorage';
 
 export class RouteDownloader {
@@ -20,8 +20,7 @@ export class RouteDownloader {
     private readonly pool: RouteDocumentPool,
     private readonly summaries: RouteSummaryStore,
   ) {
-    const deletions = context.pendingOps.store.getState().operations.filter(({ kind }) => kind === 'deleteRoute');
-    this.deletedRouteIds = new Set(deletions.map(({ payload }) => (payload as RouteOperationPayload).routeId));
+    this.deletedRouteIds = new Set(listQueuedRouteIds(context.pendingOps, 'deleteRoute'));
   }
 
   excludeRoute(routeId: string): void {
@@ -39,7 +38,7 @@ export class RouteDownloader {
       for (const routeId of deletedRouteIds) {
         if (summariesById.has(routeId)) await this.applyRemoteDeletion(routeId);
       }
-      for (const header of routes) await this.pullRouteIfNewer(header);
+      await this.pullNewerRoutes(routes);
       await this.fetchMissingChecks();
     });
   }
@@ -65,6 +64,18 @@ export class RouteDownloader {
     });
     if (isKnownRoute || this.deletedRouteIds.has(route.id)) return;
     await this.pool.insertRoute({ route, check, changeSet: null, isDeleted: false });
+  }
+
+  /** A route that cannot be read or stored does not hold back the others. A failed request ends the pull. */
+  private async pullNewerRoutes(headers: RouteHeader[]): Promise<void> {
+    let storageError: unknown;
+    for (const header of headers) {
+      await this.pullRouteIfNewer(header).catch((error: unknown) => {
+        if (error instanceof RequestError) throw error;
+        storageError = error;
+      });
+    }
+    if (storageError) throw storageError;
   }
 
   /** Guidance works offline only with a stored check. A failure leaves the route "not checked". */

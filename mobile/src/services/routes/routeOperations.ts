@@ -1,6 +1,8 @@
 import type { Route } from '@gabarit/core/schemas/route';
 import type { PendingOpQueue } from '../pendingOps/PendingOpQueue';
 
+type RouteOperationKind = 'saveRoute' | 'deleteRoute';
+
 /** The payload only names the route. Its content is read from the route's file when the operation is sent. */
 export interface RouteOperationPayload {
   routeId: string;
@@ -14,9 +16,14 @@ export function getRouteOperationId(routeId: string): string {
 
 export function enqueueRouteOperation(
   pendingOps: PendingOpQueue,
-  kind: 'saveRoute' | 'deleteRoute',
+  kind: RouteOperationKind,
   { id, name }: Pick<Route, 'id' | 'name'>,
 ): Promise<void> {
   const payload: RouteOperationPayload = { routeId: id, name };
   return pendingOps.enqueueOperation({ id: getRouteOperationId(id), kind, payload });
+}
+
+export function listQueuedRouteIds(pendingOps: PendingOpQueue, kind: RouteOperationKind): string[] {
+  const operations = pendingOps.store.getState().operations.filter((operation) => operation.kind === kind);
+  return operations.map(({ payload }) => (payload as RouteOperationPayload).routeId);
 }

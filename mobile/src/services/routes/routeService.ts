@@ -5,16 +5,15 @@ import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand';
 import type { AccountContext } from '../accountContext';
 import { getFormatter } from '../i18n/formatter';
-import { createOpenRoute, type OpenRoute } from './openRoute';
+import { logFailure } from '../logFailure';
+import { createOpenRoute, type OpenRoute, type OpenRouteState } from './openRoute';
+import type { RouteDocument } from './RouteDocument';
 import { RouteDocumentPool } from './RouteDocumentPool';
 import { RouteDownloader } from './RouteDownloader';
 import { createRouteCopy } from './routeEdits';
-import { enqueueRouteOperation, getRouteOperationId } from './routeOperations';
+import { enqueueRouteOperation, getRouteOperationId, listQueuedRouteIds } from './routeOperations';
 import { loadRouteStorage, type RouteSummaryStore } from './routeStorage';
 import { registerRouteUploads } from './routeUploads';
-import type { StoredRoute } from './storedRoute';
-
-export type CheckedRoute = Pick<StoredRoute, 'route' | 'check'>;
 
 /** The account's routes. Every read and write goes to the phone first; the server follows through the queue. */
 export interface RouteService {
@@ -25,8 +24,7 @@ export interface RouteService {
   createDraft(): OpenRoute;
   /** Resolves to null when the phone has no such route. The caller closes it. */
   openRoute(routeId: string): Promise<OpenRoute | null>;
-  /** A snapshot that includes an open editor's latest edits. */
-  loadRoute(routeId: string): Promise<CheckedRoute | null>;
+  loadRoute(routeId: string): Promise<Pick<OpenRouteState, 'route' | 'check'> | null>;
   /** Resolves to the ID of a new draft with the same content. */
   duplicateRoute(routeId: string): Promise<string | null>;
   deleteRoute(routeId: string): Promise<void>;
@@ -52,7 +50,7 @@ function createEmptyRoute({ i18n, settings, userId }: AccountContext): Route {
 
 export async function createRouteService(context: AccountContext): Promise<RouteService> {
   const { api, closeSignal, connection, pendingOps, platform, settings } = context;
-  const storage = await loadRouteStorage(context.storage);
+  const storage = await loadRouteStorage(context.storage, listQueuedRouteIds(pendingOps, 'saveRoute'));
   const pool = new RouteDocumentPool(storage, pendingOps);
   const downloader = new RouteDownloader(context, pool, storage.summaries);
   const syncConflict: RouteService['syncConflict'] = createStore<{ copyName: string | null }>(() => ({
@@ -62,6 +60,22 @@ export async function createRouteService(context: AccountContext): Promise<Route
   /** A failure needs no handling here: My routes pulls again when it is shown, and reports it. */
   function startPull(): void {
     if (connection.getState().canSend) downloader.pullRoutes().catch(() => undefined);
+  }
+
+  /** A listed route whose file is damaged is restored from the server. */
+  async function acquireOrRestoreDocument(routeId: string): Promise<RouteDocument | null> {
+    const summary = storage.summaries.getState().summariesById.get(routeId);
+    const document = await pool.acquireDocument(routeId);
+    if (document || !summary) return document;
+    await downloader.storeRemoteRoute(await api.get<Route>(`/routes/${routeId}`));
+    return pool.acquireDocument(routeId);
+  }
+
+  /** Unsent edits whose operation is damaged would never be sent, nor replaced by a pull. */
+  async function requeueEdits(document: RouteDocument): Promise<void> {
+    const { route, changeSet } = document.store.getState().stored;
+    const isQueued = pendingOps.findOperation(getRouteOperationId(route.id)) !== undefined;
+    if (changeSet && !isQueued) await enqueueRouteOperation(pendingOps, 'saveRoute', route);
   }
 
   registerRouteUploads(context, {
@@ -90,8 +104,10 @@ export async function createRouteService(context: AccountContext): Promise<Route
       return createOpenRoute(pool.createDocument(draft), pool, context);
     },
     async openRoute(routeId) {
-      const document = await pool.acquireDocument(routeId);
-      return document && createOpenRoute(document, pool, context);
+      const document = await acquireOrRestoreDocument(routeId);
+      if (!document) return null;
+      await logFailure('Queueing unsent edits', requeueEdits(document));
+      return createOpenRoute(document, pool, context);
     },
     loadRoute: (routeId) =>
       pool.runWithDocument(routeId, (document) => {

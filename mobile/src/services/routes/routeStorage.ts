@@ -1,7 +1,9 @@
 import { createStore } from 'zustand';
 import type { ReadonlyStore } from '../../stores/persistedStore';
+import { logFailure } from '../logFailure';
 import type { AccountStorage } from '../storage/accountStorage';
-import { decodeStoredValue, encodeStoredValue } from '../storage/storedFormat';
+import { encodeStoredValue } from '../storage/storedFormat';
+import { readStoredCollection, readStoredFile } from '../storage/storedValues';
 import {
   localRouteSchema,
   ROUTE_FORMAT,
@@ -19,6 +21,7 @@ export type RouteSummaryStore = ReadonlyStore<{ summariesById: ReadonlyMap<strin
 /** One file and one small summary key per route: the cost of a save is independent of the number of routes. */
 export interface RouteStorage {
   summaries: RouteSummaryStore;
+  /** Also corrects the route's summary. A route whose file is missing or damaged is unlisted, and so pulled again. */
   readRoute(routeId: string): Promise<StoredRoute | null>;
   writeRoute(storedRoute: StoredRoute): Promise<void>;
 }
@@ -27,14 +30,13 @@ function getFilePath(routeId: string): string {
   return `routes/${routeId}.json`;
 }
 
-export async function loadRouteStorage({
-  keyValues,
-  documentFiles,
-}: Pick<AccountStorage, 'keyValues' | 'documentFiles'>): Promise<RouteStorage> {
-  const keys = (await keyValues.getAllKeys()).filter((key) => key.startsWith(SUMMARY_KEY_PREFIX));
-  const texts = await Promise.all(keys.map(keyValues.getItem));
-  const storedSummaries = texts.filter((text) => text !== null).map((text) => decodeStoredValue(SUMMARY_FORMAT, text));
-  const summariesById = new Map(storedSummaries.map((summary) => [summary.id, summary]));
+/** `unsentRouteIds` are the routes with a queued save. No pull can list one that a crash left without a summary. */
+export async function loadRouteStorage(
+  { keyValues, documentFiles }: Pick<AccountStorage, 'keyValues' | 'documentFiles'>,
+  unsentRouteIds: string[] = [],
+): Promise<RouteStorage> {
+  const { values, damagedIds } = await readStoredCollection(keyValues, SUMMARY_KEY_PREFIX, SUMMARY_FORMAT);
+  const summariesById = new Map(values.map((summary) => [summary.id, summary]));
   const { setState, ...summaries } = createStore(() => ({ summariesById }));
 
   async function writeFile({ route, check, changeSet, isDeleted }: StoredRoute): Promise<void> {
@@ -56,12 +58,25 @@ export async function loadRouteStorage({
     setState({ summariesById });
   }
 
+  async function repairSummary(routeId: string, storedRoute: StoredRoute | null): Promise<void> {
+    const summary = storedRoute && !storedRoute.isDeleted ? summarizeRoute(storedRoute) : undefined;
+    if (JSON.stringify(summary) === JSON.stringify(summariesById.get(routeId))) return;
+    await (summary ? writeSummary(summary) : deleteSummary(routeId));
+  }
+
+  async function readRoute(routeId: string): Promise<StoredRoute | null> {
+    const storedRoute = await readStoredFile(documentFiles, getFilePath(routeId), ROUTE_FORMAT);
+    await logFailure('Repairing a route summary', repairSummary(routeId, storedRoute));
+    return storedRoute;
+  }
+
+  for (const routeId of [...damagedIds, ...unsentRouteIds]) {
+    if (!summariesById.has(routeId)) await logFailure('Reading an unlisted route', readRoute(routeId));
+  }
+
   return {
     summaries,
-    async readRoute(routeId) {
-      const text = await documentFiles.readText(getFilePath(routeId));
-      return text === null ? null : decodeStoredValue(ROUTE_FORMAT, text);
-    },
+    readRoute,
     async writeRoute(storedRoute) {
       // In this order, a crash never leaves a listed route without its file.
       if (storedRoute.isDeleted) await deleteSummary(storedRoute.route.id);

@@ -12,8 +12,11 @@ export const localRouteSchema = routeSchema.extend({ geometry: z.custom<LineStri
 
 const storedRouteSchema = z.object({
   route: localRouteSchema,
-  /** The last check of `route.geometry`, assessed for `route.convoy`. */
-  check: routeCheckSchema.nullable(),
+  /**
+   * The last check of `route.geometry`, assessed for `route.convoy`. One from a newer API can hold a code that this
+   * release does not know; the route then opens unchecked.
+   */
+  check: routeCheckSchema.nullable().catch(null),
   /** Null once the server has acknowledged every edit. */
   changeSet: changeSetSchema.nullable(),
   /** A deleted route stays stored, unlisted, only while it has edits that the user can still recover. */

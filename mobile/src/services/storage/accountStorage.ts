@@ -8,7 +8,10 @@ export interface AccountStorage {
   keyValues: KeyValueStorage;
   documentFiles: FileStorage;
   cacheFiles: FileStorage;
-  deleteAll(): Promise<void>;
+}
+
+function getAccountDirectory(userId: string): string {
+  return `accounts/${userId}`;
 }
 
 function scopeKeyValues(storage: KeyValueStorage, prefix: string, closeSignal: AbortSignal): KeyValueStorage {
@@ -38,17 +41,20 @@ function scopeFiles(storage: FileStorage, prefix: string, closeSignal: AbortSign
 
 /** Writes stop at `closeSignal`, so that a response arriving after sign-out leaves nothing on the phone. */
 export function createAccountStorage(platform: Platform, userId: string, closeSignal: AbortSignal): AccountStorage {
-  const directory = `accounts/${userId}`;
-  const keyValues = scopeKeyValues(platform.keyValueStorage, `${directory}/`, closeSignal);
+  const directory = getAccountDirectory(userId);
   return {
     directory,
-    keyValues,
+    keyValues: scopeKeyValues(platform.keyValueStorage, `${directory}/`, closeSignal),
     documentFiles: scopeFiles(platform.documentFiles, `${directory}/`, closeSignal),
     cacheFiles: scopeFiles(platform.cacheFiles, `${directory}/`, closeSignal),
-    async deleteAll() {
-      await Promise.all((await keyValues.getAllKeys()).map(keyValues.removeItem));
-      await platform.documentFiles.deleteDirectory(directory);
-      await platform.cacheFiles.deleteDirectory(directory);
-    },
   };
+}
+
+export async function deleteAccountStorage(platform: Platform, userId: string): Promise<void> {
+  const directory = getAccountDirectory(userId);
+  // Files first: on a full disk, even deleting a key needs free space.
+  await platform.cacheFiles.deleteDirectory(directory);
+  await platform.documentFiles.deleteDirectory(directory);
+  const keys = (await platform.keyValueStorage.getAllKeys()).filter((key) => key.startsWith(`${directory}/`));
+  await Promise.all(keys.map((key) => platform.keyValueStorage.removeItem(key)));
 }
