@@ -1,6 +1,12 @@
 import { join, relative } from 'node:path';
 import type { ConfigContext, ExpoConfig } from 'expo/config';
-import { AndroidConfig, withAndroidManifest, withEntitlementsPlist, withInfoPlist } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  withAndroidManifest,
+  withDangerousMod,
+  withEntitlementsPlist,
+  withInfoPlist,
+} from 'expo/config-plugins';
 import PERMISSION_PROMPTS from './permissionPrompts.json';
 
 const APPLICATION_ID = 'fr.gabarit.app';
@@ -105,6 +111,18 @@ function withoutLocalNetworkPrompt(config: ExpoConfig): ExpoConfig {
   });
 }
 
+/** Without its key, the app builds and then crashes on its first map. Only `expo prebuild` runs this kind of mod. */
+function withRequiredMapsKey(config: ExpoConfig, platform: 'android' | 'ios'): ExpoConfig {
+  const variableName = `GOOGLE_MAPS_${platform.toUpperCase()}_API_KEY`;
+  return withDangerousMod(config, [
+    platform,
+    (modConfig) => {
+      if (!process.env[variableName]) throw new Error(`${variableName} must be set. See docs/phone.md.`);
+      return modConfig;
+    },
+  ]);
+}
+
 /** `projectRoot` is this directory, or that of the development build, which reuses this configuration. */
 export default function createAppConfig({ projectRoot }: ConfigContext): ExpoConfig {
   const resolvePath = (path: string): string => `./${relative(projectRoot, join(__dirname, path))}`;
@@ -116,9 +134,14 @@ export default function createAppConfig({ projectRoot }: ConfigContext): ExpoCon
     userInterfaceStyle: 'automatic',
     icon: resolvePath('assets/icon.png'),
     locales: Object.fromEntries(Object.entries(PERMISSION_PROMPTS).map(([language, ios]) => [language, { ios }])),
-    ios: { bundleIdentifier: APPLICATION_ID, infoPlist: { ...PERMISSION_PROMPTS.en } },
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      // iOS backs up the route files in any case. Without their keys, a restored phone would not list unsent drafts.
+      infoPlist: { ...PERMISSION_PROMPTS.en, RCTAsyncStorageExcludeFromBackup: false },
+    },
     android: {
       package: APPLICATION_ID,
+      allowBackup: false,
       blockedPermissions: BLOCKED_PERMISSIONS,
       adaptiveIcon: {
         foregroundImage: resolvePath('assets/adaptive-foreground.png'),
@@ -128,6 +151,7 @@ export default function createAppConfig({ projectRoot }: ConfigContext): ExpoCon
     },
     plugins: listPlugins(resolvePath),
   };
-  const sharedConfig = withPortraitActivity(withNotificationEntitlements(withBackgroundModes(config)));
+  const validatedConfig = withRequiredMapsKey(withRequiredMapsKey(config, 'android'), 'ios');
+  const sharedConfig = withPortraitActivity(withNotificationEntitlements(withBackgroundModes(validatedConfig)));
   return relative(projectRoot, __dirname) === '' ? withoutLocalNetworkPrompt(sharedConfig) : sharedConfig;
 }

@@ -1,7 +1,6 @@
-import { registerRootComponent } from 'expo';
-import { App } from './src/App';
 import { registerGuidanceTask } from './src/platform/adapters/guidanceTask';
 import { createNativePlatform } from './src/platform/adapters/nativePlatform';
+import { registerApp } from './src/platform/adapters/registerApp';
 import { createServices } from './src/services/createServices';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -9,4 +8,4 @@ if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is bu
 
 const services = createServices(createNativePlatform(apiUrl.replace(/\/$/, '')));
 registerGuidanceTask(services);
-registerRootComponent(() => <App services={services} />);
+registerApp(services);

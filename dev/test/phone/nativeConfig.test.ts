@@ -52,6 +52,10 @@ describe('AndroidManifest.xml', () => {
     ]);
   });
 
+  test('nothing is backed up', () => {
+    expect(manifest.application[0].$['android:allowBackup']).toBe('false');
+  });
+
   test('the app starts in portrait', () => {
     expect(manifest.application[0].activity[0].$['android:screenOrientation']).toBe('portrait');
   });
@@ -84,6 +88,10 @@ describe('Info.plist', () => {
       EXDefaultScreenOrientationMask: 'UIInterfaceOrientationMaskPortrait',
       UISupportedInterfaceOrientations: expect.arrayContaining(['UIInterfaceOrientationLandscapeLeft']),
     });
+  });
+
+  test('a backup holds the keys as well as the files', () => {
+    expect(infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
   });
 
   test('the only entitlement is for time-sensitive notifications', () => {

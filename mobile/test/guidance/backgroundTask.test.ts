@@ -2,10 +2,16 @@
 import { TestReceiver } from '@gabarit/core/testing/drives';
 import { beforeEach, expect, jest, test } from '@jest/globals';
 import { createAudioPlayer, setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
-import { startLocationUpdatesAsync, stopLocationUpdatesAsync } from 'expo-location';
+import {
+  hasServicesEnabledAsync,
+  startLocationUpdatesAsync,
+  stopLocationUpdatesAsync,
+  watchPositionAsync,
+} from 'expo-location';
 import { scheduleNotificationAsync } from 'expo-notifications';
 import { speak } from 'expo-speech';
 import { defineTask } from 'expo-task-manager';
+import { expoLocation } from '../../src/platform/adapters/expoLocation';
 import { createExpoNotifications } from '../../src/platform/adapters/expoNotifications';
 import { createExpoSpeech } from '../../src/platform/adapters/expoSpeech';
 import { createExpoTripLocation } from '../../src/platform/adapters/expoTripLocation';
@@ -14,7 +20,7 @@ import { createServices } from '../../src/services/createServices';
 import { createTestPlatform } from '../support/testPlatform';
 import { flushPromises, startTestTrip } from '../support/trips';
 
-jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn(), isTaskRegisteredAsync: async () => true }));
 jest.mock('expo-speech', () => ({ speak: jest.fn((_text, { onDone }) => onDone()), stop: async () => {} }));
 jest.mock('expo-audio', () => ({
   setAudioModeAsync: jest.fn(async () => {}),
@@ -31,7 +37,9 @@ jest.mock('expo-audio', () => ({
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
   getBackgroundPermissionsAsync: async () => ({ status: 'granted' }),
-  hasStartedLocationUpdatesAsync: async () => true,
+  hasServicesEnabledAsync: jest.fn(async () => true),
+  hasStartedLocationUpdatesAsync: () => Promise.reject(new Error('Not authorized to use background location services')),
+  watchPositionAsync: jest.fn(),
   startLocationUpdatesAsync: jest.fn(async () => {}),
   stopLocationUpdatesAsync: jest.fn(async () => {}),
 }));
@@ -77,6 +85,11 @@ async function driveKilledTrip(toM) {
   await runBackgroundLaunch({ ...trip.platform, speech: createExpoSpeech() }, fixes);
 }
 
+async function getTripLocationAccess(platform) {
+  const { account } = await startTestTrip({}, platform);
+  return account.guidance.store.getState().activeTrip.store.getState().locationAccess;
+}
+
 test('launched in the background and offline, the task calls expo-speech at both thresholds', async () => {
   await driveKilledTrip(1_800);
 
@@ -106,6 +119,12 @@ test('speech is audible in silent mode and in the background, over lowered music
     shouldPlayInBackground: true,
     interruptionMode: 'duckOthers',
   });
+});
+
+test('the audio mode is set once, because on Android it also reroutes a call', async () => {
+  await driveKilledTrip(1_800);
+
+  expect(setAudioModeAsync).toHaveBeenCalledTimes(1);
 });
 
 test('a red alert activates the audio session, chimes, speaks, then releases the session', async () => {
@@ -138,4 +157,23 @@ test('a fix without a trip stops the location updates', async () => {
   await runBackgroundLaunch(createNativeTestPlatform(), [new TestReceiver().buildFix([2, 47])]);
 
   expect(stopLocationUpdatesAsync).toHaveBeenCalled();
+});
+
+test('without the background permission, a trip still has fixes in the foreground', async () => {
+  const platform = createNativeTestPlatform();
+  platform.tripLocation.getBackgroundPermission = async () => 'denied';
+
+  expect(await getTripLocationAccess(platform)).toBe('foregroundOnly');
+});
+
+test('a trip reports that location is switched off for the whole phone', async () => {
+  hasServicesEnabledAsync.mockResolvedValueOnce(false);
+
+  expect(await getTripLocationAccess(createNativeTestPlatform())).toBe('none');
+});
+
+test("watching the position never opens Android's settings dialog", async () => {
+  await expoLocation.watchFixes(() => {});
+
+  expect(watchPositionAsync.mock.lastCall[0].mayShowUserSettingsDialog).toBe(false);
 });

@@ -1,9 +1,19 @@
-import { expect, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 import { act, renderAsync, screen } from '@testing-library/react-native';
+import { registerRootComponent, reloadAppAsync } from 'expo';
+import { File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { App } from '../../src/App';
 import { GoogleMapView } from '../../src/platform/adapters/GoogleMapView';
+import { registerApp } from '../../src/platform/adapters/registerApp';
 import { createTestPlatform } from '../support/testPlatform';
-import { launchSignedInServices } from '../support/testServices';
+import { launchServices, launchSignedInServices } from '../support/testServices';
+
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  registerRootComponent: jest.fn(),
+  reloadAppAsync: jest.fn(),
+}));
 
 async function renderSignedInApp() {
   const launch = await launchSignedInServices(createTestPlatform({ MapView: GoogleMapView }));
@@ -31,4 +41,27 @@ test('an expired session shows a banner instead of signing out', async () => {
   await act(() => services.session.expireToken(session.token));
 
   expect(screen.getByText('Session expired. Sign in to sync.')).toBeOnTheScreen();
+});
+
+test('the app reloads when Android recreates its Activity, which restores speech', async () => {
+  registerApp((await launchServices()).services);
+  const [RootComponent] = registerRootComponent.mock.lastCall;
+  await (await renderAsync(<RootComponent />)).unmountAsync();
+
+  await renderAsync(<RootComponent />);
+
+  expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+});
+
+test("signing out deletes the photos left in the camera's cache", async () => {
+  const { services } = await launchSignedInServices();
+  registerApp(services);
+  for (const methodName of ['clearDiskCache', 'clearMemoryCache'])
+    jest.spyOn(Image, methodName).mockResolvedValue(true);
+  const photoFile = new File(Paths.cache, 'Camera/photo.jpg');
+  photoFile.create({ intermediates: true });
+
+  await services.endSession();
+
+  expect(photoFile.exists).toBe(false);
 });

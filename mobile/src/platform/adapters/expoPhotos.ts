@@ -1,8 +1,19 @@
 import { Camera } from 'expo-camera';
 import { File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import type { Photos } from '../photos';
+import { createExpoFileStorage } from './expoFileStorage';
 import { pickImages, resizeImage } from './expoImages';
 import { ExpoPhotoCamera } from './ExpoPhotoCamera';
+
+/** Where Expo's libraries leave the photos that were taken, picked and resized. */
+const TEMPORARY_DIRECTORIES = ['Camera', 'ImagePicker', 'ImageManipulator'];
+
+/** Deletes the images that libraries keep outside the account's directory. */
+export async function deleteCachedImages(): Promise<void> {
+  const { deleteDirectory } = createExpoFileStorage(Paths.cache);
+  await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache(), ...TEMPORARY_DIRECTORIES.map(deleteDirectory)]);
+}
 
 export function createExpoPhotos(): Photos {
   // iOS moves the document directory at each app update, so only relative paths are stored.

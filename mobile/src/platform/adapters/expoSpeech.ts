@@ -13,7 +13,12 @@ interface Players {
   focus: AudioPlayer;
 }
 
-function createPlayers(): Players {
+/**
+ * expo-speech configures no audio session: by itself, it is mute on a locked or silenced iPhone. The mode is set only
+ * once, because on Android doing so also switches a call in progress to the loudspeaker.
+ */
+async function configureAudio(): Promise<Players> {
+  await setAudioModeAsync({ playsInSilentMode: true, shouldPlayInBackground: true, interruptionMode: 'duckOthers' });
   const chime = createAudioPlayer(CHIME_SOURCE, { keepAudioSessionActive: true });
   const focus = createAudioPlayer(CHIME_SOURCE, { keepAudioSessionActive: true });
   focus.muted = true;
@@ -47,11 +52,9 @@ export function createExpoSpeech(): Speech {
   let players: Players | undefined;
   let currentUtterance: Utterance | null = null;
 
-  /** expo-speech configures no audio session: by itself, it is mute on a locked or silenced iPhone. */
   async function prepareAudio(hasChime: boolean): Promise<void> {
-    await setAudioModeAsync({ playsInSilentMode: true, shouldPlayInBackground: true, interruptionMode: 'duckOthers' });
+    players ??= await configureAudio();
     await setIsAudioActiveAsync(true);
-    players ??= createPlayers();
     if (!currentUtterance) return;
     players.focus.play();
     if (hasChime) await playToEnd(players.chime);

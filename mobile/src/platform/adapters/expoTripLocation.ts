@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { isTaskRegisteredAsync } from 'expo-task-manager';
 import { LIGHT_THEME } from '../../constants/theme';
 import type { TripLocation } from '../tripLocation';
 
@@ -8,8 +9,10 @@ export function createExpoTripLocation(): TripLocation {
   return {
     getBackgroundPermission: async () => (await Location.getBackgroundPermissionsAsync()).status,
     requestBackgroundPermission: async () => (await Location.requestBackgroundPermissionsAsync()).status,
-    startUpdates: ({ title, body }) =>
-      Location.startLocationUpdatesAsync(GUIDANCE_TASK_NAME, {
+    async startUpdates({ title, body }) {
+      // Android would accept the call and deliver nothing, even after location is switched on.
+      if (!(await Location.hasServicesEnabledAsync())) throw new Error('Location services are disabled');
+      await Location.startLocationUpdatesAsync(GUIDANCE_TASK_NAME, {
         accuracy: Location.Accuracy.BestForNavigation,
         timeInterval: 1_000,
         // A stopped convoy needs fixes too: they time the repetition of a red alert.
@@ -25,9 +28,11 @@ export function createExpoTripLocation(): TripLocation {
           // Android shuts speech down with the Activity. A service that outlived it would guide in silence.
           killServiceOnDestroy: true,
         },
-      }),
+      });
+    },
     async stopUpdates() {
-      if (await Location.hasStartedLocationUpdatesAsync(GUIDANCE_TASK_NAME)) {
+      // `hasStartedLocationUpdatesAsync` rejects on Android without the background permission.
+      if (await isTaskRegisteredAsync(GUIDANCE_TASK_NAME)) {
         await Location.stopLocationUpdatesAsync(GUIDANCE_TASK_NAME);
       }
     },

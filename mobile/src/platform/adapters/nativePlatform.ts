@@ -20,11 +20,12 @@ import { createUnavailableBilling } from './unavailableBilling';
 
 /** The real adapters, for the entry points that run on a phone. */
 export function createNativePlatform(apiUrl: string): Platform {
+  const httpClient = axios.create();
   return {
     apiUrl,
-    httpClient: axios.create(),
+    httpClient,
     sockets: createNativeSockets(),
-    deviceStatus: createNativeDeviceStatus(apiUrl),
+    deviceStatus: createNativeDeviceStatus(apiUrl, httpClient),
     keyValueStorage: AsyncStorage,
     tokenStorage: secureTokenStorage,
     documentFiles: createExpoFileStorage(Paths.document),

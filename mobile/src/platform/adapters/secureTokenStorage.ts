@@ -3,8 +3,8 @@ import type { TokenStorage } from '../tokenStorage';
 
 const TOKEN_KEY = 'sessionToken';
 
-/** Background guidance reads the token while the iPhone is locked. */
-const OPTIONS: SecureStore.SecureStoreOptions = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK };
+/** Background guidance reads the token while the iPhone is locked. A backup restored elsewhere does not carry it. */
+const OPTIONS: SecureStore.SecureStoreOptions = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const secureTokenStorage: TokenStorage = {
   readToken: () => SecureStore.getItemAsync(TOKEN_KEY, OPTIONS),
