@@ -4,6 +4,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { AppErrorBoundary } from './AppErrorBoundary';
 import { AppProviders } from './AppProviders';
 import { useTheme } from './hooks/useTheme';
 import { AppNavigation } from './navigators/AppNavigation';
@@ -30,7 +31,7 @@ export function App({ services }: { services: Services }): ReactElement | null {
   return (
     <AppProviders services={services}>
       <ThemedStatusBar />
-      {status === 'failed' ? <StartupErrorScreen /> : <AppNavigation />}
+      <AppErrorBoundary>{status === 'failed' ? <StartupErrorScreen /> : <AppNavigation />}</AppErrorBoundary>
     </AppProviders>
   );
 }

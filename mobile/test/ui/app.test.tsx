@@ -15,8 +15,8 @@ jest.mock('expo', () => ({
   reloadAppAsync: jest.fn(),
 }));
 
-async function renderSignedInApp() {
-  const launch = await launchSignedInServices(createTestPlatform({ MapView: GoogleMapView }));
+async function renderSignedInApp(MapView = GoogleMapView) {
+  const launch = await launchSignedInServices(createTestPlatform({ MapView }));
   await renderAsync(<App services={launch.services} />);
   return launch;
 }
@@ -41,6 +41,16 @@ test('an expired session shows a banner instead of signing out', async () => {
   await act(() => services.session.expireToken(session.token));
 
   expect(screen.getByText('Session expired. Sign in to sync.')).toBeOnTheScreen();
+});
+
+test('a rendering error offers a retry instead of ending the app', async () => {
+  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+
+  await renderSignedInApp(() => {
+    throw new Error('The map failed to render');
+  });
+
+  expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
 });
 
 test('the app reloads when Android recreates its Activity, which restores speech', async () => {
