@@ -8,12 +8,17 @@ import { z } from 'zod';
 import type { FileStorage } from '../../platform/fileStorage';
 import { createSerialExecutor } from '../storage/serialExecutor';
 import { encodeStoredValue, type StoredFormat } from '../storage/storedFormat';
+import { storedLineSchema } from '../storage/storedLine';
 import { readStoredFile } from '../storage/storedValues';
 
 const DIRECTORY = 'trip';
 
 /** `geometryId` changes with the followed geometry, so that a crash between two writes cannot misplace the progress. */
-const itinerarySchema = z.object({ geometryId: z.string(), trip: tripSchema, detour: detourSchema.nullable() });
+const itinerarySchema = z.object({
+  geometryId: z.string(),
+  trip: tripSchema.extend({ plan: tripSchema.shape.plan.extend({ geometry: storedLineSchema }) }),
+  detour: detourSchema.extend({ plan: detourSchema.shape.plan.extend({ geometry: storedLineSchema }) }).nullable(),
+});
 const progressSchema = z.object({ geometryId: z.string(), state: guidanceStateSchema });
 const logSchema = z.object({ passages: z.array(passageSchema), reports: z.array(reportSchema) });
 

@@ -1,4 +1,4 @@
-import { reportSchema } from '@gabarit/core/schemas/report';
+import type { Report } from '@gabarit/core/schemas/report';
 import { z } from 'zod';
 import type { AccountContext } from '../accountContext';
 import { logFailure } from '../logFailure';
@@ -9,10 +9,11 @@ const CACHE_PATH = 'reports.json';
 const MAX_CACHED_REPORT_COUNT = 1_000;
 const MIN_WRITE_INTERVAL_MS = 10_000;
 
+/** Validating each report would delay the launch. Raise `version` when `Report` changes: the file is then ignored. */
 const FORMAT = {
   name: 'reports',
   version: 1,
-  schema: z.object({ reports: z.array(reportSchema), lastUpdatedAtMs: z.number().nullable() }),
+  schema: z.object({ reports: z.custom<Report[]>(), lastUpdatedAtMs: z.number().nullable() }),
 };
 
 async function readCache({ storage }: AccountContext, store: ReportStore): Promise<void> {

@@ -1,14 +1,13 @@
 import { conflictCountsSchema, countConflicts } from '@gabarit/core/conflicts/conflictCounts';
-import type { LineString } from '@gabarit/core/schemas/geometry';
 import { routeSchema } from '@gabarit/core/schemas/route';
 import { routeCheckSchema } from '@gabarit/core/schemas/routeCheck';
 import { changeSetSchema, routeHeaderSchema } from '@gabarit/core/schemas/routeSync';
 import { z } from 'zod';
 import type { StoredFormat } from '../storage/storedFormat';
+import { storedLineSchema } from '../storage/storedLine';
 import { computeRouteOutline } from './routeOutline';
 
-/** The geometry comes from the API unchanged, and validating each vertex again would delay opening a long route. */
-export const localRouteSchema = routeSchema.extend({ geometry: z.custom<LineString>().nullable() });
+export const localRouteSchema = routeSchema.extend({ geometry: storedLineSchema.nullable() });
 
 const storedRouteSchema = z.object({
   route: localRouteSchema,
