@@ -9,6 +9,10 @@ export interface PreviewHandle {
   services: Services;
 }
 
+export interface PreviewProps {
+  preview: PreviewHandle;
+}
+
 declare global {
   interface Window {
     preview?: PreviewHandle;

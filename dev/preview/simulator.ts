@@ -9,6 +9,8 @@ export interface SimulatorState extends DeviceStatus {
   hasLocationPermission: boolean;
   hasBackgroundLocationPermission: boolean;
   hasCameraPermission: boolean;
+  /** Set by the app while it navigates. */
+  isDrivingMode: boolean;
   fix: LocationFix;
 }
 
@@ -18,6 +20,7 @@ const INITIAL_STATE: SimulatorState = {
   hasLocationPermission: true,
   hasBackgroundLocationPermission: true,
   hasCameraPermission: true,
+  isDrivingMode: false,
   fix: { ...toLatLng(DEMO_DEVICE_POSITION), timestampMs: Date.now(), accuracyM: 5, speedMps: 0, headingDeg: null },
 };
 

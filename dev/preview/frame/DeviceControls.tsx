@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import type { PreviewHandle } from '../previewHandle';
+import type { PreviewProps } from '../previewHandle';
 
 const SWITCHES = [
   { field: 'isOnline', label: 'Network' },
@@ -10,22 +10,22 @@ const SWITCHES = [
   { field: 'hasCameraPermission', label: 'Camera permission' },
 ] as const;
 
-export function DeviceControls({ preview, onRotate }: { preview: PreviewHandle; onRotate(): void }): ReactElement {
+export function DeviceControls({ preview }: PreviewProps): ReactElement {
   const state = useStore(preview.simulator);
   return (
     <section>
       <h2>Simulated phone</h2>
       {SWITCHES.map(({ field, label }) => (
         <label key={field}>
+          {label}
           <input
             type="checkbox"
+            role="switch"
             checked={state[field]}
             onChange={(event) => preview.simulator.setState({ [field]: event.target.checked })}
-          />{' '}
-          {label}
+          />
         </label>
       ))}
-      <button onClick={onRotate}>Rotate</button>
     </section>
   );
 }

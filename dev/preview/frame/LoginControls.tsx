@@ -1,9 +1,10 @@
 import type { Session } from '@gabarit/core/schemas/auth';
 import { useEffect, useState, type ReactElement } from 'react';
 import { TEST_LOGINS, TEST_PASSWORD } from '../../testLogins';
-import type { PreviewHandle } from '../previewHandle';
+import type { PreviewProps } from '../previewHandle';
+import { RequestButton } from './RequestButton';
 
-export function LoginControls({ preview: { platform, services } }: { preview: PreviewHandle }): ReactElement {
+export function LoginControls({ preview: { platform, services } }: PreviewProps): ReactElement {
   const [signInCode, setSignInCode] = useState<string>();
 
   useEffect(() => {
@@ -23,19 +24,18 @@ export function LoginControls({ preview: { platform, services } }: { preview: Pr
 
   return (
     <section>
-      <h2>Test logins</h2>
+      <h2>Sign in as</h2>
       {TEST_LOGINS.map(({ email }) => (
-        <button key={email} onClick={() => signIn(email)}>
-          {email.split('@')[0]}
-        </button>
+        <RequestButton key={email} label={email.split('@')[0]} sendRequest={() => signIn(email)} />
       ))}
       <p>
+        Or type any address in the app.{' '}
         {signInCode ? (
           <>
-            One-time code: <strong>{signInCode}</strong>
+            Its one-time code is <output>{signInCode}</output>
           </>
         ) : (
-          'Or type any address in the app: its one-time code appears here.'
+          'Its one-time code appears here.'
         )}
       </p>
     </section>

@@ -93,8 +93,8 @@ export function buildMapStyle(theme: Theme): StyleSpecification {
     },
   };
   const layers = buildBaseLayers(theme);
-  // Beneath the last base layer, the town names.
-  layers.splice(-1, 0, overlayLayer);
+  const firstLabelIndex = layers.findIndex(({ type }) => type === 'symbol');
+  layers.splice(firstLabelIndex, 0, overlayLayer);
   return {
     version: 8,
     transition: { duration: 0 },
