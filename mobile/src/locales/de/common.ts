@@ -9,7 +9,7 @@ export const common: typeof englishMessages = {
   retry: 'Erneut versuchen',
   loading: 'Wird geladen',
   loadFailed: 'Laden fehlgeschlagen',
-  openPhoneSettings: 'Telefoneinstellungen öffnen',
+  openPhoneSettings: 'Einstellungen öffnen',
   offlineBanner: 'Offline. Gespeicherte Daten.',
   sessionExpiredBanner: 'Sitzung abgelaufen. Bitte neu anmelden.',
   startupFailed:
@@ -49,7 +49,7 @@ export const common: typeof englishMessages = {
     gantry: 'Schilderbrücke',
     overheadLine: 'Freileitung',
     narrowing: 'Engstelle',
-    roadLayout: 'Straßeneinbau',
+    roadLayout: 'Straßenführung',
     prescription: 'Streckenauflage',
   },
   reportTypes: {

@@ -10,7 +10,7 @@ export const reports: typeof englishMessages = {
   },
   votes: {
     still: 'Noch da',
-    gone: 'Weg',
+    gone: 'Nicht mehr da',
   },
   statuses: {
     active: 'Aktiv',
@@ -32,11 +32,12 @@ export const reports: typeof englishMessages = {
     optional: 'Optional',
     detailsTitle: 'Details',
     text: 'Beschreibung',
-    textPlaceholder: 'Welche Spur oder Richtung? Was soll ein Transport tun?',
+    textPlaceholder: 'Welche Spur oder Richtung? Worauf müssen Fahrer achten?',
     send: 'Meldung senden',
     saved: 'Danke. Ihre Meldung wird gesendet.',
     queued: 'Meldung gespeichert. Sie wird gesendet, sobald Sie online sind.',
     undo: 'Rückgängig',
+    restored: 'Diese Meldung wurde noch nicht gesendet.',
     errors: {
       type: 'Wählen Sie, was Sie gesehen haben.',
       position: 'Setzen Sie die Markierung auf die Karte.',
@@ -99,7 +100,7 @@ export const reports: typeof englishMessages = {
   detail: {
     until: 'Bis {{time}}',
     confirmations: 'Bestätigt',
-    disputes: 'Bestritten',
+    disputes: 'Verneint',
     queuedNotice: 'Auf diesem Telefon gespeichert. Wird gesendet, sobald das Netz es zulässt.',
     voteQueued: 'Ihre Stimme wird gesendet, sobald Sie online sind.',
     voteFailed: 'Ihre Stimme wurde nicht gesendet. Tippen Sie erneut.',
@@ -130,8 +131,8 @@ export const reports: typeof englishMessages = {
       'Texte und Fotos dieser Person werden ausgeblendet. Gefahrenstellen und Messwerte bleiben zu Ihrer Sicherheit sichtbar.',
     confirm: 'Blockieren',
     notice: 'Sie haben diese Person blockiert. Text und Fotos sind ausgeblendet.',
-    unblock: 'Freigeben',
-    unblockUser: '{{alias}} freigeben',
+    unblock: 'Entsperren',
+    unblockUser: '{{alias}} entsperren',
     title: 'Blockierte Nutzer',
     since: 'Blockiert am {{date}}',
     emptyTitle: 'Niemand ist blockiert',

@@ -8,16 +8,17 @@ export const routes: typeof englishMessages = {
   queue: {
     saveRoute: 'Änderungen der Route',
     deleteRoute: 'Löschung der Route',
-    title: 'Nicht gesendete Einträge',
-    explanation: 'Diese Einträge bleiben auf diesem Telefon. Wartende werden gesendet, sobald eine Verbindung besteht.',
+    title: 'Ausstehende Einträge',
+    explanation:
+      'Diese Einträge bleiben auf diesem Telefon. Ausstehende werden gesendet, sobald eine Verbindung besteht.',
     keptOnPhone: 'Auf diesem Telefon gesichert',
     statuses: {
-      queued: 'Wartet',
-      failed: 'Senden fehlgeschlagen',
+      queued: 'Ausstehend',
+      failed: 'Nicht gesendet',
     },
     counts: {
-      queued_one: '{{count}} Eintrag wartet',
-      queued_other: '{{count}} Einträge warten',
+      queued_one: '{{count}} Eintrag ausstehend',
+      queued_other: '{{count}} Einträge ausstehend',
       failed_one: '{{count}} Eintrag nicht gesendet',
       failed_other: '{{count}} Einträge nicht gesendet',
     },
@@ -91,7 +92,7 @@ export const routes: typeof englishMessages = {
     menu: 'Aktionen für {{name}}',
   },
   actions: {
-    navigate: 'Navigieren',
+    navigate: 'Starten',
     share: 'Teilen',
     export: 'Exportieren',
     duplicate: 'Duplizieren',

@@ -22,8 +22,8 @@ export const settings: typeof englishMessages = {
   },
   theme: {
     title: 'Design',
-    hint: 'Auto folgt Ihrem Telefon',
-    system: 'Auto',
+    hint: '„System“ folgt Ihrem Telefon',
+    system: 'System',
     light: 'Hell',
     dark: 'Dunkel',
   },
@@ -31,7 +31,7 @@ export const settings: typeof englishMessages = {
     title: 'Metrische Einheiten',
     text: 'Immer Meter, Kilometer und Tonnen, wie auf französischen Schildern und Genehmigungen.',
   },
-  blockedUsersSummary: 'Ansehen und freigeben',
+  blockedUsersSummary: 'Ansehen und entsperren',
   moderationSummary: 'Unzulässige Meldungen ausblenden',
   sources: {
     title: 'Datenquellen',

@@ -15,9 +15,8 @@ export const structures: typeof englishMessages = {
     matchCount_other: '{{count}} Bauwerke',
     nearestCount: 'Die {{total}} nächsten',
     unknownTitle: 'Grenzwert unbekannt',
-    unknownMessage:
-      'In den öffentlichen Daten fehlt ein gesuchter Wert. Diese Bauwerke reichen möglicherweise nicht aus.',
-    emptyTitle: 'Kein Bauwerk passt',
+    unknownMessage: 'In den öffentlichen Daten fehlt ein gesuchter Wert. Die Durchfahrt ist nicht gesichert.',
+    emptyTitle: 'Kein Bauwerk gefunden',
     emptyMessage: 'Senken Sie einen Wert, vergrößern Sie den Umkreis oder verschieben Sie die Karte.',
   },
   fit: {

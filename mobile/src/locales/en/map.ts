@@ -4,7 +4,7 @@ export const map = {
   showReports: 'Show reports',
   reportsShown: 'Reports shown',
   reportsHidden: 'Reports hidden',
-  locate: 'Center on my position',
+  locate: 'Centre on my position',
   userPosition: 'Your position',
   locationDenied: 'Allow location access to see your position.',
   locationUnavailable: 'Position not found. Check that location is turned on.',

@@ -35,6 +35,7 @@ export const reports = {
     saved: 'Thank you. Your report is on its way.',
     queued: 'Report queued. It will be sent once you are back online.',
     undo: 'Undo',
+    restored: 'This report has not been sent yet.',
     errors: {
       type: 'Choose what you saw.',
       position: 'Place the pin on the map.',

@@ -133,7 +133,7 @@ export const routes = {
     subtitle: 'It is on the other phone’s Share screen.',
     start: 'Scan QR code',
     foreignCode: 'This QR code is not a Gabarit route.',
-    denied: 'Gabarit may not use the camera. Type the code, or allow the camera in the settings.',
+    denied: 'Camera access is off. Type the code, or allow the camera in the settings.',
     cameraFailed: 'The camera could not start. Type the code instead.',
   },
 };

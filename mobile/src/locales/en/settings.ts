@@ -34,7 +34,7 @@ export const settings = {
   sources: {
     title: 'Data sources',
     summary: 'Credits and dates',
-    edition: 'Data of {{date}}',
+    edition: 'Data as of {{date}}',
     imported: 'Imported on {{date}}',
     notImported: 'Not available: routes are checked without it',
     datesUnavailable: 'The dates could not be loaded. Check your connection.',

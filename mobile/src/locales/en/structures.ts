@@ -2,7 +2,7 @@ export const structures = {
   unknownLimit: 'Unknown',
   search: {
     title: 'Structures',
-    subtitle: 'Around the map center',
+    subtitle: 'Around the map centre',
     minimums: 'Minimum limits',
     useConvoy: 'My convoy',
     invalidMinimum: 'Enter 0 to {{max}}',
@@ -35,7 +35,7 @@ export const structures = {
   measuredValue: 'Community measurement {{value}}',
   flagMeasurement: 'Flag this measurement',
   reports: 'Active reports',
-  noReports: 'No active report.',
+  noReports: 'No active reports.',
   history: {
     title: 'Convoy history',
     empty: 'No passage logged yet. Log yours at the end of a trip.',

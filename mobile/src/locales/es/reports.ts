@@ -37,14 +37,15 @@ export const reports: typeof englishMessages = {
     saved: 'Gracias. Su aviso se está enviando.',
     queued: 'Aviso en cola. Se enviará al recuperar la conexión.',
     undo: 'Deshacer',
+    restored: 'Este aviso aún no se ha enviado.',
     errors: {
       type: 'Elija lo que ha visto.',
       position: 'Coloque el marcador en el mapa.',
-      measurements: 'Revise las medidas.',
+      measurements: 'Revise las mediciones.',
       storage: 'No se pudo guardar el aviso en este teléfono. Libere espacio e inténtelo de nuevo.',
     },
     discardTitle: '¿Descartar este aviso?',
-    discardMessage: 'Se perderán el texto, las fotos y las medidas.',
+    discardMessage: 'Se perderán el texto, las fotos y las mediciones.',
     discard: 'Descartar',
     keepEditing: 'Seguir editando',
   },
@@ -65,7 +66,7 @@ export const reports: typeof englishMessages = {
     structureQuestion: '¿Afecta a una estructura cercana?',
   },
   measurements: {
-    title: 'Medidas',
+    title: 'Mediciones',
     fields: {
       height: 'Altura libre',
       width: 'Anchura libre',
@@ -109,7 +110,7 @@ export const reports: typeof englishMessages = {
   withdraw: {
     action: 'Retirar mi aviso',
     title: '¿Retirar este aviso?',
-    message: 'Su marcador, texto, fotos y medidas desaparecen para todos.',
+    message: 'Su marcador, texto, fotos y mediciones desaparecen para todos.',
     confirm: 'Retirar',
   },
   flag: {
@@ -119,14 +120,14 @@ export const reports: typeof englishMessages = {
     sent: 'Denunciado. Un moderador lo revisará.',
     reasons: {
       false_report: 'Aviso falso',
-      wrong_measurement: 'Medida errónea',
+      wrong_measurement: 'Medición errónea',
       offensive: 'Contenido ofensivo',
       spam: 'Spam',
     },
   },
   block: {
     action: 'Bloquear a {{alias}}',
-    message: 'Dejará de ver sus textos y fotos. Sus marcadores de peligro y medidas se mantienen, por su seguridad.',
+    message: 'Dejará de ver sus textos y fotos. Sus marcadores de peligro y mediciones se mantienen, por su seguridad.',
     confirm: 'Bloquear',
     notice: 'Ha bloqueado a este autor: el texto y las fotos están ocultos.',
     unblock: 'Desbloquear',

@@ -61,7 +61,7 @@ export const routes: typeof englishMessages = {
   tabs: {
     draft: 'Borradores',
     saved: 'Guardadas',
-    scheduled: 'Previstas',
+    scheduled: 'Programadas',
   },
   empty: {
     all: {

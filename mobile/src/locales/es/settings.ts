@@ -22,7 +22,7 @@ export const settings: typeof englishMessages = {
   },
   theme: {
     title: 'Tema',
-    hint: 'Auto sigue al teléfono',
+    hint: 'En Auto, el del teléfono',
     system: 'Auto',
     light: 'Claro',
     dark: 'Oscuro',
@@ -35,7 +35,7 @@ export const settings: typeof englishMessages = {
   moderationSummary: 'Ocultar avisos abusivos',
   sources: {
     title: 'Fuentes de datos',
-    summary: 'Créditos y fechas',
+    summary: 'Origen y fechas',
     edition: 'Datos del {{date}}',
     imported: 'Importados el {{date}}',
     notImported: 'No disponible: las rutas se comprueban sin esta fuente',

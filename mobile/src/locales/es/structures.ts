@@ -15,7 +15,7 @@ export const structures: typeof englishMessages = {
     matchCount_other: '{{count}} estructuras',
     nearestCount: 'Las {{total}} más cercanas',
     unknownTitle: 'Límite desconocido',
-    unknownMessage: 'Falta un límite solicitado en los datos públicos. Pueden no ser suficientes.',
+    unknownMessage: 'Los datos públicos no indican todos los límites buscados. El paso no está garantizado.',
     emptyTitle: 'Ninguna estructura coincide',
     emptyMessage: 'Reduzca un mínimo, amplíe el radio o mueva el mapa.',
   },

@@ -10,8 +10,8 @@ export const account: typeof englishMessages = {
     sendCode: 'Recevoir un code',
     submit: 'Se connecter',
     usePassword: 'Utiliser un mot de passe',
-    useCode: 'Utiliser un code par e-mail',
-    newAccountHint: 'Nouveau sur Gabarit\u00A0? Votre premier code crée votre compte.',
+    useCode: 'Utiliser un code reçu par e-mail',
+    newAccountHint: 'Pas encore de compte\u00A0? Il sera créé avec votre premier code.',
     renewalHint:
       'Reconnectez-vous pour synchroniser. Vos itinéraires et vos envois en attente sont toujours sur ce téléphone.',
     resetHint: 'Un code envoyé à cette adresse vous permet de choisir un nouveau mot de passe.',
@@ -89,11 +89,11 @@ export const account: typeof englishMessages = {
     title: 'Se déconnecter\u00A0?',
     message:
       'Vos données seront effacées de ce téléphone. Les itinéraires synchronisés reviendront à votre prochaine connexion.',
-    unsentItems_one: '{{count}} élément n’a pas été envoyé et sera perdu.',
-    unsentItems_other: '{{count}} éléments n’ont pas été envoyés et seront perdus.',
+    unsentItems_one: '{{count}} envoi en attente sera perdu.',
+    unsentItems_other: '{{count}} envois en attente seront perdus.',
     savedConvoys_one: '{{count}} convoi enregistré n’existe que sur ce téléphone et sera supprimé.',
     savedConvoys_other: '{{count}} convois enregistrés n’existent que sur ce téléphone et seront supprimés.',
-    review: 'Voir les éléments',
+    review: 'Voir les envois',
     confirmAnyway: 'Se déconnecter quand même',
   },
   deletion: {
@@ -101,8 +101,8 @@ export const account: typeof englishMessages = {
     title: 'Supprimer votre compte\u00A0?',
     removed:
       'Vos itinéraires, vos codes de partage et votre accès Pro seront supprimés, et tous vos téléphones déconnectés.',
-    kept: 'Vos signalements, votes et passages restent visibles des autres conducteurs, sans lien avec vous.',
-    subscription: 'Cela ne résilie pas un abonnement. Résiliez-le dans votre boutique d’applications.',
+    kept: 'Vos signalements, votes et passages restent visibles par les autres conducteurs, de façon anonyme.',
+    subscription: 'Votre abonnement ne sera pas résilié. Faites-le dans votre boutique d’applications.',
     acknowledge: 'Je comprends que c’est définitif',
     confirm: 'Supprimer définitivement',
     done: 'Votre compte a été supprimé',

@@ -10,7 +10,7 @@ export const common: typeof englishMessages = {
   loading: 'Chargement',
   loadFailed: 'Chargement impossible',
   openPhoneSettings: 'Ouvrir les réglages du téléphone',
-  offlineBanner: 'Hors ligne. Données enregistrées affichées.',
+  offlineBanner: 'Hors ligne\u00A0: données du téléphone.',
   sessionExpiredBanner: 'Session expirée. Reconnectez-vous.',
   startupFailed:
     'Les données de ce téléphone n’ont pas pu être lues. Rien n’a été supprimé. Réessayez ou mettez Gabarit à jour.',

@@ -18,7 +18,7 @@ export const errors: typeof englishMessages = {
   PAYLOAD_TOO_LARGE: 'Ce contenu est trop volumineux pour être envoyé.',
   INVALID_IMAGE: 'Ce fichier n’est pas une photo lisible.',
   POINT_OFF_ROAD: 'Un point est trop loin d’une route. Rapprochez-le.',
-  NO_ROUTE: 'Aucune route ne relie ces points. Déplacez-en un.',
+  NO_ROUTE: 'Aucune route ne relie ces points. Déplacez l’un d’eux.',
   INVALID_RECEIPT: 'L’achat n’a pas pu être vérifié.',
   RATE_LIMITED: 'Trop de tentatives. Patientez un instant et réessayez.',
   INTERNAL_ERROR: 'Une erreur est survenue. Réessayez.',

@@ -15,7 +15,7 @@ export const map: typeof englishMessages = {
   newRoute: 'Nouvel itinéraire',
   layersLoading: 'Chargement de la carte',
   layersFailed: 'Données manquantes. Réessayer',
-  layersNotSaved: 'Zone non enregistrée en entier : des ouvrages peuvent manquer',
+  layersNotSaved: 'Zone incomplète hors ligne\u00A0: des ouvrages peuvent manquer',
   clusters: {
     structures: '{{total}} ouvrages, zoomer',
     reports: '{{total}} signalements, zoomer',

@@ -10,7 +10,7 @@ export const reports: typeof englishMessages = {
   },
   votes: {
     still: 'Toujours là',
-    gone: 'Plus là',
+    gone: 'Disparu',
   },
   statuses: {
     active: 'Actif',
@@ -37,6 +37,7 @@ export const reports: typeof englishMessages = {
     saved: 'Merci. Votre signalement est en cours d’envoi.',
     queued: 'Signalement en attente. Il partira au retour du réseau.',
     undo: 'Annuler',
+    restored: 'Ce signalement n’a pas encore été envoyé.',
     errors: {
       type: 'Choisissez ce que vous avez vu.',
       position: 'Placez le repère sur la carte.',
@@ -62,7 +63,7 @@ export const reports: typeof englishMessages = {
     hint: 'Touchez la carte ou faites glisser le repère.',
     confirm: 'Utiliser cette position',
     pin: 'Position du signalement',
-    structureQuestion: 'Concerne-t-il un ouvrage proche ?',
+    structureQuestion: 'Un ouvrage proche est-il concerné\u00A0?',
   },
   measurements: {
     title: 'Mesures',
@@ -146,7 +147,7 @@ export const reports: typeof englishMessages = {
     },
     emptyTitle: 'Rien à afficher',
     emptyMessages: {
-      flagged: 'Les signalements dénoncés par les utilisateurs apparaissent ici.',
+      flagged: 'Les signalements que des utilisateurs jugent abusifs apparaissent ici.',
       active: 'Aucun signalement n’est sur la carte en ce moment.',
       hidden: 'Les signalements masqués apparaissent ici et peuvent être rétablis.',
     },

@@ -30,5 +30,5 @@ export const roadBook: typeof englishMessages = {
     nextDistance: 'Puis suivre',
   },
   endPosition: 'jusqu’au {{position}}',
-  lastJunction: 'Dernière échappatoire\u00A0: {{position}}',
+  lastJunction: 'Dernier carrefour\u00A0: {{position}}',
 };

@@ -13,7 +13,7 @@ export const routes: typeof englishMessages = {
     keptOnPhone: 'Conservé sur ce téléphone',
     statuses: {
       queued: 'En attente',
-      failed: 'Échec de l’envoi',
+      failed: 'Non envoyé',
     },
     counts: {
       queued_one: '{{count}} envoi en attente',
@@ -41,11 +41,11 @@ export const routes: typeof englishMessages = {
     time: 'Heure',
     confirm: 'Valider le départ',
     clear: 'Retirer la date',
-    pastDate: 'Ce moment est passé. Choisissez un départ à venir.',
+    pastDate: 'Cette date est passée. Choisissez un départ à venir.',
     departsInBan:
-      'Interdiction de circuler (week-end ou jour férié) jusqu’au {{end}}. Vérifiez que votre autorisation y déroge.',
+      'Interdiction de circuler (week-end ou jour férié) jusqu’au {{end}}. Vérifiez que vous disposez d’une dérogation.',
     arrivesInBan:
-      'Une interdiction de circuler (week-end ou jour férié) débute avant votre arrivée, le {{start}}. Vérifiez que votre autorisation y déroge.',
+      'Une interdiction de circuler (week-end ou jour férié) débute avant votre arrivée, le {{start}}. Vérifiez que vous disposez d’une dérogation.',
     scheduled: 'Départ planifié le {{date}}',
     cleared: 'Date de départ retirée',
   },
@@ -109,7 +109,7 @@ export const routes: typeof englishMessages = {
     title: 'Itinéraires archivés',
     emptyTitle: 'Aucun itinéraire archivé',
     explanation:
-      'Un itinéraire arrive ici 7 jours après son départ. Pour le réutiliser, dupliquez-le ou donnez-lui une nouvelle date.',
+      'Un itinéraire est archivé 7 jours après son départ. Pour le réutiliser, dupliquez-le ou donnez-lui une nouvelle date.',
   },
   share: {
     title: 'Partager l’itinéraire',
@@ -119,7 +119,7 @@ export const routes: typeof englishMessages = {
     copied: 'Code copié',
     explanation:
       'Ce code donne une copie avec les mêmes points, le même convoi et le même tracé. Si vous modifiez l’itinéraire, il faudra l’importer à nouveau.',
-    notReady: 'Pas encore prêt à partager',
+    notReady: 'Itinéraire à calculer',
     offlineTitle: 'Le partage nécessite une connexion',
     offlineMessage: 'Le code s’affichera ici dès le retour du réseau.',
   },

@@ -22,7 +22,7 @@ export const settings: typeof englishMessages = {
   },
   theme: {
     title: 'Thème',
-    hint: 'Auto suit votre téléphone',
+    hint: 'En mode Auto, celui du téléphone',
     system: 'Auto',
     light: 'Clair',
     dark: 'Sombre',
@@ -35,7 +35,7 @@ export const settings: typeof englishMessages = {
   moderationSummary: 'Masquer les signalements abusifs',
   sources: {
     title: 'Sources des données',
-    summary: 'Crédits et dates',
+    summary: 'Origine et dates de mise à jour',
     edition: 'Données du {{date}}',
     imported: 'Importées le {{date}}',
     notImported: 'Indisponible\u00A0: les itinéraires sont vérifiés sans cette source',
@@ -43,7 +43,7 @@ export const settings: typeof englishMessages = {
     osm: {
       title: 'Réseau routier',
       credit: '© les contributeurs d’OpenStreetMap, ODbL 1.0',
-      content: 'Routes, limitations signalées, tunnels, passages inférieurs et passages à niveau.',
+      content: 'Routes, limitations signalisées, tunnels, passages sous les ponts et passages à niveau.',
     },
     ignTe: {
       title: 'Réseaux TE',

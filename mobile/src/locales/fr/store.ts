@@ -24,7 +24,7 @@ export const store: typeof englishMessages = {
     'Le paiement passe par votre boutique d’applications. Elle indique les conditions de renouvellement avant l’achat et permet de résilier.',
   purchaseFailed: 'L’achat n’a pas abouti. Vérifiez votre moyen de paiement et réessayez.',
   unreachable: 'La boutique d’applications ne répond pas. Vérifiez votre connexion.',
-  nothingToRestore: 'Aucun achat en cours n’a été trouvé.',
+  nothingToRestore: 'Aucun achat actif n’a été trouvé.',
   awaitingVerification: 'Votre achat est enregistré sur ce téléphone. Pro démarre dès que le serveur le confirme.',
   queuedPurchase: 'Achat de Gabarit Pro',
   formats: {

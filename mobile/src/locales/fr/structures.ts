@@ -1,11 +1,11 @@
 import type { structures as englishMessages } from '../en/structures';
 
 export const structures: typeof englishMessages = {
-  unknownLimit: 'Inconnu',
+  unknownLimit: 'Sans donnée',
   search: {
     title: 'Ouvrages',
     subtitle: 'Autour du centre de la carte',
-    minimums: 'Limites minimales',
+    minimums: 'Gabarit minimal',
     useConvoy: 'Mon convoi',
     invalidMinimum: 'De 0 à {{max}}',
     allTypes: 'Tous',
@@ -15,9 +15,10 @@ export const structures: typeof englishMessages = {
     matchCount_other: '{{count}} ouvrages',
     nearestCount: 'Les {{total}} plus proches',
     unknownTitle: 'Limite inconnue',
-    unknownMessage: 'Une limite demandée manque dans les données publiques. Ces ouvrages peuvent ne pas convenir.',
+    unknownMessage:
+      'Les données publiques n’indiquent pas toutes les limites recherchées. Le passage n’est pas garanti.',
     emptyTitle: 'Aucun ouvrage ne correspond',
-    emptyMessage: 'Baissez un minimum, élargissez le rayon ou déplacez la carte.',
+    emptyMessage: 'Réduisez une valeur, élargissez le rayon ou déplacez la carte.',
   },
   fit: {
     limit: 'Limite',
@@ -30,10 +31,10 @@ export const structures: typeof englishMessages = {
       width: 'Votre convoi est trop large de {{excess}}',
       length: 'Votre convoi est trop long de {{excess}}',
       weight: 'Votre convoi est trop lourd de {{excess}}',
-      axleLoad: 'Votre charge moyenne à l’essieu dépasse de {{excess}}',
+      axleLoad: 'Votre charge moyenne à l’essieu dépasse la limite de {{excess}}',
     },
   },
-  laneHeights: 'Hauteur par voie, depuis la gauche : {{heights}}',
+  laneHeights: 'Hauteur par voie, depuis la gauche\u00A0: {{heights}}',
   measuredValue: 'Mesure de la communauté {{value}}',
   flagMeasurement: 'Contester cette mesure',
   reports: 'Signalements en cours',
@@ -60,5 +61,5 @@ export const structures: typeof englishMessages = {
   noLimitStated: 'Aucune limite indiquée',
   detailFailed: 'Les signalements et l’historique n’ont pas pu être chargés.',
   removed: 'Cet ouvrage n’est plus répertorié. Ces valeurs peuvent être périmées.',
-  report: 'Signaler sur cet ouvrage',
+  report: 'Faire un signalement',
 };

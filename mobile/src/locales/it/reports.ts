@@ -34,9 +34,10 @@ export const reports: typeof englishMessages = {
     text: 'Descrizione',
     textPlaceholder: 'Quale corsia o direzione? Che cosa deve fare un convoglio?',
     send: 'Invia segnalazione',
-    saved: 'Grazie. La segnalazione è in invio.',
+    saved: 'Grazie. Stiamo inviando la segnalazione.',
     queued: 'Segnalazione in coda. Partirà al ritorno della rete.',
     undo: 'Annulla',
+    restored: 'Questa segnalazione non è ancora stata inviata.',
     errors: {
       type: 'Scegli che cosa hai visto.',
       position: 'Posiziona il segnaposto sulla mappa.',

@@ -22,8 +22,8 @@ export const settings: typeof englishMessages = {
   },
   theme: {
     title: 'Tema',
-    hint: 'Auto segue il telefono',
-    system: 'Auto',
+    hint: 'Con Sistema, quello del telefono',
+    system: 'Sistema',
     light: 'Chiaro',
     dark: 'Scuro',
   },
@@ -35,7 +35,7 @@ export const settings: typeof englishMessages = {
   moderationSummary: 'Nascondi le segnalazioni scorrette',
   sources: {
     title: 'Fonti dei dati',
-    summary: 'Crediti e date',
+    summary: 'Origine e date',
     edition: 'Dati del {{date}}',
     imported: 'Importati il {{date}}',
     notImported: 'Non disponibile: i percorsi sono verificati senza questa fonte',

@@ -47,7 +47,7 @@ export const store: typeof englishMessages = {
     locked: 'Le esportazioni fanno parte di Gabarit Pro.',
     seeOffers: 'Vedi le offerte',
     notReady: 'Non ancora esportabile',
-    storedCheck: 'Impossibile verificare di nuovo il percorso. I file usano la verifica di {{date}}.',
+    storedCheck: 'Impossibile verificare di nuovo il percorso. I file usano la verifica precedente ({{date}}).',
     missingCheck: 'Il percorso va verificato prima di esportarlo. Controlla la connessione.',
     failed: 'Impossibile creare il file. Libera spazio e riprova.',
   },

@@ -15,7 +15,7 @@ export const structures: typeof englishMessages = {
     matchCount_other: '{{count}} opere',
     nearestCount: 'Le {{total}} più vicine',
     unknownTitle: 'Limite non noto',
-    unknownMessage: 'Nei dati pubblici manca un limite richiesto. Potrebbero non bastare.',
+    unknownMessage: 'I dati pubblici non indicano tutti i limiti cercati. Il passaggio non è garantito.',
     emptyTitle: 'Nessuna opera corrisponde',
     emptyMessage: 'Abbassa un minimo, allarga il raggio o sposta la mappa.',
   },
@@ -60,5 +60,5 @@ export const structures: typeof englishMessages = {
   noLimitStated: 'Nessun limite indicato',
   detailFailed: 'Impossibile caricare segnalazioni e storico.',
   removed: 'Quest’opera non è più in elenco. Questi valori potrebbero essere superati.',
-  report: 'Segnala su quest’opera',
+  report: 'Crea una segnalazione',
 };

@@ -53,7 +53,7 @@ export const common: typeof englishMessages = {
     prescription: 'Routevoorschrift',
   },
   reportTypes: {
-    roadworks: 'Wegwerkzaamheden',
+    roadworks: 'Werk aan de weg',
     obstacle: 'Obstakel',
     pavement: 'Beschadigd wegdek',
     structure_damage: 'Beschadigd kunstwerk',

@@ -1,7 +1,7 @@
 import type { map as englishMessages } from '../en/map';
 
 export const map: typeof englishMessages = {
-  search: 'Kunstwerken op hoogte, breedte, gewicht',
+  search: 'Kunstwerken op maat of gewicht',
   network: 'Netwerk {{category}}',
   showReports: 'Meldingen tonen',
   reportsShown: 'Meldingen zichtbaar',

@@ -58,7 +58,7 @@ export const routes: typeof englishMessages = {
   },
   tabs: {
     draft: 'Concepten',
-    saved: 'Bewaard',
+    saved: 'Opgeslagen',
     scheduled: 'Gepland',
   },
   empty: {
@@ -71,7 +71,7 @@ export const routes: typeof englishMessages = {
       message: 'Een route waaraan u begint, blijft hier automatisch staan tot u hem opslaat.',
     },
     saved: {
-      title: 'Geen bewaarde routes',
+      title: 'Geen opgeslagen routes',
       message: 'Open een concept en sla het op, of importeer een code.',
     },
     scheduled: {
