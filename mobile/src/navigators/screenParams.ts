@@ -4,6 +4,7 @@ import type { Structure } from '@gabarit/core/schemas/structure';
 import type { Prescription } from '@gabarit/core/schemas/teSection';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
+import type { ReportDraft } from '../services/reports/reportDraftStorage';
 
 export type TabParams = {
   Map: undefined;
@@ -30,7 +31,8 @@ export type StackParams = {
   PendingOps: undefined;
   Briefing: { routeId: string };
   Guidance: undefined;
-  ReportComposer: { structure?: Structure; position?: Position };
+  /** `draft` is a form that was not sent before the app was killed. */
+  ReportComposer: { structure?: Structure; position?: Position; draft?: ReportDraft };
   ReportDetail: { reportId: string };
   Moderation: undefined;
   BlockedUsers: undefined;

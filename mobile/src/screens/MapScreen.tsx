@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { MapControls, useControlsPadding } from '../components/map/MapControls';
 import { NetworkDialog } from '../components/map/NetworkDialog';
 import { buildUserMarker } from '../components/map/UserPin';
+import { useDraftRecovery } from '../components/reports/composer/draftPersistence';
 import { useHomeCamera } from '../hooks/map/useHomeCamera';
 import { useHomeMarkers } from '../hooks/map/useHomeMarkers';
 import { useNetworkSelection } from '../hooks/map/useNetworkSelection';
@@ -22,6 +23,7 @@ export function MapScreen(): ReactElement {
   const lines = useTeLines(viewport);
   const markers = useHomeMarkers(viewport, moveCamera);
   const { selection, selectAt, clearSelection } = useNetworkSelection(viewport);
+  useDraftRecovery();
 
   async function locateUser(): Promise<void> {
     const position = await requestPosition();

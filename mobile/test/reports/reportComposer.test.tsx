@@ -5,12 +5,13 @@ import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-librar
 import { Paths } from 'expo-file-system';
 import { createExpoFileStorage } from '../../src/platform/adapters/expoFileStorage';
 import { createExpoPhotos } from '../../src/platform/adapters/expoPhotos';
+import { MapScreen } from '../../src/screens/MapScreen';
 import { ReportComposerScreen } from '../../src/screens/ReportComposerScreen';
 import { fireCoordinateEvent } from '../support/mapEvents';
 import { createImageFile, nativeCameraModule, nativePickerModule, readImageFile } from '../support/nativePhotos';
 import { renderScreen } from '../support/renderScreen';
 import { createTestPlatform } from '../support/testPlatform';
-import { launchSignedInServices } from '../support/testServices';
+import { launchServices, launchSignedInServices } from '../support/testServices';
 
 jest.mock('expo-camera/build/ExpoCamera', () => require('../support/nativePhotos').NativeCameraView);
 jest.mock('expo-camera/build/ExpoCameraManager', () => require('../support/nativePhotos').nativeCameraModule);
@@ -43,6 +44,11 @@ const listSentReports = () => platform.fakeApi.listRequests('POST /reports').map
 async function sendObstacle() {
   await pressControl('Obstacle');
   await pressControl('Send report');
+}
+
+async function pickImages(images) {
+  nativePickerModule.launchImageLibraryAsync.mockResolvedValueOnce({ assets: images.map(createImageFile) });
+  await pressControl('Library');
 }
 
 describe('the form', () => {
@@ -85,7 +91,7 @@ describe('the form', () => {
   test('keeps its text when the phone cannot store the report', async () => {
     await renderComposer();
     typeText('Description', 'Fallen tree');
-    jest.spyOn(platform.keyValueStorage, 'setItem').mockRejectedValueOnce(new Error('Disk full'));
+    jest.spyOn(platform.keyValueStorage, 'setItem').mockRejectedValue(new Error('Disk full'));
 
     await sendObstacle();
 
@@ -175,11 +181,6 @@ describe('photos', () => {
     });
   });
 
-  async function pickImages(images) {
-    nativePickerModule.launchImageLibraryAsync.mockResolvedValueOnce({ assets: images.map(createImageFile) });
-    await pressControl('Library');
-  }
-
   test('from the camera are uploaded at 1600 px and JPEG 80', async () => {
     await renderComposer();
     await pressControl('Camera');
@@ -256,5 +257,54 @@ describe('photos', () => {
 
     expect(screen.getByText(/Camera access is off/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Library')).toBeEnabled();
+  });
+});
+
+describe('after the app is killed', () => {
+  /** Restarts on the Map without unmounting the composer. Resolves to the params with which the Map reopens it. */
+  async function relaunchApp() {
+    ({ services } = await launchServices(platform));
+    const { navigationActions } = await renderScreen(services, MapScreen);
+    return navigationActions[0]?.payload.params;
+  }
+
+  test('an unsent form reopens with its text, measurement and position', async () => {
+    await renderComposer({ position: [2.01, 47.02] });
+    typeText('Description', 'Fallen tree');
+    typeText('Clear height', '4,25');
+    await pressControl('Laser');
+
+    await renderComposer(await relaunchApp());
+    await sendObstacle();
+
+    expect(listSentReports()).toMatchObject([
+      { text: 'Fallen tree', location: toPoint([2.01, 47.02]), measurements: [{ valueM: 4.25, method: 'laser' }] },
+    ]);
+  });
+
+  test('the photo of an unsent form survives a purge of the cache', async () => {
+    await renderComposer();
+    await pickImages([{ width: 640, height: 480 }]);
+    for (const file of Paths.cache.list()) file.delete();
+
+    const { draft } = await relaunchApp();
+
+    expect(draft.photos.map(readImageFile)).toMatchObject([{ width: 640 }]);
+  });
+
+  test('a sent form does not reopen', async () => {
+    await renderComposer();
+    typeText('Description', 'Fallen tree');
+    await sendObstacle();
+
+    expect(await relaunchApp()).toBeUndefined();
+  });
+
+  test('a discarded form does not reopen', async () => {
+    await renderComposer();
+    typeText('Description', 'Fallen tree');
+    await screen.unmountAsync();
+
+    expect(await relaunchApp()).toBeUndefined();
   });
 });

@@ -15,17 +15,17 @@ import { PhotoViewer } from '../PhotoViewer';
 import { CameraModal } from './CameraModal';
 import type { DraftPhotos } from './useDraftPhotos';
 
-function PhotoGrid({ uris, removePhoto }: Pick<DraftPhotos, 'uris' | 'removePhoto'>): ReactElement {
+function PhotoGrid({ photos, removePhoto }: Pick<DraftPhotos, 'photos' | 'removePhoto'>): ReactElement {
   const { t } = useTranslation();
   const [viewedIndex, setViewedIndex] = useState<number | null>(null);
-  const sources = uris.map((uri) => ({ uri }));
+  const sources = photos.map(({ uri }) => ({ uri }));
 
   return (
     <Row gap="sm" isWrapping>
-      {sources.map((source, index) => (
-        <View key={source.uri} style={styles.cell}>
+      {photos.map(({ id }, index) => (
+        <View key={id} style={styles.cell}>
           <PhotoThumbnail
-            source={source}
+            source={sources[index]}
             index={index}
             style={styles.thumbnail}
             onPress={() => setViewedIndex(index)}
@@ -33,7 +33,7 @@ function PhotoGrid({ uris, removePhoto }: Pick<DraftPhotos, 'uris' | 'removePhot
           <Touchable
             aria-label={t('reports.photos.remove', { number: index + 1 })}
             style={styles.removeButton}
-            onPress={() => removePhoto(source.uri)}
+            onPress={() => removePhoto(id)}
           >
             <IconDisc icon="close" tone="neutral" size={32} />
           </Touchable>
@@ -47,7 +47,7 @@ function PhotoGrid({ uris, removePhoto }: Pick<DraftPhotos, 'uris' | 'removePhot
 }
 
 export function PhotoSection({
-  uris,
+  photos,
   isImporting,
   error,
   setError,
@@ -55,12 +55,12 @@ export function PhotoSection({
   removePhoto,
 }: DraftPhotos): ReactElement {
   const { t } = useTranslation();
-  const { photos } = useServices().platform;
+  const { requestCameraPermission, pickImages } = useServices().platform.photos;
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const buttonProps = { variant: 'tinted', size: 'regular', isLoading: isImporting, style: styles.button } as const;
 
   async function openCamera(): Promise<void> {
-    const hasPermission = await photos.requestCameraPermission();
+    const hasPermission = await requestCameraPermission();
     setError(hasPermission ? null : 'cameraDenied');
     setIsCameraOpen(hasPermission);
   }
@@ -69,17 +69,17 @@ export function PhotoSection({
     <SectionCard
       icon="camera"
       title={t('reports.photos.title')}
-      subtitle={t('reports.photos.count', { number: uris.length, total: MAX_REPORT_PHOTO_COUNT })}
+      subtitle={t('reports.photos.count', { number: photos.length, total: MAX_REPORT_PHOTO_COUNT })}
     >
-      {uris.length > 0 && <PhotoGrid uris={uris} removePhoto={removePhoto} />}
-      {uris.length < MAX_REPORT_PHOTO_COUNT && (
+      {photos.length > 0 && <PhotoGrid photos={photos} removePhoto={removePhoto} />}
+      {photos.length < MAX_REPORT_PHOTO_COUNT && (
         <Row gap="sm" isWrapping>
           <Button {...buttonProps} icon="camera-outline" label={t('reports.photos.camera')} onPress={openCamera} />
           <Button
             {...buttonProps}
             icon="images-outline"
             label={t('reports.photos.library')}
-            onPress={() => importImages(photos.pickImages)}
+            onPress={() => importImages(pickImages)}
           />
         </Row>
       )}

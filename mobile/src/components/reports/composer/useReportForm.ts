@@ -3,21 +3,18 @@ import {
   EMPTY_MEASUREMENT_INPUTS,
   parseMeasurementInputs,
   type MeasurementErrors,
-  type MeasurementInputs,
 } from '@gabarit/core/reports/parseMeasurementInputs';
-import type { ReportType } from '@gabarit/core/schemas/report';
 import { useState } from 'react';
 import { useAccount } from '../../../hooks/useServices';
 import type { StackParams } from '../../../navigators/screenParams';
+import type { ReportDraft } from '../../../services/reports/reportDraftStorage';
+import { useDraftAutosave } from './draftPersistence';
 import { useDraftPhotos, type DraftPhotos } from './useDraftPhotos';
 import { useReportPosition, type ReportPosition } from './useReportPosition';
 import { useStructureChoice, type StructureChoice } from './useStructureChoice';
 
-interface ReportFields {
-  type: ReportType | null;
-  text: string;
-  measurementInputs: MeasurementInputs;
-}
+type ComposerParams = StackParams['ReportComposer'];
+type ReportFields = Pick<ReportDraft, 'type' | 'text' | 'measurementInputs'>;
 
 interface ReportForm extends ReportFields {
   reportPosition: ReportPosition;
@@ -33,22 +30,34 @@ interface ReportForm extends ReportFields {
   submitForm(): Promise<void>;
 }
 
-export function useReportForm({ structure, position: initialPosition }: StackParams['ReportComposer']): ReportForm {
-  const { reports } = useAccount();
-  const [fields, setFields] = useState<ReportFields>({
+function createEmptyDraft({ structure, position }: ComposerParams): ReportDraft {
+  return {
     type: null,
     text: '',
     measurementInputs: EMPTY_MEASUREMENT_INPUTS,
-  });
+    position: position ?? structure?.location.coordinates ?? null,
+    structureId: structure?.id,
+    photos: [],
+  };
+}
+
+export function useReportForm(params: ComposerParams): ReportForm {
+  const { reports } = useAccount();
+  const initialDraft = params.draft ?? createEmptyDraft(params);
+  const [fields, setFields] = useState<ReportFields>(initialDraft);
   const [status, setStatus] = useState<ReportForm['status']>('editing');
   const { measurements, errors: measurementErrors } = parseMeasurementInputs(fields.measurementInputs);
   const hasMeasurementError = Object.keys(measurementErrors).length > 0;
-  const reportPosition = useReportPosition(initialPosition ?? structure?.location.coordinates);
+  const reportPosition = useReportPosition(initialDraft.position);
   const { position } = reportPosition;
-  const structureChoice = useStructureChoice(structure, position, measurements);
-  const draftPhotos = useDraftPhotos();
+  const structureChoice = useStructureChoice(params.structure, initialDraft.structureId, position, measurements);
+  const { structureId } = structureChoice;
+  const draftPhotos = useDraftPhotos(initialDraft.photos);
+  const { photos } = draftPhotos;
   const text = fields.text.trim();
-  const hasContent = text !== '' || draftPhotos.uris.length > 0 || measurements.length > 0 || hasMeasurementError;
+  const hasContent = text !== '' || photos.length > 0 || measurements.length > 0 || hasMeasurementError;
+  const hasUnsavedContent = hasContent && status !== 'saved';
+  useDraftAutosave(hasUnsavedContent ? { ...fields, position, structureId, photos } : null);
 
   function findError(): ReportForm['error'] {
     if (status === 'failed') return 'storage';
@@ -61,11 +70,10 @@ export function useReportForm({ structure, position: initialPosition }: StackPar
   async function submitForm(): Promise<void> {
     if (!fields.type || !position || hasMeasurementError) return setStatus('invalid');
     setStatus('saving');
-    const { structureId } = structureChoice;
     try {
       await reports.submitReport(
         { type: fields.type, location: toPoint(position), text, structureId, measurements },
-        draftPhotos.uris,
+        photos.map(({ uri }) => uri),
       );
       setStatus('saved');
     } catch {
@@ -81,7 +89,7 @@ export function useReportForm({ structure, position: initialPosition }: StackPar
     status,
     error: findError(),
     measurementErrors: status === 'invalid' ? measurementErrors : {},
-    hasUnsavedContent: hasContent && status !== 'saved',
+    hasUnsavedContent,
     updateFields: (changes) => setFields((previousFields) => ({ ...previousFields, ...changes })),
     submitForm,
   };

@@ -17,9 +17,9 @@ async function findDevicePosition(location: LocationProvider): Promise<Position 
 }
 
 /** The position is read once, not followed: the author can drive on while a passenger fills in the form. */
-export function useReportPosition(initialPosition: Position | undefined): ReportPosition {
+export function useReportPosition(initialPosition: Position | null): ReportPosition {
   const { location } = useServices().platform;
-  const [position, setPosition] = useState(initialPosition ?? null);
+  const [position, setPosition] = useState(initialPosition);
   const [source, setSource] = useState<ReportPosition['source']>(initialPosition ? 'pin' : 'locating');
 
   useEffect(() => {

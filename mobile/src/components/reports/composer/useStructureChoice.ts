@@ -19,10 +19,11 @@ export interface StructureChoice {
 /** Until the user chooses, the selection is the structure to which the API would attach the measurements. */
 export function useStructureChoice(
   initialStructure: Structure | undefined,
+  initialId: StructureChoice['structureId'],
   position: Position | null,
   measurements: NewMeasurement[],
 ): StructureChoice {
-  const [chosenId, selectStructure] = useState<StructureChoice['structureId']>(initialStructure?.id);
+  const [chosenId, selectStructure] = useState<StructureChoice['structureId']>(initialId);
   const nearbyStructures = useNearbyStructures(position, OFFER_RADIUS_M).filter(
     ({ id, subtype }) => id !== initialStructure?.id && subtype !== 'trafficOrder',
   );
