@@ -23,7 +23,7 @@ function readItinerary(device) {
   return device.page.evaluate(async () => {
     const { routes } = window.preview.services.appState.getState().account;
     const [routeId] = routes.summaries.getState().summariesById.keys();
-    const { points, convoy, geometry, maneuvers } = (await routes.loadRoute(routeId)).route;
+    const { points, convoy, geometry, maneuvers } = (await routes.openRoute(routeId)).getState().route;
     return { points: points.map(({ id, ...point }) => point), convoy, geometry, maneuvers };
   });
 }

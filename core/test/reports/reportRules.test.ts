@@ -2,12 +2,13 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { containsPosition } from '../../src/geometry/boundingBox';
 import { measureLine } from '../../src/geometry/measuredLine';
+import { applyBlockList } from '../../src/reports/blockedAuthor';
 import { applyVote, computeExpiry } from '../../src/reports/expiry';
 import { selectMeasuredStructure } from '../../src/reports/measuredStructure';
 import { EMPTY_MEASUREMENT_INPUTS, parseMeasurementInputs } from '../../src/reports/parseMeasurementInputs';
 import { addAreaMargin, getRouteAheadBox } from '../../src/reports/watchedArea';
 import { viewportSchema } from '../../src/schemas/geometry';
-import { buildMeasurement, buildPosition, buildStructure } from '../support/builders';
+import { buildMeasurement, buildPosition, buildReport, buildStructure } from '../support/builders';
 
 test.each([
   ['obstacle', '2027-03-29T10:00:00.000Z'],
@@ -105,4 +106,12 @@ describe('watched areas', () => {
 
     fc.assert(fc.property(fc.tuple(lng, lat, lng, lat), (box) => viewportSchema.safeParse(addAreaMargin(box)).success));
   });
+});
+
+test("a block list removes only the blocked author's text", () => {
+  const reports = [buildReport({ text: 'Blocked' }), buildReport({ text: 'Kept' })];
+
+  const texts = reports.map((report) => applyBlockList(report, [reports[0].authorId]).text);
+
+  expect(texts).toEqual([null, 'Kept']);
 });

@@ -177,3 +177,14 @@ test("watching the position never opens Android's settings dialog", async () => 
 
   expect(watchPositionAsync.mock.lastCall[0].mayShowUserSettingsDialog).toBe(false);
 });
+
+test('the task lasts until the overdue timers have fired', async () => {
+  registerGuidanceTask(createServices(createNativeTestPlatform()));
+  const [, runTask] = defineTask.mock.lastCall;
+  const timerCallback = jest.fn();
+  setTimeout(timerCallback, 1);
+
+  await runTask({ data: { locations: [] }, error: null });
+
+  expect(timerCallback).toHaveBeenCalled();
+});

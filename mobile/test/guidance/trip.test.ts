@@ -214,3 +214,12 @@ test('of two simultaneous starts, the second is refused', async () => {
 
   expect(results.map(({ status }) => status)).toEqual(['fulfilled', 'rejected']);
 });
+
+test('signing out during a trip stops its location updates and notifications', async () => {
+  const { platform, services } = await startTestTrip();
+
+  await services.endSession();
+  await flushPromises();
+
+  expect([platform.tripLocation.isStarted, platform.notifications.listNotifications()]).toEqual([false, []]);
+});
