@@ -5,6 +5,7 @@ import { createEndpoints } from './endpoints';
 import { RequestLimiter } from './http/RequestLimiter';
 import { requireAccess } from './middlewares/authMiddleware';
 import { createBodyParser } from './middlewares/bodyMiddleware';
+import { forbidCaching } from './middlewares/cacheMiddleware';
 import { createCompression } from './middlewares/compressionMiddleware';
 import { createErrorHandler, rejectUnknownPath } from './middlewares/errorMiddleware';
 import { createRequestLogger } from './middlewares/loggingMiddleware';
@@ -17,6 +18,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.set('etag', false);
   app.use(createRequestLogger(logger));
   app.use(helmet());
+  app.use(forbidCaching);
   app.use(createCompression());
 
   for (const endpoint of createEndpoints(dependencies)) {

@@ -1,4 +1,4 @@
-import { createSmtpCodeDelivery } from './adapters/codeDelivery';
+import { createSmtpCodeDelivery, smtpSettingsSchema } from './adapters/codeDelivery';
 import { createPhotoStorage } from './adapters/createPhotoStorage';
 import { createStoreReceiptVerifier } from './adapters/receiptVerifier';
 import { createApp } from './app';
@@ -12,7 +12,8 @@ import { createRoutingEngine } from './routing/routingEngine';
 import { startServer, stopServerOnSignal } from './startServer';
 
 runCommand(async () => {
-  const settings = parseSettings(serverSettingsSchema, process.env);
+  // Together, so that one message lists every required setting.
+  const settings = parseSettings(serverSettingsSchema.and(smtpSettingsSchema), process.env);
   const adapters = {
     codeDelivery: createSmtpCodeDelivery(process.env),
     photoStorage: createPhotoStorage(process.env, settings.DATA_DIRECTORY),

@@ -15,7 +15,7 @@ export interface CodeDelivery {
 const SMTP_TIMEOUT_MS = 8_000;
 const DEFAULT_PORTS = { starttls: 587, tls: 465, none: 25 };
 
-const smtpSettingsSchema = z
+export const smtpSettingsSchema = z
   .object({
     SMTP_HOST: z.string({ error: "Expected the mail server's host name" }),
     SMTP_PORT: z.coerce.number().int().min(1).max(65_535).optional(),

@@ -82,3 +82,9 @@ test.each(api.endpoints)('$name gives each kind of caller its expected status', 
 
   expect(statuses).toEqual(EXPECTED_STATUSES[endpoint.name]);
 });
+
+test("no HTTP cache may keep an account's response", async () => {
+  const { client } = await api.createUser();
+
+  expect((await client.get('/me')).headers['cache-control']).toBe('no-store');
+});
