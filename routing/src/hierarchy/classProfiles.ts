@@ -10,8 +10,7 @@ import { BASE_PROFILE, type CostProfile } from '../search/costProfile';
 const ABOVE_SIGNING_M = SIGNING_HEIGHT_M + 0.001;
 const ABOVE_MOTORWAY_M = MOTORWAY_CLEARANCE_M + 0.001;
 
-const CATEGORY_2_NETWORKS: TeCategory[] = ['2TE48', 'TE72', 'TE94', 'TE120'];
-const CATEGORY_3_NETWORKS: TeCategory[] = ['TE72', 'TE94', 'TE120'];
+const NETWORKS_ABOVE_48_T: TeCategory[] = ['TE72', 'TE94', 'TE120'];
 
 /** A class is given by its smallest convoy, and by every network that may admit one of its convoys. */
 interface ConvoyClass {
@@ -21,18 +20,21 @@ interface ConvoyClass {
   networks: readonly TeCategory[];
 }
 
-/** A convoy uses the last class that it belongs to. The weights lie just above the usual limits of 19, 26 and 40 t. */
+/**
+ * A convoy uses the last class that it belongs to. The weights lie just above the usual limits: 19 and 26 t on signs,
+ * and 48 t on TE structures. A search settles many times more labels when its hierarchy ignores a frequent limit.
+ */
 const CONVOY_CLASSES: ConvoyClass[] = [
   { heightM: 3, weightT: 20, category: 1, networks: TE_CATEGORIES },
   { heightM: 4, weightT: 27, category: 1, networks: TE_CATEGORIES },
-  { heightM: 4, weightT: 41, category: 2, networks: CATEGORY_2_NETWORKS },
+  { heightM: 4, weightT: 49, category: 2, networks: NETWORKS_ABOVE_48_T },
   { heightM: ABOVE_SIGNING_M, weightT: 27, category: 1, networks: TE_CATEGORIES },
-  { heightM: ABOVE_SIGNING_M, weightT: 41, category: 2, networks: CATEGORY_2_NETWORKS },
+  { heightM: ABOVE_SIGNING_M, weightT: 49, category: 2, networks: NETWORKS_ABOVE_48_T },
   { heightM: ABOVE_MOTORWAY_M, weightT: 20, category: 1, networks: TE_CATEGORIES },
-  { heightM: ABOVE_MOTORWAY_M, weightT: 41, category: 2, networks: CATEGORY_2_NETWORKS },
-  { heightM: ABOVE_MOTORWAY_M, weightT: 41, category: 3, networks: CATEGORY_3_NETWORKS },
-  { heightM: ABOVE_MOTORWAY_M, weightT: 41, category: 3, networks: [] },
-  { heightM: 5, weightT: 41, category: 3, networks: CATEGORY_3_NETWORKS },
+  { heightM: ABOVE_MOTORWAY_M, weightT: 49, category: 2, networks: NETWORKS_ABOVE_48_T },
+  { heightM: ABOVE_MOTORWAY_M, weightT: 49, category: 3, networks: NETWORKS_ABOVE_48_T },
+  { heightM: ABOVE_MOTORWAY_M, weightT: 49, category: 3, networks: [] },
+  { heightM: 5, weightT: 49, category: 3, networks: NETWORKS_ABOVE_48_T },
 ];
 
 /** The distinct profiles to build a hierarchy for: 12 at most, the base profile first. */
