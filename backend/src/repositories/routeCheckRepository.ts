@@ -8,10 +8,11 @@ import { SELECT_DATASETS } from './datasetRepository';
 import { buildReportColumns, IS_ACTIVE_REPORT } from './reportColumns';
 import { MEASUREMENT_COLUMNS, PRESCRIPTION_COLUMNS, STRUCTURE_COLUMNS, type StructureRow } from './structureColumns';
 
+/** An absent list selects nothing. */
 export interface CorridorQuery {
-  boxes: BoundingBox[];
-  structureIds: string[];
-  prescriptionIds: string[];
+  boxes?: BoundingBox[];
+  structureIds?: string[];
+  prescriptionIds?: string[];
 }
 
 /** What the database knows about a route's corridor. */
@@ -55,7 +56,7 @@ const SELECT_CORRIDOR_RECORDS = `
 
 /** One prepared statement, because every `POST /route` waits for it. */
 export function createCorridorRecordReader(database: Queryable, viewerId: string): CorridorRecordReader {
-  return async ({ boxes, structureIds, prescriptionIds }) => {
+  return async ({ boxes = [], structureIds = [], prescriptionIds = [] }) => {
     const { rows } = await database.query<CorridorRecords>({
       name: 'readCorridorRecords',
       text: SELECT_CORRIDOR_RECORDS,

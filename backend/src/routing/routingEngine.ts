@@ -19,9 +19,9 @@ export interface RoutingEngine {
   /** Whether a graph snapshot is loaded. */
   isReady(): boolean;
   /** Returns a `RoutePlan` as UTF-8 JSON. */
-  planRoute(request: RoutePlanRequest, readRecords: CorridorRecordReader): Promise<Uint8Array>;
+  planRoute(request: RoutePlanRequest, readRecords: CorridorRecordReader): Promise<Buffer>;
   /** Returns a `RouteCheck` as UTF-8 JSON. */
-  checkRoute(request: RouteCheckRequest, readRecords: CorridorRecordReader): Promise<Uint8Array>;
+  checkRoute(request: RouteCheckRequest, readRecords: CorridorRecordReader): Promise<Buffer>;
   /** Switches to the active snapshot now, instead of at the next poll. */
   reloadSnapshot(): Promise<void>;
   close(): Promise<void>;
@@ -31,6 +31,11 @@ export interface RoutingEngineOptions {
   dataDirectory: string;
   logger: Logger;
   workerCount?: number;
+}
+
+/** A worker's Buffer arrives as a Uint8Array, which Express would copy. */
+function wrapInBuffer(bytes: Uint8Array): Buffer {
+  return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 }
 
 function createUncoveredGeometryError(): ApiError {
@@ -85,13 +90,13 @@ export async function createRoutingEngine({
     async planRoute(request, readRecords) {
       const result = await getPool().runTask('planRoute', request, readRecords);
       if ('code' in result) throw new ApiError(result.code, result.message, { pointIndex: result.pointIndex });
-      return result;
+      return wrapInBuffer(result);
     },
     async checkRoute({ geometry, convoy }, readRecords) {
       const input = { packedCoordinates: packCoordinates(geometry.coordinates), convoy };
       const checkJson = await getPool().runTask('checkRoute', input, readRecords);
       if (!checkJson) throw createUncoveredGeometryError();
-      return checkJson;
+      return wrapInBuffer(checkJson);
     },
     reloadSnapshot,
     async close() {

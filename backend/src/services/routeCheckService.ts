@@ -1,9 +1,11 @@
+import { setImmediate } from 'node:timers/promises';
 import { getOffNetworkDistanceM } from '@gabarit/core/conflicts/reassessCheck';
 import { assessStructure } from '@gabarit/core/conflicts/severity';
 import { compareRouteOrder } from '@gabarit/core/routes/routeOrder';
 import type { Convoy } from '@gabarit/core/schemas/convoy';
 import type { Measurement } from '@gabarit/core/schemas/measurement';
-import type { RouteCheck, RouteReport, RouteStructure } from '@gabarit/core/schemas/routeCheck';
+import type { RouteCheck, RouteReport, RouteStructure, RouteTeSection } from '@gabarit/core/schemas/routeCheck';
+import type { Prescription } from '@gabarit/core/schemas/teSection';
 import { findBufferPassesM } from '@gabarit/routing/check/bufferPasses';
 import type { GraphCheck } from '@gabarit/routing/check/checkGeometry';
 import { createPrescriptionStructure, listPrescriptionStretches } from '@gabarit/routing/check/prescriptionLimits';
@@ -16,13 +18,23 @@ interface CheckContext {
   graphCheck: GraphCheck;
   convoy: Convoy | null;
   records: CorridorRecords;
+  teSections: RouteTeSection[];
+  prescriptions: Prescription[];
   measurementsByStructureId: Map<string, Measurement[]>;
 }
 
-/** Each ID once, in route order. */
-function listPrescriptionIds({ teSections, structures }: GraphCheck): string[] {
-  const entries = [...teSections, ...structures].sort(compareRouteOrder);
-  return [...new Set(entries.flatMap(({ prescriptionIds }) => prescriptionIds ?? []))];
+/** The prescriptions in force on `entries`, each once, in route order. */
+async function readPrescriptions(
+  entries: (RouteTeSection | RouteStructure)[],
+  readRecords: CorridorRecordReader,
+): Promise<Prescription[]> {
+  const prescriptionIds = [
+    ...new Set(entries.toSorted(compareRouteOrder).flatMap((entry) => entry.prescriptionIds ?? [])),
+  ];
+  if (prescriptionIds.length === 0) return [];
+  const { prescriptions } = await readRecords({ prescriptionIds });
+  const prescriptionsById = new Map(prescriptions.map((prescription) => [prescription.id, prescription]));
+  return prescriptionIds.flatMap((id) => prescriptionsById.get(id) ?? []);
 }
 
 function groupMeasurements(measurements: CorridorRecords['measurements']): Map<string, Measurement[]> {
@@ -60,12 +72,18 @@ function listCommunityStructures({ graphCheck, convoy, records }: CheckContext):
     );
 }
 
-function listPrescriptionLimits({ graphCheck, convoy, records }: CheckContext): RouteStructure[] {
+function listPrescriptionLimits({
+  graphCheck,
+  convoy,
+  records,
+  teSections,
+  prescriptions,
+}: CheckContext): RouteStructure[] {
   const edition = records.datasets.find(({ provider }) => provider === 'ignTe')?.sourceUpdatedAt ?? null;
-  return records.prescriptions
+  return prescriptions
     .filter(({ maxHeightM, maxWidthM }) => maxHeightM !== null || maxWidthM !== null)
     .flatMap((prescription) =>
-      listPrescriptionStretches(graphCheck, prescription.id).map((stretch) => {
+      listPrescriptionStretches({ teSections, structures: graphCheck.structures }, prescription.id).map((stretch) => {
         const structure = createPrescriptionStructure(prescription, stretch, graphCheck.line, edition);
         return createRouteStructure(structure, stretch, graphCheck.roadContext, convoy);
       }),
@@ -91,14 +109,18 @@ export async function completeRouteCheck(
   convoy: Convoy | null,
   readRecords: CorridorRecordReader,
 ): Promise<RouteCheck> {
-  const { teSections, warnings, tollPlazas } = graphCheck;
-  const prescriptionIds = listPrescriptionIds(graphCheck);
+  const { warnings, tollPlazas } = graphCheck;
   const structureIds = [...graphCheck.structures, ...graphCheck.adjacentStructures].map(({ id }) => id);
-  const records = await readRecords({ boxes: graphCheck.corridorBoxes, structureIds, prescriptionIds });
+  // The query leaves first, and PostgreSQL runs it while this thread lists the TE sections.
+  const [records, teSections] = await Promise.all([
+    readRecords({ boxes: graphCheck.corridorBoxes, structureIds }),
+    setImmediate().then(graphCheck.listTeSections),
+  ]);
+  const prescriptions = await readPrescriptions([...teSections, ...graphCheck.structures], readRecords);
 
   const measurementsByStructureId = groupMeasurements(records.measurements);
-  const context: CheckContext = { graphCheck, convoy, records, measurementsByStructureId };
-  const prescriptionsById = new Map(records.prescriptions.map((prescription) => [prescription.id, prescription]));
+  const context: CheckContext = { graphCheck, convoy, records, teSections, prescriptions, measurementsByStructureId };
+  const idsInForce = new Set(prescriptions.map(({ id }) => id));
   return {
     convoy,
     structures: [
@@ -109,9 +131,9 @@ export async function completeRouteCheck(
     adjacentStructures: listAdjacentStructures(context),
     teSections: teSections.map((section) => ({
       ...section,
-      prescriptionIds: section.prescriptionIds.filter((id) => prescriptionsById.has(id)),
+      prescriptionIds: section.prescriptionIds.filter((id) => idsInForce.has(id)),
     })),
-    prescriptions: prescriptionIds.flatMap((id) => prescriptionsById.get(id) ?? []),
+    prescriptions,
     offNetworkDistanceM: convoy && getOffNetworkDistanceM(teSections, convoy, graphCheck.lengthM),
     reports: listRouteReports(context),
     warnings,

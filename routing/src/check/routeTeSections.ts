@@ -80,10 +80,8 @@ function addNearbyRuns(
   };
   for (const line of searchShapes(table, chunk)) {
     if (isMatched && hasOnlyItineraries(table, line, isKnown)) continue;
-    for (const approach of findApproaches(table, line, route.line, chunk, TE_BUFFER_M)) {
-      addLineRuns(table, line, approach, nearbyRuns);
-      if (isMatched) break;
-    }
+    const approaches = findApproaches(table, line, route.line, chunk, TE_BUFFER_M, isMatched ? 1 : Infinity);
+    for (const approach of approaches) addLineRuns(table, line, approach, nearbyRuns);
   }
 }
 

@@ -2,7 +2,7 @@ import { getBoundingBox, padBoundingBox } from '@gabarit/core/geometry/boundingB
 import { getMetersPerLongitudeDegree, RADIANS_PER_DEGREE } from '@gabarit/core/geometry/distance';
 import type { MeasuredLine } from '@gabarit/core/geometry/measuredLine';
 import type { BoundingBox, Position } from '@gabarit/core/schemas/geometry';
-import { COORDINATE_UNITS_PER_DEGREE, getEdgeCoordinates } from '../graph/edgeGeometry';
+import { COORDINATE_UNITS_PER_DEGREE, getVertexPosition } from '../graph/edgeGeometry';
 import { buildSpatialIndex, searchSpatialIndex } from '../graph/spatialIndex';
 import type { Interval } from '../matching/interval';
 import { segmentTouchesBox, toAxisFrame, toPlanarSegment, type PlanarSegment } from '../matching/planarSegment';
@@ -95,25 +95,41 @@ function findApproach(
   return { startM, endM, offsetM, angleDeg: Math.atan(Math.abs(directionY / directionX)) / RADIANS_PER_DEGREE };
 }
 
-/** Yields each place where `chunk` of `line` comes within `radiusM` of a shape. */
-export function* findApproaches(
-  table: ShapeTable,
-  shape: number,
+function addSegmentApproaches(
+  start: Position,
+  end: Position,
   { coordinates, distancesAlongM }: MeasuredLine,
   chunk: LineChunk,
   radiusM: number,
-): Generator<Approach> {
-  const vertices = getEdgeCoordinates(table, shape);
-  for (let vertex = 1; vertex < vertices.length; vertex++) {
-    if (!segmentTouchesBox(vertices[vertex - 1], vertices[vertex], chunk.box)) continue;
-    const metersPerLongitudeDegree = getMetersPerLongitudeDegree(vertices[vertex][1]);
-    const shapeSegment = toPlanarSegment(vertices[vertex - 1], vertices[vertex], metersPerLongitudeDegree);
-    const box = padBoundingBox(getBoundingBox([vertices[vertex - 1], vertices[vertex]]), radiusM);
-    for (let index = chunk.firstVertex; index < chunk.lastVertex; index++) {
-      if (!segmentTouchesBox(coordinates[index], coordinates[index + 1], box)) continue;
-      const lineSegment = toPlanarSegment(coordinates[index], coordinates[index + 1], metersPerLongitudeDegree);
-      const approach = findApproach(lineSegment, distancesAlongM[index], shapeSegment, radiusM);
-      if (approach) yield approach;
-    }
+  approaches: Approach[],
+): void {
+  const metersPerLongitudeDegree = getMetersPerLongitudeDegree(end[1]);
+  const shapeSegment = toPlanarSegment(start, end, metersPerLongitudeDegree);
+  const box = padBoundingBox(getBoundingBox([start, end]), radiusM);
+  for (let index = chunk.firstVertex; index < chunk.lastVertex; index++) {
+    if (!segmentTouchesBox(coordinates[index], coordinates[index + 1], box)) continue;
+    const lineSegment = toPlanarSegment(coordinates[index], coordinates[index + 1], metersPerLongitudeDegree);
+    const approach = findApproach(lineSegment, distancesAlongM[index], shapeSegment, radiusM);
+    if (approach) approaches.push(approach);
   }
+}
+
+/** The first `maxCount` places where `chunk` of `line` comes within `radiusM` of a shape. */
+export function findApproaches(
+  { firstVertices, vertexCoordinates }: ShapeTable,
+  shape: number,
+  line: MeasuredLine,
+  chunk: LineChunk,
+  radiusM: number,
+  maxCount = Infinity,
+): Approach[] {
+  const approaches: Approach[] = [];
+  let start = getVertexPosition(vertexCoordinates, firstVertices[shape]);
+  for (let vertex = firstVertices[shape] + 1; vertex < firstVertices[shape + 1]; vertex++) {
+    const end = getVertexPosition(vertexCoordinates, vertex);
+    if (segmentTouchesBox(start, end, chunk.box)) addSegmentApproaches(start, end, line, chunk, radiusM, approaches);
+    if (approaches.length >= maxCount) return approaches.slice(0, maxCount);
+    start = end;
+  }
+  return approaches;
 }

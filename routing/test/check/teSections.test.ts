@@ -21,26 +21,28 @@ test('consecutive sections merge into one, whichever way each is drawn', async (
   const teSections = [{ nodes: 'AB' }, { nodes: 'CB' }, { nodes: 'CD' }];
   const { checkRoute } = await buildCheckedMap({ ...CROSSROADS, teSections });
 
-  expect(checkRoute('ABCD').teSections).toMatchObject([{ id: 'T0', relation: 'followed', exitDistanceAlongM: 1_500 }]);
+  expect(checkRoute('ABCD').listTeSections()).toMatchObject([
+    { id: 'T0', relation: 'followed', exitDistanceAlongM: 1_500 },
+  ]);
 });
 
 test('sections with different prescriptions stay apart, in route order', async () => {
   const teSections = [{ nodes: 'ABC' }, { nodes: 'CD', prescriptionIds: ['P1'] }];
   const { checkRoute } = await buildCheckedMap({ ...CROSSROADS, teSections });
 
-  expect(checkRoute('DCBA').teSections).toMatchObject([{ prescriptionIds: ['P1'] }, { prescriptionIds: [] }]);
+  expect(checkRoute('DCBA').listTeSections()).toMatchObject([{ prescriptionIds: ['P1'] }, { prescriptionIds: [] }]);
 });
 
 test('a section on the crossing road is listed as crossed', async () => {
   const { checkRoute } = await buildCheckedMap({ ...CROSSROADS, teSections: [{ nodes: 'EF' }] });
 
-  expect(checkRoute('ABCD').teSections).toMatchObject([{ relation: 'crossed' }]);
+  expect(checkRoute('ABCD').listTeSections()).toMatchObject([{ relation: 'crossed' }]);
 });
 
 test('a section that ends just past a junction is not followed on the road beyond it', async () => {
   const { checkRoute } = await buildCheckedMap({ ...CROSSROADS, teSections: [{ nodes: 'AB' }] });
 
-  expect(checkRoute('EBCD').teSections).toMatchObject([{ relation: 'crossed' }]);
+  expect(checkRoute('EBCD').listTeSections()).toMatchObject([{ relation: 'crossed' }]);
 });
 
 test.each([
@@ -53,11 +55,11 @@ test.each([
   const ways = { AB: {}, CD: {} };
   const { checkRoute } = await buildCheckedMap({ map, gridSizeM, ways, teSections: [{ nodes: 'CD' }] });
 
-  expect(checkRoute('AB').teSections).toHaveLength(expectedCount);
+  expect(checkRoute('AB').listTeSections()).toHaveLength(expectedCount);
 });
 
 test('a geometry follows a section whose road the graph lacks', async () => {
   const { checkRoute } = await buildCheckedMap({ ...CROSSROADS, ways: { EBF: {} }, teSections: [{ nodes: 'CD' }] });
 
-  expect(checkRoute('CD').teSections).toMatchObject([{ relation: 'followed' }]);
+  expect(checkRoute('CD').listTeSections()).toMatchObject([{ relation: 'followed' }]);
 });
