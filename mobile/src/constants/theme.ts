@@ -114,7 +114,8 @@ export const DARK_THEME: Theme = {
     inactiveRoute: '#5B6B85',
     markerBorder: '#FFFFFF',
   },
-  shadows: { card: '0 2px 10px rgba(0, 0, 0, 0.25)', floating: '0 3px 12px rgba(0, 0, 0, 0.45)' },
+  // A shadow alone does not separate a control from the dark map, so it has an outline too.
+  shadows: { card: '0 2px 10px rgba(0, 0, 0, 0.25)', floating: '0 0 0 1px #475569, 0 3px 12px rgba(0, 0, 0, 0.45)' },
 };
 
 /** `alertBackground` is a red against which the ring still shows. */

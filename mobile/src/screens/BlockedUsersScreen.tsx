@@ -46,11 +46,7 @@ export function BlockedUsersScreen({ navigation }: ScreenProps<'BlockedUsers'>):
       {query.isPending && <LoadingState />}
       {query.isError && <ErrorState error={query.error} onRetry={() => void query.refetch()} />}
       {query.isSuccess && query.data.users.length === 0 && (
-        <EmptyState
-          icon="people-outline"
-          title={t('reports.block.emptyTitle')}
-          message={t('reports.block.emptyMessage')}
-        />
+        <EmptyState icon="people" title={t('reports.block.emptyTitle')} message={t('reports.block.emptyMessage')} />
       )}
       {query.isSuccess && query.data.users.map((user) => <BlockedUserCard key={user.id} {...user} />)}
     </Screen>

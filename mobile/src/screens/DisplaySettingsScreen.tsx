@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { LanguageChoice } from '../components/settings/LanguageChoice';
 import { AppText } from '../components/ui/AppText';
-import { Chip } from '../components/ui/Chip';
+import { ChipGroup } from '../components/ui/ChipGroup';
 import type { IconName } from '../components/ui/Icon';
 import { Screen } from '../components/ui/Screen';
 import { SectionCard } from '../components/ui/SectionCard';
-import { Row } from '../components/ui/Stack';
 import { useErrorToast } from '../hooks/useErrorToast';
 import { useServices } from '../hooks/useServices';
 import type { ScreenProps } from '../navigators/screenParams';
@@ -30,17 +29,16 @@ export function DisplaySettingsScreen({ navigation }: ScreenProps<'DisplaySettin
         </AppText>
       </SectionCard>
       <SectionCard icon="contrast" tone="accent" title={t('settings.theme.title')} subtitle={t('settings.theme.hint')}>
-        <Row gap="sm" role="radiogroup" isWrapping>
-          {THEME_PREFERENCES.map((theme) => (
-            <Chip
-              key={theme}
-              icon={THEME_ICONS[theme]}
-              label={t(`settings.theme.${theme}`)}
-              isSelected={theme === selectedTheme}
-              onPress={() => settings.saveState({ theme }).catch(showErrorToast)}
-            />
-          ))}
-        </Row>
+        <ChipGroup
+          label={t('settings.theme.title')}
+          choices={THEME_PREFERENCES.map((value) => ({
+            value,
+            icon: THEME_ICONS[value],
+            label: t(`settings.theme.${value}`),
+          }))}
+          selectedValue={selectedTheme}
+          onSelect={(theme) => settings.saveState({ theme }).catch(showErrorToast)}
+        />
       </SectionCard>
       <SectionCard
         icon="speedometer"

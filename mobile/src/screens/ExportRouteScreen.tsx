@@ -15,22 +15,32 @@ export function ExportRouteScreen({ navigation, route }: ScreenProps<'ExportRout
   const { t } = useTranslation();
   const { entitlement, productsQuery, isFree } = useProAccess();
   const { status, openRoute } = useOpenRoute(route.params.routeId);
+  const canExport = Boolean(entitlement) || isFree;
 
   function renderContent(): ReactElement {
     if (status !== 'ready') return <RouteUnavailable status={status} />;
-    if (entitlement || isFree) return <ExportOptions openRoute={openRoute} />;
+    if (canExport) return <ExportOptions openRoute={openRoute} />;
     if (productsQuery.isPending) return <LoadingState />;
     return (
       <>
         <Notice tone="accent" icon="lock-closed" message={t('store.export.locked')} />
         <ProFeaturesCard />
-        <Button label={t('store.export.seeOffers')} onPress={() => navigation.navigate('Store')} />
       </>
     );
   }
 
   return (
-    <Screen title={t('store.export.title')} onBack={navigation.goBack}>
+    <Screen
+      title={t('store.export.title')}
+      footer={
+        status === 'ready' &&
+        !canExport &&
+        !productsQuery.isPending && (
+          <Button label={t('store.export.seeOffers')} onPress={() => navigation.navigate('Store')} />
+        )
+      }
+      onBack={navigation.goBack}
+    >
       {renderContent()}
     </Screen>
   );

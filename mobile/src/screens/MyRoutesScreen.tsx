@@ -48,7 +48,7 @@ export function MyRoutesScreen(): ReactElement {
   const archiveLink = (
     <Button
       variant="text"
-      icon="archive-outline"
+      icon="archive"
       label={`${t('routes.archive.title')} · ${groups.archived.length}`}
       onPress={() => navigation.navigate('ArchivedRoutes')}
     />
@@ -56,7 +56,8 @@ export function MyRoutesScreen(): ReactElement {
   const importButton = (
     <Button
       variant="tinted"
-      icon="qr-code-outline"
+      size="regular"
+      icon="qr-code"
       label={t('routes.list.importCode')}
       onPress={() => navigation.navigate('ImportRoute')}
     />

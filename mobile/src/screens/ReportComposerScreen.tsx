@@ -1,12 +1,14 @@
 import { MAX_REPORT_TEXT_LENGTH } from '@gabarit/core/schemas/report';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { DiscardGuard } from '../components/reports/composer/DiscardGuard';
 import { MeasurementSection } from '../components/reports/composer/MeasurementSection';
 import { PhotoSection } from '../components/reports/composer/PhotoSection';
 import { PositionSection } from '../components/reports/composer/PositionSection';
 import { StructureOffer } from '../components/reports/composer/StructureOffer';
+import { useErrorScroll } from '../components/reports/composer/useErrorScroll';
 import { useReportForm } from '../components/reports/composer/useReportForm';
 import { listReportTypeChoices } from '../components/reports/reportDisplay';
 import { Button } from '../components/ui/Button';
@@ -23,6 +25,7 @@ export function ReportComposerScreen({ navigation, route }: ScreenProps<'ReportC
   const { t } = useTranslation();
   const canSend = useStore(useAccount().connection, (state) => state.canSend);
   const form = useReportForm(route.params);
+  const { scrollRef, recordSectionLayout } = useErrorScroll(form.error);
   const isSaved = form.status === 'saved';
 
   const closeScreen = useEffectEvent(() => {
@@ -37,6 +40,7 @@ export function ReportComposerScreen({ navigation, route }: ScreenProps<'ReportC
   return (
     <Screen
       title={t('reports.composer.title')}
+      scrollRef={scrollRef}
       onBack={navigation.goBack}
       footer={
         <>
@@ -51,22 +55,28 @@ export function ReportComposerScreen({ navigation, route }: ScreenProps<'ReportC
         </>
       }
     >
-      <SectionCard icon="megaphone" title={t('reports.composer.typeTitle')}>
-        <ChoiceGrid
-          choices={listReportTypeChoices(t)}
-          selectedValue={form.type}
-          onSelect={(type) => form.updateFields({ type })}
-        />
-      </SectionCard>
-      <PositionSection {...form.reportPosition}>
-        <StructureOffer {...form.structureChoice} />
-      </PositionSection>
+      <View onLayout={(event) => recordSectionLayout('type', event)}>
+        <SectionCard icon="megaphone" title={t('reports.composer.typeTitle')}>
+          <ChoiceGrid
+            choices={listReportTypeChoices(t)}
+            selectedValue={form.type}
+            onSelect={(type) => form.updateFields({ type })}
+          />
+        </SectionCard>
+      </View>
+      <View onLayout={(event) => recordSectionLayout('position', event)}>
+        <PositionSection {...form.reportPosition}>
+          <StructureOffer {...form.structureChoice} />
+        </PositionSection>
+      </View>
       <PhotoSection {...form.draftPhotos} />
-      <MeasurementSection
-        inputs={form.measurementInputs}
-        errors={form.measurementErrors}
-        onChange={(measurementInputs) => form.updateFields({ measurementInputs })}
-      />
+      <View onLayout={(event) => recordSectionLayout('measurements', event)}>
+        <MeasurementSection
+          inputs={form.measurementInputs}
+          errors={form.measurementErrors}
+          onChange={(measurementInputs) => form.updateFields({ measurementInputs })}
+        />
+      </View>
       <SectionCard icon="create" title={t('reports.composer.detailsTitle')} subtitle={t('reports.composer.optional')}>
         <TextField
           multiline

@@ -25,7 +25,7 @@ function MissingReport({ error, onRetry }: { error: unknown; onRetry(): void }):
   if (getErrorCode(error) !== 'NOT_FOUND') return <ErrorState error={error} onRetry={onRetry} />;
   return (
     <EmptyState
-      icon="eye-off-outline"
+      icon="eye-off"
       tone="neutral"
       title={t('reports.detail.removedTitle')}
       message={t('reports.detail.removedMessage')}

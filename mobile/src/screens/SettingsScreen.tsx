@@ -46,7 +46,7 @@ export function SettingsScreen(): ReactElement {
           onPress={() => navigate('VoiceSettings')}
         />
         <ListRow
-          icon="bus"
+          icon="truck"
           title={t('convoy.profiles.title')}
           subtitle={convoyCount > 0 ? t('settings.convoyCount', { count: convoyCount }) : t('settings.noConvoy')}
           onPress={() => navigate('ConvoyProfiles')}

@@ -21,12 +21,12 @@ function ShareContent({ openRoute }: { openRoute: OpenRoute }): ReactElement {
   const isShareable = hasCurrentGeometry(route);
   return (
     <>
-      <RouteCard route={summarizeRoute({ route, check })} />
       {isShareable ? (
         <ShareCodeCard openRoute={openRoute} />
       ) : (
         <EmptyState icon="create" title={t('routes.share.notReady')} message={t('routes.actions.needsGeometry')} />
       )}
+      <RouteCard route={summarizeRoute({ route, check })} />
     </>
   );
 }

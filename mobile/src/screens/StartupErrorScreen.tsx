@@ -11,7 +11,7 @@ export function StartupErrorScreen(): ReactElement {
   return (
     <View style={{ flex: 1, backgroundColor: useTheme().colors.background }}>
       <EmptyState
-        icon="alert-circle-outline"
+        icon="alert-circle"
         tone="error"
         title={t('common.loadFailed')}
         message={t('common.startupFailed')}

@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { VoiceCard } from '../components/guidance/VoiceCard';
-import { Chip } from '../components/ui/Chip';
+import { ChipGroup } from '../components/ui/ChipGroup';
 import { Screen } from '../components/ui/Screen';
 import { SectionCard } from '../components/ui/SectionCard';
-import { Row } from '../components/ui/Stack';
 import { useErrorToast } from '../hooks/useErrorToast';
 import { useFormatter } from '../hooks/useFormatter';
 import { useServices } from '../hooks/useServices';
@@ -35,16 +34,12 @@ export function VoiceSettingsScreen({ navigation }: ScreenProps<'VoiceSettings'>
           title={t(`guidance.settings.${name}`)}
           subtitle={t(`guidance.settings.${name}Hint`)}
         >
-          <Row gap="sm" isWrapping role="radiogroup" aria-label={t(`guidance.settings.${name}`)}>
-            {distancesM.map((distanceM) => (
-              <Chip
-                key={distanceM}
-                label={formatter.formatDistance(distanceM)}
-                isSelected={distanceM === currentSettings[`${name}DistanceM`]}
-                onPress={() => settings.saveState({ [`${name}DistanceM`]: distanceM }).catch(showErrorToast)}
-              />
-            ))}
-          </Row>
+          <ChipGroup
+            label={t(`guidance.settings.${name}`)}
+            choices={distancesM.map((value) => ({ value, label: formatter.formatDistance(value) }))}
+            selectedValue={currentSettings[`${name}DistanceM`]}
+            onSelect={(distanceM) => settings.saveState({ [`${name}DistanceM`]: distanceM }).catch(showErrorToast)}
+          />
         </SectionCard>
       ))}
     </Screen>

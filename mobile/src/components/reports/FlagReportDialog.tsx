@@ -12,10 +12,10 @@ import { RequestErrorNotice } from '../ui/RequestErrorNotice';
 import { showToast } from '../ui/Toast';
 
 const REASON_ICONS: Record<FlagReason, IconName> = {
-  false_report: 'close-circle-outline',
-  wrong_measurement: 'resize-outline',
-  offensive: 'hand-left-outline',
-  spam: 'mail-unread-outline',
+  false_report: 'close-circle',
+  wrong_measurement: 'resize',
+  offensive: 'hand-left',
+  spam: 'mail-unread',
 };
 
 interface FlagReportDialogProps {

@@ -68,9 +68,7 @@ export function ZoomablePhoto({ source, label, onSwipe }: ZoomablePhotoProps): R
             onError={() => setHasFailed(true)}
           />
         </Animated.View>
-        {hasFailed && (
-          <StatusPill tone="neutral" icon="cloud-offline-outline" label={t('reports.photos.unavailable')} />
-        )}
+        {hasFailed && <StatusPill tone="neutral" icon="cloud-offline" label={t('reports.photos.unavailable')} />}
       </View>
     </GestureDetector>
   );

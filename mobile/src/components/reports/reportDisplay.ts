@@ -8,8 +8,8 @@ import type { IconName } from '../ui/Icon';
 export const REPORT_ICONS: Record<ReportType, IconName> = {
   roadworks: 'construct',
   obstacle: 'warning',
-  pavement: 'pulse',
-  structure_damage: 'business',
+  pavement: 'uneven-road',
+  structure_damage: 'damaged-bridge',
 };
 
 export const MEASUREMENT_ICONS: Record<MeasurementDimension, IconName> = {

@@ -51,7 +51,7 @@ export function ImportPreviewCard({ preview }: { preview: ImportPreview }): Reac
         <StatusPill tone="brand" icon="location" label={t('routes.import.pointCount', { count: points.length })} />
       </Row>
       <ListRow
-        icon="bus"
+        icon="truck"
         tone="accent"
         title={convoy ? formatter.formatConvoy(convoy) : t('routes.card.noConvoy')}
         subtitle={convoy && t('routes.import.axles', { axles: convoy.axles })}

@@ -9,7 +9,7 @@ export function RouteUnavailable({ status }: { status: 'loading' | 'missing' | '
   if (status === 'loading') return <LoadingState />;
   return (
     <EmptyState
-      icon="alert-circle-outline"
+      icon="alert-circle"
       tone="neutral"
       title={t('routes.unavailable.title')}
       message={t(`routes.unavailable.${status}`)}

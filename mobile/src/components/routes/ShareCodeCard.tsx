@@ -31,7 +31,7 @@ export function ShareCodeCard({ openRoute }: { openRoute: OpenRoute }): ReactEle
     if (isOnline) return error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <LoadingState />;
     return (
       <EmptyState
-        icon="cloud-offline-outline"
+        icon="cloud-offline"
         tone="neutral"
         title={t('routes.share.offlineTitle')}
         message={t('routes.share.offlineMessage')}

@@ -31,7 +31,7 @@ export function ExportCard({ format, exportableRoute }: ExportCardProps): ReactE
       {sharing.isError && <Notice tone="error" message={t('store.export.failed')} />}
       <Button
         variant={isRoadBook ? 'gradient' : 'tinted'}
-        icon="share-outline"
+        icon="share"
         label={t(`store.formats.${format}.share`)}
         disabled={!exportableRoute}
         isLoading={sharing.isPending}

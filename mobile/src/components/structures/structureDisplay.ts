@@ -35,7 +35,7 @@ export function getDisplayedLimit(structure: DisplayedStructure): DisplayedLimit
 /** Stands for a structure that has no limit to show. */
 export function getStructureIcon(structure: Structure): IconName {
   if (structure.subtype === 'levelCrossing') return 'train';
-  return isOverheadStructure(structure) ? 'help' : 'git-commit-outline';
+  return isOverheadStructure(structure) ? 'help' : 'bridge';
 }
 
 export function getStructureTypeLabel({ type, subtype }: Pick<Structure, 'type' | 'subtype'>, t: TFunction): string {

@@ -10,11 +10,12 @@ interface ChipProps {
   label: string;
   icon?: IconName;
   isSelected: boolean;
+  isStretched?: boolean;
   role?: 'radio' | 'checkbox';
   onPress(): void;
 }
 
-export function Chip({ label, icon, isSelected, role = 'radio', onPress }: ChipProps): ReactElement {
+export function Chip({ label, icon, isSelected, isStretched, role = 'radio', onPress }: ChipProps): ReactElement {
   const { brand, neutral } = useTheme().tones;
   const color = isSelected ? brand.onSolid : neutral.text;
   return (
@@ -23,7 +24,11 @@ export function Chip({ label, icon, isSelected, role = 'radio', onPress }: ChipP
       aria-checked={isSelected}
       aria-label={label}
       onPress={onPress}
-      style={[styles.chip, { backgroundColor: isSelected ? brand.solid : neutral.tint }]}
+      style={[
+        styles.chip,
+        isStretched && styles.stretchedChip,
+        { backgroundColor: isSelected ? brand.solid : neutral.tint },
+      ]}
     >
       {icon && <Icon name={icon} size={16} color={color} />}
       <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
@@ -43,5 +48,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     borderRadius: RADII.pill,
   },
+  stretchedChip: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.sm },
   label: { flexShrink: 1 },
 });

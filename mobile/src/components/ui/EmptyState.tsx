@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { SPACING, type Tone } from '../../constants/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
 import { Column } from './Stack';
+
+/** Below this window height, a smaller icon keeps the message and the button in view. */
+const COMPACT_WINDOW_HEIGHT = 720;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -16,9 +19,10 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, tone, title, message, action }: EmptyStateProps): ReactElement {
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   return (
-    <Column style={styles.container}>
-      <IconDisc icon={icon} tone={tone} size={96} />
+    <Column gap={isCompact ? 'sm' : 'md'} style={[styles.container, isCompact && styles.compactContainer]}>
+      <IconDisc icon={icon} tone={tone} size={isCompact ? 56 : 96} />
       <AppText variant="title" role="heading" isCentered>
         {title}
       </AppText>
@@ -32,5 +36,6 @@ export function EmptyState({ icon, tone, title, message, action }: EmptyStatePro
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.xl },
+  compactContainer: { paddingVertical: SPACING.md },
   button: { marginTop: SPACING.sm, paddingHorizontal: SPACING.xxl },
 });

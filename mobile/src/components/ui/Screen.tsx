@@ -1,4 +1,4 @@
-import { use, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { use, type PropsWithChildren, type ReactElement, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/theme';
@@ -11,12 +11,14 @@ interface ScreenProps extends ScreenHeaderProps {
   footer?: ReactNode;
   /** False when the content is a list that scrolls and pads itself. */
   isScrollable?: boolean;
+  scrollRef?: Ref<ScrollView>;
 }
 
 /** A gradient header, content that scrolls clear of the keyboard, and an optional footer. */
 export function Screen({
   footer,
   isScrollable = true,
+  scrollRef,
   children,
   ...headerProps
 }: PropsWithChildren<ScreenProps>): ReactElement {
@@ -31,7 +33,11 @@ export function Screen({
     >
       <ScreenHeader {...headerProps} />
       {isScrollable ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, { paddingBottom }]}>
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { paddingBottom }]}
+        >
           {children}
         </ScrollView>
       ) : (

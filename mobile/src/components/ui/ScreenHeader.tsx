@@ -30,7 +30,14 @@ export function ScreenHeader({ title, subtitle, onBack, action }: ScreenHeaderPr
         {onBack && <IconButton variant="header" icon="arrow-back" label={t('common.back')} onPress={onBack} />}
       </View>
       <View style={styles.titles}>
-        <AppText variant="title" role="heading" color={onGradient} isCentered numberOfLines={subtitle ? 1 : 2}>
+        <AppText
+          variant="title"
+          role="heading"
+          maxFontSizeMultiplier={1.15}
+          color={onGradient}
+          isCentered
+          numberOfLines={subtitle ? 1 : 2}
+        >
           {title}
         </AppText>
         {subtitle ? (

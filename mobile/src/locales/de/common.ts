@@ -11,6 +11,8 @@ export const common: typeof englishMessages = {
   loadFailed: 'Laden fehlgeschlagen',
   openPhoneSettings: 'Einstellungen öffnen',
   offlineBanner: 'Offline. Gespeicherte Daten.',
+  offlineTitle: 'Sie sind offline',
+  offlineMessage: 'Der Inhalt erscheint, sobald Sie wieder online sind.',
   sessionExpiredBanner: 'Sitzung abgelaufen. Bitte neu anmelden.',
   startupFailed:
     'Die Daten auf diesem Telefon konnten nicht gelesen werden. Es wurde nichts gelöscht. Versuchen Sie es erneut oder aktualisieren Sie Gabarit.',

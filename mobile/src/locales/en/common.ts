@@ -9,6 +9,8 @@ export const common = {
   loadFailed: 'Could not load',
   openPhoneSettings: 'Open phone settings',
   offlineBanner: 'Offline. Showing saved data.',
+  offlineTitle: 'You are offline',
+  offlineMessage: 'This loads as soon as you are back online.',
   sessionExpiredBanner: 'Session expired. Sign in to sync.',
   startupFailed: 'The data saved on this phone could not be read. Nothing was deleted. Try again, or update Gabarit.',
   notChecked: 'Not checked',

@@ -11,6 +11,8 @@ export const common: typeof englishMessages = {
   loadFailed: 'No se ha podido cargar',
   openPhoneSettings: 'Abrir los ajustes del teléfono',
   offlineBanner: 'Sin conexión. Se muestran datos guardados.',
+  offlineTitle: 'Sin conexión',
+  offlineMessage: 'Se cargará en cuanto recupere la conexión.',
   sessionExpiredBanner: 'Sesión caducada. Vuelva a iniciar sesión.',
   startupFailed:
     'No se han podido leer los datos de este teléfono. No se ha borrado nada. Reinténtelo o actualice Gabarit.',

@@ -11,6 +11,8 @@ export const common: typeof englishMessages = {
   loadFailed: 'Chargement impossible',
   openPhoneSettings: 'Ouvrir les réglages du téléphone',
   offlineBanner: 'Hors ligne\u00A0: données du téléphone.',
+  offlineTitle: 'Vous êtes hors ligne',
+  offlineMessage: 'Ce contenu s’affichera dès le retour du réseau.',
   sessionExpiredBanner: 'Session expirée. Reconnectez-vous.',
   startupFailed:
     'Les données de ce téléphone n’ont pas pu être lues. Rien n’a été supprimé. Réessayez ou mettez Gabarit à jour.',

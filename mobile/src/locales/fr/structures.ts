@@ -5,7 +5,7 @@ export const structures: typeof englishMessages = {
   search: {
     title: 'Ouvrages',
     subtitle: 'Autour du centre de la carte',
-    minimums: 'Gabarit minimal',
+    minimums: 'Limites minimales',
     useConvoy: 'Mon convoi',
     invalidMinimum: 'De 0 à {{max}}',
     allTypes: 'Tous',

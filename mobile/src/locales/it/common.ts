@@ -11,6 +11,8 @@ export const common: typeof englishMessages = {
   loadFailed: 'Caricamento non riuscito',
   openPhoneSettings: 'Apri le impostazioni del telefono',
   offlineBanner: 'Offline. Sono mostrati i dati salvati.',
+  offlineTitle: 'Sei offline',
+  offlineMessage: 'Il contenuto apparirà appena torni online.',
   sessionExpiredBanner: 'Sessione scaduta. Accedi di nuovo.',
   startupFailed: 'Impossibile leggere i dati di questo telefono. Nulla è stato eliminato. Riprova o aggiorna Gabarit.',
   notChecked: 'Non verificato',

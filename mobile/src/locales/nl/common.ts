@@ -11,6 +11,8 @@ export const common: typeof englishMessages = {
   loadFailed: 'Laden mislukt',
   openPhoneSettings: 'Telefooninstellingen openen',
   offlineBanner: 'Offline. Opgeslagen gegevens.',
+  offlineTitle: 'U bent offline',
+  offlineMessage: 'De inhoud verschijnt zodra u weer online bent.',
   sessionExpiredBanner: 'Sessie verlopen. Log opnieuw in.',
   startupFailed:
     'De gegevens op deze telefoon konden niet worden gelezen. Er is niets verwijderd. Probeer het opnieuw of werk Gabarit bij.',

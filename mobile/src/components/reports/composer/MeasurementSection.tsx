@@ -13,9 +13,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { getDimensionUnit } from '../../../services/i18n/formatter';
-import { Chip } from '../../ui/Chip';
+import { ChipGroup } from '../../ui/ChipGroup';
 import { SectionCard } from '../../ui/SectionCard';
-import { Column, Row } from '../../ui/Stack';
+import { Column } from '../../ui/Stack';
 import { TextField } from '../../ui/TextField';
 import { MEASUREMENT_ICONS } from '../reportDisplay';
 
@@ -49,16 +49,12 @@ function MeasurementField({ dimension, input, error, onChange }: MeasurementFiel
         onChangeText={(valueText) => onChange({ ...input, valueText })}
       />
       {hasValue && (
-        <Row gap="sm" isWrapping role="radiogroup" aria-label={`${label}. ${t('reports.measurements.method')}`}>
-          {MEASUREMENT_METHODS.map((method) => (
-            <Chip
-              key={method}
-              label={t(`reports.methods.${method}`)}
-              isSelected={method === input.method}
-              onPress={() => onChange({ ...input, method })}
-            />
-          ))}
-        </Row>
+        <ChipGroup
+          label={`${label}. ${t('reports.measurements.method')}`}
+          choices={MEASUREMENT_METHODS.map((value) => ({ value, label: t(`reports.methods.${value}`) }))}
+          selectedValue={input.method}
+          onSelect={(method) => onChange({ ...input, method })}
+        />
       )}
     </Column>
   );

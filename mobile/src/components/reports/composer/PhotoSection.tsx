@@ -74,10 +74,10 @@ export function PhotoSection({
       {photos.length > 0 && <PhotoGrid photos={photos} removePhoto={removePhoto} />}
       {photos.length < MAX_REPORT_PHOTO_COUNT && (
         <Row gap="sm" isWrapping>
-          <Button {...buttonProps} icon="camera-outline" label={t('reports.photos.camera')} onPress={openCamera} />
+          <Button {...buttonProps} icon="camera" label={t('reports.photos.camera')} onPress={openCamera} />
           <Button
             {...buttonProps}
-            icon="images-outline"
+            icon="images"
             label={t('reports.photos.library')}
             onPress={() => importImages(pickImages)}
           />

@@ -47,7 +47,7 @@ export function PinPicker({ initialPosition, onConfirm, onClose }: PinPickerProp
       onClose={onClose}
       controls={
         <Column gap="sm">
-          <Notice icon="hand-left-outline" message={t('reports.position.hint')} />
+          <Notice icon="hand-left" message={t('reports.position.hint')} />
           <Button
             icon="checkmark"
             label={t('reports.position.confirm')}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { joinDetails } from '../../conflicts/conflictWording';
 import { StructureSign } from '../../structures/LimitSign';
 import { getStructureTitle, getStructureTypeLabel } from '../../structures/structureDisplay';
 import { AppText } from '../../ui/AppText';
@@ -21,12 +22,10 @@ export function StructureOffer({ structures, structureId, selectStructure }: Str
         <CheckboxRow
           key={structure.id}
           title={getStructureTitle(structure, t)}
-          subtitle={[
+          subtitle={joinDetails([
             getStructureTypeLabel(structure, t),
-            structure.distanceM && formatter.formatDistance(structure.distanceM),
-          ]
-            .filter(Boolean)
-            .join(' · ')}
+            structure.distanceM ? formatter.formatDistance(structure.distanceM) : null,
+          ])}
           trailing={<StructureSign structure={structure} />}
           isChecked={structure.id === structureId}
           onChange={(isChecked) => selectStructure(isChecked ? structure.id : null)}

@@ -25,7 +25,7 @@ export function BlockAction({ userId, alias, isBlocked }: BlockActionProps): Rea
   if (isBlocked) {
     return (
       <ListRow
-        icon="person-add-outline"
+        icon="person-add"
         tone="neutral"
         title={t('reports.block.unblockUser', { alias })}
         onPress={() => void reports.unblockUser(userId).catch(showErrorToast)}

@@ -16,7 +16,7 @@ function FlagAction({ report }: { report: DetailedReport }): ReactElement {
   return (
     <>
       <ListRow
-        icon="flag-outline"
+        icon="flag"
         tone="neutral"
         title={t('reports.flag.title')}
         subtitle={report.isFlaggedByViewer ? t('reports.flag.sent') : null}

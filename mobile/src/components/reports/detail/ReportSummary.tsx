@@ -13,7 +13,7 @@ import type { DetailedReport } from './useReportDetail';
 
 const STATUS_STYLES = {
   active: { tone: 'warning', icon: 'radio-button-on' },
-  expired: { tone: 'neutral', icon: 'time-outline' },
+  expired: { tone: 'neutral', icon: 'time' },
   hidden: { tone: 'neutral', icon: 'eye-off' },
   withdrawn: { tone: 'neutral', icon: 'arrow-undo' },
   queued: { tone: 'brand', icon: 'cloud-upload' },
@@ -43,7 +43,7 @@ export function ReportSummary({ report }: { report: DetailedReport }): ReactElem
         {status === 'active' && (
           <StatusPill
             tone="neutral"
-            icon="time-outline"
+            icon="time"
             label={t('reports.detail.until', { time: formatter.formatDateTime(report.expiresAt) })}
           />
         )}

@@ -12,8 +12,8 @@ import { Row } from '../../ui/Stack';
 import type { DetailedReport } from './useReportDetail';
 
 const VOTE_STYLES = {
-  still: { tone: 'brand', icon: 'thumbs-up-outline' },
-  gone: { tone: 'neutral', icon: 'thumbs-down-outline' },
+  still: { tone: 'brand', icon: 'thumbs-up' },
+  gone: { tone: 'neutral', icon: 'thumbs-down' },
 } as const;
 
 export function VoteButtons({ report }: { report: DetailedReport }): ReactElement {

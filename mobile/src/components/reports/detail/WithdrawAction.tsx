@@ -21,12 +21,7 @@ export function WithdrawAction({ report }: { report: Report }): ReactElement {
 
   return (
     <>
-      <ListRow
-        icon="trash-outline"
-        tone="neutral"
-        title={t('reports.withdraw.action')}
-        onPress={() => setIsConfirming(true)}
-      />
+      <ListRow icon="trash" tone="neutral" title={t('reports.withdraw.action')} onPress={() => setIsConfirming(true)} />
       {isConfirming && (
         <ConfirmDialog
           isDestructive

@@ -33,7 +33,7 @@ export function ModerationList({ filter }: { filter: ModerationFilter }): ReactE
   if (reportsById.size === 0) {
     return (
       <EmptyState
-        icon="shield-checkmark-outline"
+        icon="shield-checkmark"
         title={t('reports.moderation.emptyTitle')}
         message={t(`reports.moderation.emptyMessages.${filter}`)}
       />

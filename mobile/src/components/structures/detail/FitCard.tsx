@@ -117,7 +117,7 @@ export function FitCard({ onAddConvoy, ...props }: FitProps & { onAddConvoy?(): 
         <Button
           variant="tinted"
           size="regular"
-          icon="bus-outline"
+          icon="truck"
           label={t('structures.fit.addConvoy')}
           onPress={onAddConvoy}
         />

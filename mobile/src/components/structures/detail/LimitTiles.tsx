@@ -33,7 +33,11 @@ function LimitTile({ structure, dimension, isSelected, onPress }: LimitTileProps
   const measuredText = measurement && formatter.formatDimension(dimension, measurement.valueM);
 
   return (
-    <Card style={[styles.tile, { borderColor: isSelected ? tones.brand.solid : colors.surface }]} onPress={onPress}>
+    <Card
+      aria-selected={onPress && isSelected}
+      style={[styles.tile, { borderColor: isSelected ? tones.brand.solid : colors.surface }]}
+      onPress={onPress}
+    >
       <AppText variant="detail" isMuted isCentered>
         {t(`common.dimensions.${dimension}`)}
       </AppText>

@@ -58,7 +58,7 @@ function MinimumsCard({ filters, onChange }: SearchFormProps): ReactElement {
           <Button
             variant="tinted"
             size="regular"
-            icon="bus-outline"
+            icon="truck"
             label={t('structures.search.useConvoy')}
             onPress={() => fillFromConvoy(defaultConvoy)}
           />
