@@ -6,7 +6,7 @@ CREATE TABLE routes (
   departure_at timestamptz,
   convoy jsonb,
   distance_m integer,
-  -- The geometry, maneuvers and routing options. No query looks inside them, and json returns them as they were sent.
+  -- The maneuvers and routing options. No query looks inside them, and json returns them as they were sent.
   plan json NOT NULL,
   revision integer NOT NULL,
   updated_at timestamptz NOT NULL DEFAULT now()

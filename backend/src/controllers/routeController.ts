@@ -1,5 +1,7 @@
 import { routeSchema } from '@gabarit/core/schemas/route';
+import { assessedStructureSchema } from '@gabarit/core/schemas/routeCheck';
 import { routeHeaderSchema, routeListSchema, routeSaveSchema } from '@gabarit/core/schemas/routeSync';
+import { z } from 'zod';
 import type { Dependencies } from '../dependencies';
 import { defineEndpoint, type Endpoint } from '../http/endpoint';
 import { deleteRoute, getRoute, listRoutes, saveRoute } from '../services/routeService';
@@ -8,6 +10,18 @@ import { deleteRoute, getRoute, listRoutes, saveRoute } from '../services/routeS
 const MAX_ROUTE_BODY_BYTES = 6_000_000;
 
 const routeParamsSchema = routeSchema.pick({ id: true });
+const compiledStructureSchema = z.compile(assessedStructureSchema);
+
+/** zod describes every fault of every item, and a body can hold millions. The first invalid item is enough. */
+function truncateAfterInvalidStructure(structures: unknown): unknown {
+  if (!Array.isArray(structures)) return structures;
+  const invalidIndex = structures.findIndex((structure) => !z.validate(compiledStructureSchema, structure));
+  return invalidIndex === -1 ? structures : structures.slice(0, invalidIndex + 1);
+}
+
+const saveBodySchema = routeSaveSchema.extend({
+  avoidedStructures: z.preprocess(truncateAfterInvalidStructure, routeSaveSchema.shape.avoidedStructures).default([]),
+});
 
 export function createRouteEndpoints({ database }: Dependencies): Endpoint[] {
   return [
@@ -34,7 +48,7 @@ export function createRouteEndpoints({ database }: Dependencies): Endpoint[] {
       summary: 'Create or replace a route',
       access: 'user',
       params: routeParamsSchema,
-      body: routeSaveSchema,
+      body: saveBodySchema,
       maxBodyBytes: MAX_ROUTE_BODY_BYTES,
       response: routeHeaderSchema,
       handleRequest: ({ params, user, body }) => saveRoute(database, { id: params.id, ownerId: user.id }, body),

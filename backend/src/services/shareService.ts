@@ -9,6 +9,7 @@ import {
   type ImportRequest,
   type ShareCode,
 } from '@gabarit/core/schemas/share';
+import { z } from 'zod';
 import { runTransaction, type Database } from '../database/database';
 import { ApiError } from '../http/ApiError';
 import { findRoute, findRouteHeader, lockRoute, upsertRoute, type RouteKey } from '../repositories/routeRepository';
@@ -18,6 +19,10 @@ import { enforceThrottle, type ThrottleRule } from './throttleService';
 
 /** Previews and imports count together, because either one tests a guessed code. */
 const IMPORT_THROTTLE: ThrottleRule = { name: 'import attempts', limit: 40, windowS: 600 };
+
+// Parsing drops the fields that a share code does not give. Compilation keeps that fast on a long geometry.
+const compiledPreviewSchema = z.compile(importPreviewSchema);
+const compiledContentSchema = z.compile(routeContentSchema);
 
 function generateShareCode(): string {
   return Array.from(
@@ -52,7 +57,7 @@ async function getSharedRoute(
 }
 
 export async function previewImport(database: Database, userId: string, code: string): Promise<ImportPreview> {
-  return importPreviewSchema.parse(await getSharedRoute(database, userId, code));
+  return compiledPreviewSchema.parse(await getSharedRoute(database, userId, code));
 }
 
 /** The copy keeps the geometry and the maneuvers: routing its points again could give another road. */
@@ -61,7 +66,7 @@ export async function importRoute(
   userId: string,
   { code, id = randomUUID(), language }: ImportRequest,
 ): Promise<Route> {
-  const sharedContent = routeContentSchema.parse(await getSharedRoute(database, userId, code));
+  const sharedContent = compiledContentSchema.parse(await getSharedRoute(database, userId, code));
   const key = { id, ownerId: userId };
   return runTransaction(database, async (transaction) => {
     const isRepeated = await lockWritableRoute(transaction, key);

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from './primitives';
 import { routeContentSchema, routeSchema } from './route';
-import { assessedStructureSchema } from './routeCheck';
 
 /**
  * Identifies a device's run of edits since its last acknowledged save. `sequenceNumber` grows with each edit, so the
@@ -10,22 +9,12 @@ import { assessedStructureSchema } from './routeCheck';
 export const changeSetSchema = z.object({ id: idSchema, sequenceNumber: z.int32().positive() });
 export type ChangeSet = z.infer<typeof changeSetSchema>;
 
-/** zod describes every fault of every item, and a body can hold millions. The first invalid item is enough. */
-function truncateAfterInvalidStructure(structures: unknown): unknown {
-  if (!Array.isArray(structures)) return structures;
-  const invalidIndex = structures.findIndex((structure) => !z.validate(assessedStructureSchema, structure));
-  return invalidIndex === -1 ? structures : structures.slice(0, invalidIndex + 1);
-}
-
 export const routeSaveSchema = routeContentSchema.extend({
   points: routeContentSchema.shape.points
     .refine(
       (points) => new Set(points.map(({ order }) => order)).size === points.length,
       'Expected a distinct order for each point',
     )
-    .default([]),
-  avoidedStructures: z
-    .preprocess(truncateAfterInvalidStructure, routeContentSchema.shape.avoidedStructures)
     .default([]),
   /** The revision that the edits start from; 0 for a new route. */
   baseRevision: routeSchema.shape.revision.default(0),
