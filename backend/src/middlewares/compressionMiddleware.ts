@@ -5,11 +5,12 @@ import type { RequestHandler } from 'express';
 /** Holds a compressed route, which then needs one trip to the thread pool. */
 const CHUNK_SIZE_BYTES = 131_072;
 
+export const GZIP_OPTIONS = { level: constants.Z_BEST_SPEED, chunkSize: CHUNK_SIZE_BYTES };
+
 /** Uses the fastest levels: the default ones take longer on a route's geometry than the search does. */
 export function createCompression(): RequestHandler {
   return compression({
-    level: constants.Z_BEST_SPEED,
-    chunkSize: CHUNK_SIZE_BYTES,
+    ...GZIP_OPTIONS,
     brotli: { chunkSize: CHUNK_SIZE_BYTES, params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
   });
 }

@@ -52,7 +52,13 @@ export async function refreshTeOverview(transaction: Queryable): Promise<void> {
       [zoom, TOLERANCE_PX * getDegreesPerPixel(zoom), TILE_SIZE_PX * getDegreesPerPixel(Math.min(zoom, MAX_TILE_ZOOM))],
     );
   }
+  await transaction.query('UPDATE te_overview_revision SET revision = revision + 1');
   await transaction.query('ANALYZE te_sections, te_overview_lines');
+}
+
+export async function getTeOverviewRevision(database: Queryable): Promise<number> {
+  const { rows } = await database.query<{ revision: number }>('SELECT revision FROM te_overview_revision');
+  return rows[0].revision;
 }
 
 interface OverviewRow extends Pick<TeLineGroup, 'category' | 'sourceUpdatedAt'> {

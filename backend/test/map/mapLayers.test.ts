@@ -66,6 +66,21 @@ describe('GET /te-sections', () => {
     expect(teSections.map(({ geometry }) => geometry.coordinates.length)).toEqual([2]);
   });
 
+  test('a wide view shows a new import at once', async () => {
+    await storeTeData(database, { teSections: [buildSection('TE72', -9_000, 9_000)] });
+    await getLayer('/te-sections', { zoom: 8 });
+
+    await storeTeData(database, { teSections: [buildSection('TE94', -9_000, 9_000)] });
+
+    expect(await getLayer('/te-sections', { zoom: 8 })).toMatchObject({ teSections: [{ category: 'TE94' }] });
+  });
+
+  test('a wide view is not compressed for a client that accepts no encoding', async () => {
+    const response = await client.get('/te-sections?bbox=8,42,9,43&zoom=8').set('Accept-Encoding', 'identity');
+
+    expect([response.headers['content-encoding'], response.body]).toEqual([undefined, { teSections: [] }]);
+  });
+
   test('more than 300 sections are merged without a zoom', async () => {
     const sections = Array.from({ length: 301 }, (_, index) => buildSection('TE72', index * 5, index * 5 + 5));
     await storeTeData(database, { teSections: sections });
