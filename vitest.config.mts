@@ -4,6 +4,8 @@ const timeouts = { testTimeout: 30_000, hookTimeout: 60_000 };
 
 export default defineConfig({
   test: {
+    // Uses both cores of a small machine, and stays within PostgreSQL's default of 100 connections on a large one.
+    maxWorkers: 2,
     projects: [
       { test: { ...timeouts, name: 'unit', include: ['{core,routing}/test/**/*.test.ts'], isolate: false } },
       {

@@ -40,6 +40,8 @@ function createProject(platform, testPattern) {
 
 /** Component tests (.tsx) run under both platforms' presets; tests of services (.ts) run once. */
 module.exports = {
+  // On two cores the default is one worker, which doubles the time.
+  maxWorkers: 2,
   testTimeout: 60_000,
   projects: [createProject('ios', '*.test.{ts,tsx}'), createProject('android', '*.test.tsx')],
 };
