@@ -160,6 +160,10 @@ export function getRoadClass(graph: RoadNetwork, edge: number): RoadClass {
   return ROAD_CLASSES[graph.edgeRoadClasses[edge]];
 }
 
+export function isMinorRoad(graph: RoadNetwork, edge: number): boolean {
+  return graph.edgeRoadClasses[edge] > ROAD_CLASSES.indexOf('tertiary');
+}
+
 export function getRoadLabel(graph: RoadNetwork, edge: number): RoadLabel {
   return getRecord(graph.labels, graph.edgeLabels[edge]);
 }
@@ -168,4 +172,9 @@ export function getRoadLabel(graph: RoadNetwork, edge: number): RoadLabel {
 export function getRoadName(graph: RoadNetwork, edge: number): string | null {
   const { name, number } = getRoadLabel(graph, edge);
   return number ?? name ?? null;
+}
+
+export function shareRoadName(graph: RoadNetwork, edge: number, otherEdge: number): boolean {
+  const roadName = getRoadName(graph, edge);
+  return roadName !== null && roadName === getRoadName(graph, otherEdge);
 }

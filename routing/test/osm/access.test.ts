@@ -7,6 +7,8 @@ test.each([
   { motor_vehicle: 'agricultural' },
   { hgv: 'no', motor_vehicle: 'yes' },
   { 'hgv:forward': 'no' },
+  { motorcar: 'no' },
+  { motor_vehicle: 'no', goods: 'yes' },
   { hgv: 'destination' },
   { highway: 'cycleway' },
   { highway: 'construction' },
@@ -18,6 +20,7 @@ test.each([
 
 test.each([
   { access: 'no', hgv: 'yes' },
+  { motorcar: 'no', hgv: 'designated' },
   { 'hgv:backward': 'no' },
   { oneway: 'yes' },
   { oneway: '-1', 'oneway:hgv': 'no' },

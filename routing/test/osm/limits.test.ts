@@ -24,6 +24,14 @@ describe.each([
   { maxweight: '7500 kg' },
   { maxweight: '19', 'maxweight:conditional': 'none @ destination' },
   { maxaxleload: '9' },
+  { maxheight: '4.6 au centre, 3m80 sur les côtés' },
+  { maxheight: '3.8-4.6' },
+  { maxheight: '4.6', 'maxheight:side': '2.64' },
+  { maxweight: '19t sauf desserte' },
+  { maxweight: '12 000' },
+  { 'maxweight:delivery': '3.5' },
+  { maxgcweightrating: '19' },
+  { 'maxlength:trailer': '10' },
 ])('a way with %j', (tags) => {
   test('is avoided', async () => {
     expect((await planRouteOnMap(createDetourMap(tags), 'AD')).path).toBe(DETOUR_PATH);
@@ -50,7 +58,22 @@ test('the lowest applicable weight wins', async () => {
   expect(await listDirectStructures(definition)).toMatchObject([{ maxWeightT: 7.5 }]);
 });
 
-test.each(['default', 'none'])('maxheight=%s under a bridge is one unknown clearance', async (maxheight) => {
+test.each([
+  [
+    { bridge: 'yes', maxweight: '19', 'maxweight:hgv': '7.5' },
+    { type: 'bridge', maxWeightT: 19 },
+  ],
+  [
+    { maxwidth: '2.5', 'maxwidth:conditional': 'none @ destination', 'maxwidth:physical': '3' },
+    { subtype: 'narrowing', maxWidthM: 3 },
+  ],
+])('the traffic order in %j does not hide the physical limit %j', async (tags, expectedStructure) => {
+  const structures = await listDirectStructures(createDetourMap(tags));
+
+  expect(structures).toMatchObject([{ subtype: 'trafficOrder' }, expectedStructure]);
+});
+
+test.each(['default', 'none', '50'])('maxheight=%s under a bridge is one unknown clearance', async (maxheight) => {
   const structures = await listDirectStructures(createDetourMap({ maxheight }, RAILWAY_BRIDGE));
 
   expect(structures).toMatchObject([{ type: 'underpass', severity: 'unknown' }]);
@@ -63,6 +86,7 @@ test.each(['default', 'abc', '0'])('maxheight=%s is an unknown clearance', async
 test.each([
   ['abc', 1],
   ['0', 1],
+  ['50', 1],
   ['default', 0],
 ])('maxheight=%s counts as %i unreadable values in the summary', async (maxheight, expectedCount) => {
   const { summary } = await buildGraphFromAsciiMap(createDetourMap({ maxheight }));
@@ -139,6 +163,14 @@ test.each(['destination', 'delivery'])(
     expect(await listDirectStructures(definition)).toMatchObject([{ subtype: 'trafficOrder', exemption }]);
   },
 );
+
+test('a higher limit for local traffic is no exemption', async () => {
+  const definition = createDetourMap({ maxweight: '3.5', 'maxweight:conditional': '7.5 @ destination' });
+
+  const { structures } = await planRouteOnMap(definition, 'AM');
+
+  expect(structures[0].exemption).toBeUndefined();
+});
 
 describe.each([
   ['access:conditional', 'no @ (Nov-May)'],

@@ -11,6 +11,7 @@ test.each([
   ['380 cm', 3.8],
   ['380', 3.8],
   [`11'6"`, 3.5],
+  ['11’6”', 3.5],
   ['14 ft', 4.26],
 ])('reads the length %s as %s m', (text, expectedM) => {
   expect(parseLengthM(text)).toBe(expectedM);

@@ -20,6 +20,30 @@ test.each([{ highway: 'motorway' }, { railway: 'rail' }, { waterway: 'canal' }, 
   },
 );
 
+test.each([
+  { 'disused:railway': 'rail', bridge: 'yes' },
+  { 'abandoned:railway': 'rail', bridge: 'viaduct' },
+  { man_made: 'goods_conveyor', bridge: 'yes' },
+  { man_made: 'pipeline', location: 'overhead' },
+  { building: 'bridge' },
+])('a road beneath a way with %j has an underpass', async (tags) => {
+  expect(await listStructures({ ABCD: {}, WY: tags })).toMatchObject([{ type: 'underpass' }]);
+});
+
+test.each([
+  { railway: 'razed', bridge: 'yes' },
+  { man_made: 'pipeline', location: 'underground' },
+  { man_made: 'bridge', bridge: 'yes' },
+])('a road that crosses a way with %j has no underpass', async (tags) => {
+  expect(await listStructures({ ABCD: {}, WY: tags })).toEqual([]);
+});
+
+test('a tunnel does not absorb the unsigned bridge on the way after it', async () => {
+  const ways = { AB: { tunnel: 'yes' }, BC: { maxheight: 'default' }, WY: { railway: 'rail', bridge: 'yes' } };
+
+  expect(await listStructures(ways)).toMatchObject([{ type: 'tunnel' }, { type: 'underpass' }]);
+});
+
 test('a bridge that only shares an end node with the road makes no underpass', async () => {
   expect(await listStructures({ ABCD: {}, BW: { bridge: 'yes' } })).toEqual([]);
 });
@@ -91,6 +115,18 @@ test('ways with the same limit that do not touch are separate structures', async
   expect(await listStructures({ AB: tags, BC: {}, CD: tags })).toHaveLength(2);
 });
 
+test.each([
+  [{ maxweight: '7.5' }, 'D 1', 60, 1],
+  [{ maxweight: '7.5' }, 'D 1', 120, 2],
+  [{ maxweight: '7.5' }, 'D 2', 60, 2],
+  [{ maxweight: '7.5', bridge: 'yes' }, 'D 1', 60, 2],
+  [{ maxheight: '4' }, 'D 1', 60, 2],
+])('%j on the D 1, and again on the %s after %i m, makes %i structures', async (tags, ref, gapM, expectedCount) => {
+  const ways = { AB: { ...tags, ref: 'D 1' }, BC: {}, CD: { ...tags, ref } };
+
+  expect(await listStructures(ways, { map: 'ABCD', gridSizeM: gapM })).toHaveLength(expectedCount);
+});
+
 test('a low bridge does not cut a long weight limit in two', async () => {
   const order = { maxweight: '7.5' };
 
@@ -119,4 +155,12 @@ test('a structure keeps its ID when its limit is corrected and a side road is ma
   const [corrected] = await listStructures({ ABC: { maxheight: '4.1' }, BW: {} });
 
   expect(corrected.id).toBe(original.id);
+});
+
+test('a structure keeps its ID when its way is split', async () => {
+  const [original] = await listStructures({ ABC: { maxheight: '4' } });
+
+  const [split] = await listStructures({ BC: { maxheight: '4' }, AB: { maxheight: '4' } });
+
+  expect(split.id).toBe(original.id);
 });

@@ -7,6 +7,8 @@ import { roundPosition } from '../../src/graph/edgeGeometry';
 import { importOsm } from '../../src/osm/importOsm';
 import { writePbf } from '../../src/osm/writePbf';
 
+const NON_ROAD_KEY_PATTERN = /railway|waterway|building|man_made/;
+
 const getNodeId = (name) => name.codePointAt(0);
 
 function locateNodes(map, gridSizeM) {
@@ -52,7 +54,7 @@ export async function writeAsciiMapPbf(path, { map, ways, nodes = {}, relations 
       type: 'way',
       id: index + 1,
       refs: [...name].map(getNodeId),
-      tags: tags.railway || tags.waterway ? tags : { highway: 'primary', ...tags },
+      tags: Object.keys(tags).some((key) => NON_ROAD_KEY_PATTERN.test(key)) ? tags : { highway: 'primary', ...tags },
     })),
     ...relations.map((relation, index) => buildRestriction(relation, index, Object.keys(ways))),
   ]);

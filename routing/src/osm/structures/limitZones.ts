@@ -2,7 +2,7 @@ import { isMassDimension } from '@gabarit/core/conflicts/margin';
 import { DisjointSets } from '../../graph/DisjointSets';
 import { ArcFlag, getArcTail, hasArcFlag, isTraversable, type RoadNetwork } from '../../graph/roadGraph';
 import { listArcLimits, type OsmSource } from '../osmSource';
-import type { TaggedLimit } from '../tags/parseLimits';
+import { isRegulatory, type TaggedLimit } from '../tags/parseLimits';
 import { getLimitKey } from './structureDraft';
 
 /** Connected arcs that carry the same limits. */
@@ -60,6 +60,6 @@ function groupConnectedArcs(graph: RoadNetwork, limitedArcs: LimitedArc[]): Limi
 
 function isRegulation(graph: RoadNetwork, members: LimitedArc[]): boolean {
   const { dimension } = members[0].limit;
-  if (dimension === 'length' || members.some(({ limit }) => limit.isForHeavyVehicles || limit.exemption)) return true;
+  if (members.some(({ limit }) => isRegulatory(limit))) return true;
   return isMassDimension(dimension) && !members.some(({ arc }) => hasArcFlag(graph, arc, ArcFlag.BRIDGE));
 }

@@ -1,7 +1,7 @@
 import { appendToGroup } from '../../graph/grouping';
 import { ArcFlag, getEdge, hasArcFlag, type RoadNetwork } from '../../graph/roadGraph';
 import { getNodeAttributes, getNodeId, getWayDirection, listArcLimits, type OsmSource } from '../osmSource';
-import { hasFigure, type TaggedLimit } from '../tags/parseLimits';
+import { hasFigure, isRegulatory, type TaggedLimit } from '../tags/parseLimits';
 import type { NodeAttributes } from '../tags/parseNode';
 import { buildSiteSpans, listNodeSites, type Site } from './sites';
 import { getLimitKey, type DraftSpan, type StructureDraft, type StructureKind } from './structureDraft';
@@ -61,7 +61,8 @@ function classifyNode(
   if (limit.dimension === 'height')
     return { type: 'other', subtype: isHeightBarrier ? 'heightBarrier' : 'heightLimit' };
   if (limit.dimension === 'width') return { type: 'other', subtype: 'narrowing' };
-  const isRegulation = limit.dimension === 'length' || limit.isForHeavyVehicles || limit.exemption;
   const isOnBridge = spans.some(({ arc }) => hasArcFlag(graph, arc, ArcFlag.BRIDGE));
-  return isOnBridge && !isRegulation ? { type: 'bridge', subtype: null } : { type: 'other', subtype: 'trafficOrder' };
+  return isOnBridge && !isRegulatory(limit)
+    ? { type: 'bridge', subtype: null }
+    : { type: 'other', subtype: 'trafficOrder' };
 }

@@ -8,10 +8,10 @@ import {
   getArcTail,
   getEdge,
   getForwardArc,
-  getRoadName,
   isForwardArc,
   listOutgoingArcs,
   listTraversableArcs,
+  shareRoadName,
   type RoadNetwork,
 } from '../../graph/roadGraph';
 import { buildSpatialIndex, searchSpatialIndex } from '../../graph/spatialIndex';
@@ -69,7 +69,6 @@ export function buildSiteSpans(graph: RoadNetwork, sites: Site[]): DraftSpan[] {
 function isSameRoad(graph: RoadNetwork, edge: number, otherEdge: number): boolean {
   const listNodes = (arc: number): number[] => [graph.arcHeads[arc], getArcTail(graph, arc)];
   const otherNodes = listNodes(getForwardArc(otherEdge));
-  if (listNodes(getForwardArc(edge)).some((node) => otherNodes.includes(node))) return true;
-  const roadName = getRoadName(graph, edge);
-  return roadName !== null && roadName === getRoadName(graph, otherEdge);
+  const shareNode = listNodes(getForwardArc(edge)).some((node) => otherNodes.includes(node));
+  return shareNode || shareRoadName(graph, edge, otherEdge);
 }

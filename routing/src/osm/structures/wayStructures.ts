@@ -14,6 +14,7 @@ import {
 import { getEdgeAttributes, getWayDirection, type OsmSource } from '../osmSource';
 import { hasFigure } from '../tags/parseLimits';
 import type { DeckCrossings } from './findDeckCrossings';
+import { joinTrafficOrders } from './joinTrafficOrders';
 import { findLimitZones, type LimitZone } from './limitZones';
 import { CLUSTER_RADIUS_M } from './sites';
 import { getEdgePointPosition, type EdgePoint, type StructureDraft, type StructureKind } from './structureDraft';
@@ -26,18 +27,23 @@ interface ZoneContext {
 
 /** The limits and tunnels that are mapped on ways. */
 export function draftWayStructures(context: ZoneContext): StructureDraft[] {
-  return findLimitZones(context.graph, context.source)
-    .map((zone) => omitUnsignedUnderpass(context, zone))
-    .filter((zone) => zone.limits.length > 0)
+  return joinTrafficOrders(context.graph, findLimitZones(context.graph, context.source))
+    .flatMap((zone) => omitUnsignedUnderpasses(context, zone))
+    .filter(({ arcs, limits }) => arcs.length > 0 && limits.length > 0)
     .map((zone) => draftZone(context, zone));
 }
 
-/** `maxheight=default` beneath bridges adds nothing to the underpasses derived there, one for each bridge. */
-function omitUnsignedUnderpass({ source, crossings }: ZoneContext, zone: LimitZone): LimitZone {
-  const edges = zone.arcs.map(getEdge);
-  const isCovered = edges.some((edge) => getEdgeAttributes(source, edge).cover);
-  if (isCovered || !edges.some((edge) => crossings.has(edge))) return zone;
-  return { ...zone, limits: zone.limits.filter(hasFigure) };
+/**
+ * `maxheight=default` beneath bridges adds nothing to the underpasses derived there, one for each bridge. Such a zone
+ * keeps its other limits, and its unknown clearance only inside tunnels.
+ */
+function omitUnsignedUnderpasses({ source, crossings }: ZoneContext, zone: LimitZone): LimitZone[] {
+  if (!zone.arcs.some((arc) => crossings.has(getEdge(arc)))) return [zone];
+  const coveredArcs = zone.arcs.filter((arc) => getEdgeAttributes(source, getEdge(arc)).cover);
+  return [
+    { ...zone, limits: zone.limits.filter(hasFigure) },
+    { ...zone, arcs: coveredArcs, limits: zone.limits.filter((limit) => !hasFigure(limit)) },
+  ];
 }
 
 function draftZone(context: ZoneContext, zone: LimitZone): StructureDraft {

@@ -4,7 +4,9 @@ import { appliesInDirection, isConditional, type LimitTag } from './parseLimits'
 export type Access = 'allowed' | 'destinationOnly' | 'banned';
 
 /** From the most to the least specific. */
-const ACCESS_KEYS = ['hgv_articulated', 'hgv', 'access:hgv', 'goods', 'motor_vehicle', 'vehicle', 'access'];
+const ACCESS_KEYS = ['hgv_articulated', 'hgv', 'access:hgv', 'goods', 'motorcar', 'motor_vehicle', 'vehicle', 'access'];
+/** A restriction on vans or cars holds for a heavy vehicle too, but a permission does not. */
+const LIGHT_VEHICLE_KEY_PATTERN = /^(goods|motorcar)/;
 const DIRECTED_ACCESS_KEYS: Record<WayDirection, string[]> = {
   forward: ACCESS_KEYS.flatMap((key) => [`${key}:forward`, key]),
   backward: ACCESS_KEYS.flatMap((key) => [`${key}:backward`, key]),
@@ -16,7 +18,9 @@ const DESTINATION_VALUES = ['destination', 'delivery', 'customers', 'discouraged
 export function parseAccess(tags: OsmTags, direction?: WayDirection): Access | undefined {
   for (const key of direction ? DIRECTED_ACCESS_KEYS[direction] : ACCESS_KEYS) {
     const text = tags[key];
-    if (text) return classifyAccess(text);
+    if (!text) continue;
+    const access = classifyAccess(text);
+    if (access !== 'allowed' || !LIGHT_VEHICLE_KEY_PATTERN.test(key)) return access;
   }
   return undefined;
 }

@@ -1,6 +1,11 @@
 import type { OsmTags } from '../osmElement';
 
 const MAX_LAYER = 9;
+const CONDUIT_VALUES = ['pipeline', 'goods_conveyor'];
+/** The bridge of a closed line still stands. */
+const CARRIED_WAY_KEYS = ['', 'disused:', 'abandoned:'].flatMap((prefix) =>
+  ['highway', 'railway', 'waterway', 'aeroway'].map((key) => prefix + key),
+);
 const ABSENT_WAY_VALUES = ['proposed', 'razed', 'dismantled'];
 
 export function isBridge(tags: OsmTags): boolean {
@@ -21,9 +26,11 @@ export function parseLayer(tags: OsmTags): number {
   return parseCover(tags) === 'tunnel' ? -1 : 0;
 }
 
-/** A standing bridge that carries a road, a path, a railway, a canal or a pipeline. */
+/** A standing bridge that carries a road, a path, a railway, a canal, a pipeline, a conveyor or a building. */
 export function isBridgeDeck(tags: OsmTags): boolean {
-  const pipeline = tags.man_made === 'pipeline' ? tags.man_made : undefined;
-  const carriedWay = tags.highway ?? tags.railway ?? tags.waterway ?? tags.aeroway ?? pipeline;
-  return isBridge(tags) && carriedWay !== undefined && !ABSENT_WAY_VALUES.includes(carriedWay);
+  if (tags.building === 'bridge') return true;
+  if (CONDUIT_VALUES.includes(tags.man_made ?? '')) return isBridge(tags) || tags.location === 'overhead';
+  if (!isBridge(tags)) return false;
+  const carriedWay = CARRIED_WAY_KEYS.map((key) => tags[key]).find(Boolean);
+  return carriedWay !== undefined && !ABSENT_WAY_VALUES.includes(carriedWay);
 }

@@ -2,7 +2,7 @@ import { isMassDimension } from '@gabarit/core/conflicts/margin';
 import { DIMENSIONS, type Dimension } from '@gabarit/core/schemas/routeCheck';
 import type { Structure } from '@gabarit/core/schemas/structure';
 import type { OsmTags, WayDirection } from '../osmElement';
-import { parseLengthM, parseWeightT } from './parseQuantity';
+import { listQuantityTexts, parseLengthM, parseWeightT } from './parseQuantity';
 
 const DIMENSIONS_BY_KEY = new Map<string, Dimension>([
   ['maxheight', 'height'],
@@ -11,16 +11,22 @@ const DIMENSIONS_BY_KEY = new Map<string, Dimension>([
   ['maxweight', 'weight'],
   ['maxweightrating', 'weight'],
   ['maxgcweight', 'weight'],
+  ['maxgcweightrating', 'weight'],
   ['maxaxleload', 'axleLoad'],
 ]);
-const HEAVY_VEHICLE_QUALIFIERS = ['hgv', 'hgv_articulated', 'goods'];
+const HEAVY_VEHICLE_QUALIFIERS = ['hgv', 'hgv_articulated', 'goods', 'trailer'];
+const EXEMPTIONS = ['destination', 'delivery'] as const;
 /** Any other qualifier, such as `bus` or `signed`, makes a key irrelevant to a convoy. */
 const QUALIFIERS = new Set([
   ...HEAVY_VEHICLE_QUALIFIERS,
-  ...['vehicle', 'motor_vehicle', 'physical', 'legal', 'forward', 'backward', 'both', 'lanes', 'conditional'],
+  ...EXEMPTIONS,
+  ...['vehicle', 'motor_vehicle', 'physical', 'legal', 'conditional'],
+  ...['forward', 'backward', 'both', 'lanes', 'left', 'right', 'side'],
 ]);
 const NO_LIMIT_VALUES = ['none', 'no', ''];
 const UNSIGNED_VALUES = ['default', 'below_default', 'unsigned', 'no_sign', 'no_indications', 'unknown'];
+/** A greater `maxheight` is a speed or a weight under the wrong key, or lacks its decimal separator. */
+const MAX_SIGNED_HEIGHT_M = 10;
 
 /** The lowest limit of one dimension, in one direction. */
 export interface TaggedLimit extends Pick<Structure, 'isBelowSigningHeight' | 'laneHeightsM' | 'exemption'> {
@@ -62,6 +68,31 @@ export function parseLimits(limitTags: LimitTag[], direction: WayDirection): Tag
   });
 }
 
+/**
+ * The physical limits of a way that `parseLimits` omits because a traffic order is stricter. A permit or an exemption
+ * lifts the order, but not the capacity of the bridge.
+ */
+export function parseUnderlyingLimits(
+  limitTags: LimitTag[],
+  direction: WayDirection,
+  isBridge: boolean,
+): TaggedLimit[] {
+  const physicalTags = limitTags
+    .filter((tag) => isBridge || tag.qualifiers.includes('physical'))
+    .filter((tag) => tag.dimension !== 'length' && !isConditional(tag) && !namesHeavyVehicles(tag));
+  const underlyingTags = parseLimits(limitTags, direction)
+    .filter(isRegulatory)
+    .flatMap(({ dimension, value }) =>
+      physicalTags.filter((tag) => tag.dimension === dimension && parseTagValue(tag) !== value),
+    );
+  return parseLimits(underlyingTags, direction);
+}
+
+/** Whether a limit is a traffic order wherever it stands, even on a bridge. */
+export function isRegulatory({ dimension, isForHeavyVehicles, exemption }: TaggedLimit): boolean {
+  return dimension === 'length' || isForHeavyVehicles === true || exemption !== undefined;
+}
+
 export function appliesInDirection({ qualifiers }: LimitTag, direction: WayDirection): boolean {
   return !qualifiers.includes(direction === 'forward' ? 'backward' : 'forward');
 }
@@ -76,14 +107,16 @@ export function isUnreadable(tag: LimitTag): boolean {
   return !isConditional(tag) && splitValues(tag).some((text) => !isKeyword(text) && parseValue(tag, text) === null);
 }
 
+function namesHeavyVehicles({ qualifiers }: LimitTag): boolean {
+  return qualifiers.some((qualifier) => HEAVY_VEHICLE_QUALIFIERS.includes(qualifier));
+}
+
 function parseDimensionLimit(dimension: Dimension, tags: LimitTag[]): TaggedLimit | null {
   const permanentTags = tags.filter((tag) => !isConditional(tag));
   if (dimension === 'height') return parseHeightLimit(permanentTags);
   const value = getLowestValue(permanentTags);
   if (value === null) return null;
-  const isForHeavyVehicles = permanentTags.some(
-    (tag) => parseTagValue(tag) === value && tag.qualifiers.some((part) => HEAVY_VEHICLE_QUALIFIERS.includes(part)),
-  );
+  const isForHeavyVehicles = permanentTags.some((tag) => parseTagValue(tag) === value && namesHeavyVehicles(tag));
   return { dimension, value, isForHeavyVehicles, exemption: findExemption(tags) };
 }
 
@@ -114,13 +147,22 @@ function splitValues({ text }: LimitTag): string[] {
   return text.split(/[;|]/).map((part) => part.trim().toLowerCase());
 }
 
-function parseValue({ dimension }: LimitTag, text: string): number | null {
-  return isMassDimension(dimension) ? parseWeightT(text) : parseLengthM(text);
+/** A text that is not one quantity counts as the lowest quantity in it. */
+function parseValue({ dimension, qualifiers }: LimitTag, text: string): number | null {
+  const parseQuantity = isMassDimension(dimension) ? parseWeightT : parseLengthM;
+  const value =
+    parseQuantity(text) ?? Math.min(...listQuantityTexts(text).map((part) => parseQuantity(part) ?? Infinity));
+  const isImplausible = dimension === 'height' && value > MAX_SIGNED_HEIGHT_M && !qualifiers.includes('physical');
+  return value === Infinity || isImplausible ? null : value;
 }
 
+/** `none @ delivery` lifts a limit; `7.5 @ delivery` only replaces it. */
 function findExemption(tags: LimitTag[]): TaggedLimit['exemption'] {
-  const conditionalTags = tags.filter(isConditional);
-  return (['destination', 'delivery'] as const).find((word) => conditionalTags.some((tag) => tag.text.includes(word)));
+  const liftingClauses = tags
+    .filter(isConditional)
+    .flatMap(splitValues)
+    .filter((clause) => !/^\d/.test(clause));
+  return EXEMPTIONS.find((exemption) => liftingClauses.some((clause) => clause.includes(exemption)));
 }
 
 /** False for a clearance of which nothing is known. */

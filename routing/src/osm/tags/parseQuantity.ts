@@ -31,7 +31,7 @@ const TONNES_PER_UNIT = new Map([
 
 /** Reads `4.3`, `4,30 m`, `3m80` or `11'6"`, rounded down to a centimeter. Null unless it is positive. */
 export function parseLengthM(text: string): number | null {
-  const imperial = /^(\d+(?:\.\d+)?) ?(?:'|′|ft) ?(?:(\d+(?:\.\d+)?) ?(?:"|″|''|in)?)?$/i.exec(text.trim());
+  const imperial = /^(\d+(?:\.\d+)?) ?(?:['′’]|ft) ?(?:(\d+(?:\.\d+)?) ?(?:["″”]|''|in)?)?$/i.exec(text.trim());
   const lengthM = imperial
     ? Number(imperial[1]) * METERS_PER_FOOT + Number(imperial[2] ?? 0) * METERS_PER_INCH
     : parseWithUnit(Number(text) >= MIN_BARE_CENTIMETERS ? `${text} cm` : text, METERS_PER_UNIT);
@@ -41,6 +41,12 @@ export function parseLengthM(text: string): number | null {
 /** Reads `7.5`, `3t5`, `7500 kg` or `7.5 st`, rounded down to 10 kg. Null unless it is positive. */
 export function parseWeightT(text: string): number | null {
   return roundDown(parseWithUnit(Number(text) >= MIN_BARE_KILOGRAMS ? `${text} kg` : text, TONNES_PER_UNIT));
+}
+
+/** The numbers of a free text such as `19t sauf desserte` or `3.8-4.2`, each with its metric unit. */
+export function listQuantityTexts(text: string): string[] {
+  const [textBeforeCondition] = text.split('@');
+  return textBeforeCondition.match(/\d+(?:[.,]\d+)?(?: ?(?:[cm]?m|t|kg)\d*\b)?/gi) ?? [];
 }
 
 function parseWithUnit(text: string, factorsByUnit: Map<string, number>): number {

@@ -3,7 +3,7 @@ import { ArcFlag, ROAD_CLASSES, type RoadClass, type RoadLabel } from '../../gra
 import type { OsmTags, WayDirection } from '../osmElement';
 import { listConditions, parseAccess } from './parseAccess';
 import { isBridge, parseCover, parseLayer } from './parseLevel';
-import { parseLimits, type LimitTag, type TaggedLimit } from './parseLimits';
+import { parseLimits, parseUnderlyingLimits, type LimitTag, type TaggedLimit } from './parseLimits';
 import { isRoundabout, parseOpenDirections } from './parseOneWay';
 import { parseLengthM } from './parseQuantity';
 
@@ -42,7 +42,9 @@ export function parseRoadAttributes(tags: OsmTags, roadClass: RoadClass, limitTa
   const wayFlags = parseWayFlags(tags) | (isBuiltUp ? ArcFlag.BUILT_UP : 0);
   const parseFlags = (direction: WayDirection): number => wayFlags | parseDirectionFlags(tags, limitTags, direction);
   const listLimits = (direction: WayDirection): TaggedLimit[] => {
-    const limits = parseLimits(limitTags, direction);
+    const limits = parseLimits(limitTags, direction).concat(
+      parseUnderlyingLimits(limitTags, direction, isBridge(tags)),
+    );
     return cover ? addUnknownClearance(limits) : limits;
   };
   return {
