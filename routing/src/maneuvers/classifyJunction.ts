@@ -1,14 +1,17 @@
 import type { Maneuver, TurnDirection } from '@gabarit/core/schemas/routePlan';
 import {
   ArcFlag,
+  getArcLengthM,
   getEdge,
   getRoadClass,
   getRoadLabel,
   hasArcFlag,
+  isMinorRoad,
   listNextArcs,
   type RoadNetwork,
 } from '../graph/roadGraph';
 import { getArcTurnAngleDeg, isOneWay } from '../graph/turnGeometry';
+import { FLARE_LENGTH_M } from './describeRoad';
 
 const STRAIGHT_ANGLE_DEG = 20;
 const SLIGHT_ANGLE_DEG = 50;
@@ -87,9 +90,25 @@ function isRival(junction: Junction, other: Branch): boolean {
   const { graph, taken } = junction;
   const takenAngleDeg = Math.abs(taken.angleDeg);
   const extraAngleDeg = Math.abs(other.angleDeg) - takenAngleDeg;
-  const isMinor = getRank(graph, other.arc) > getRank(graph, taken.arc);
-  if (isMinor) return takenAngleDeg > BEND_ANGLE_DEG && extraAngleDeg < SIMILAR_ANGLE_DEG;
-  return extraAngleDeg < SIMILAR_ANGLE_DEG || (!continuesRoad(junction, taken) && continuesRoad(junction, other));
+  if (isRoundaboutFlare(graph, taken.arc) && isRoundaboutFlare(graph, other.arc)) return false;
+  if (isMinorBranch(junction, other)) return takenAngleDeg > BEND_ANGLE_DEG && extraAngleDeg < SIMILAR_ANGLE_DEG;
+  if (extraAngleDeg < SIMILAR_ANGLE_DEG) return true;
+  return (
+    Math.abs(other.angleDeg) < SHARP_ANGLE_DEG && !continuesRoad(junction, taken) && continuesRoad(junction, other)
+  );
+}
+
+/** Whether `other` looks smaller than the road before and after the junction. Beside a ramp, no main road does. */
+function isMinorBranch({ graph, incomingArc, taken }: Junction, other: Branch): boolean {
+  if (isLink(graph, taken.arc) && !isMinorRoad(graph, getEdge(other.arc))) return false;
+  return getRank(graph, other.arc) > Math.max(getRank(graph, incomingArc), getRank(graph, taken.arc));
+}
+
+function isRoundaboutFlare(graph: RoadNetwork, arc: number): boolean {
+  return (
+    getArcLengthM(graph, arc) <= FLARE_LENGTH_M &&
+    listNextArcs(graph, arc).some((nextArc) => hasArcFlag(graph, nextArc, ArcFlag.ROUNDABOUT))
+  );
 }
 
 function continuesRoad({ graph, incomingArc }: Junction, { arc }: Branch): boolean {

@@ -3,7 +3,7 @@ import { ArcFlag, getEdge, getRoadLabel, hasArcFlag, isForwardArc, type RoadNetw
 import type { TrackStep } from './routeTrack';
 
 /** The unnamed flare of a junction is at most this long. */
-const FLARE_LENGTH_M = 60;
+export const FLARE_LENGTH_M = 60;
 
 export type RoadDescription = Pick<Maneuver, 'roadName' | 'roadNumber' | 'destination'>;
 

@@ -54,6 +54,12 @@ describe('a bend', () => {
     expect(await listInstructions({ map, ways }, 'AD')).toEqual([]);
   });
 
+  test('onto a more important road is a fork when the own road goes straight on', async () => {
+    const ways = { ABE: { highway: 'tertiary' }, BD: mainRoad };
+
+    expect(await listInstructions({ map, ways }, 'AD')).toMatchObject([{ type: 'fork', direction: 'slightLeft' }]);
+  });
+
   test('at a right angle is a turn when another road goes straight on', async () => {
     const ways = { AB: mainRoad, BC: mainRoad, BE: { highway: 'secondary' } };
 
@@ -81,6 +87,34 @@ test.each([
   expect(await listInstructions({ map, ways: { AB: {}, BC: {}, BD: {} } }, `A${end}`)).toMatchObject([
     { type: 'fork', direction },
   ]);
+});
+
+test.each(['trunk_link', 'primary_link', 'secondary'])('a ramp that splits from a %s is a fork', async (highway) => {
+  const map = `
+    A----B----C
+              D`;
+  const ways = { ABC: { highway: 'motorway_link' }, BD: { highway } };
+
+  expect(await listInstructions({ map, ways }, 'AC')).toMatchObject([{ type: 'fork', direction: 'slightLeft' }]);
+});
+
+test('the end of a dual carriageway has no maneuver, even where the name changes', async () => {
+  const map = `
+    D
+    A----B----C`;
+  const carriageway = { oneway: 'yes', name: 'Avenue du Port' };
+
+  expect(await listInstructions({ map, ways: { AB: carriageway, BD: carriageway, BC: {} } }, 'AC')).toEqual([]);
+});
+
+test('the two sides of an island before a roundabout are no fork', async () => {
+  const map = `
+             E
+    A----B      D---F
+             C`;
+  const ways = { AB: {}, BC: {}, BE: {}, CDEC: { junction: 'roundabout' }, DF: {} };
+
+  expect(await listInstructions({ map, ways, gridSizeM: 7 }, 'AF')).toMatchObject([{ type: 'roundabout' }]);
 });
 
 describe('on a motorway', () => {
