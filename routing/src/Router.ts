@@ -75,7 +75,7 @@ export class Router {
     const offRoadIndex = terminals.findIndex((pointTerminals) => pointTerminals.length === 0);
     if (offRoadIndex >= 0) return describeOffRoadPoint(offRoadIndex);
 
-    const costs = createRequestCosts(this.snapshot, request);
+    const costs = createRequestCosts(this.snapshot, request, terminals);
     const preferredPath = findPath(graph, this.createSearch(costs), terminals, this.options.rounds);
     const isFallback = preferredPath.status === 'limitReached';
     const path = isFallback ? findPath(graph, this.directSearch, terminals, DIRECT_ROUNDS) : preferredPath;

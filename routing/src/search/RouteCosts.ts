@@ -1,15 +1,17 @@
 import type { RoutePlanRequest } from '@gabarit/core/schemas/routePlan';
 import { ArcFlag, getArcLengthM, hasArcFlag, NodeFlag, type RoadGraph } from '../graph/roadGraph';
-import type { StructureTable } from '../graph/structureTable';
+import { listArcSpans, type StructureTable } from '../graph/structureTable';
 import { endsAtJunction, getArcTurnAngleDeg, isUTurn } from '../graph/turnGeometry';
 import type { Hierarchy, RoutingSnapshot } from '../hierarchy/hierarchy';
 import { ArcCosts } from './ArcCosts';
 import { findAvoidedRanges, listEnteredRanges, type AvoidedRangesByArc } from './avoidedRanges';
 import { getRequestProfile, isLowerBound, type CostProfile } from './costProfile';
+import type { Terminal } from './leg';
 import {
   ACCESS_BAN_PENALTY_S,
   AVOIDED_LOCATION_PENALTY_S,
   BARRIER_PENALTY_S,
+  OBSTACLE_PENALTY_S,
   PHYSICAL_LIMIT_PENALTY_S,
   RESTRICTED_ROAD_PENALTY_S,
   TRAFFIC_ORDER_PENALTY_S,
@@ -27,13 +29,27 @@ interface RouteCostOptions {
   profile: CostProfile;
   vehicleLengthM?: number;
   avoidedRanges?: AvoidedRangesByArc;
+  /** The indexes of the structures that contain a point of the request. */
+  enclosingStructures?: Set<number>;
 }
 
-export function createRequestCosts(snapshot: RoutingSnapshot, request: RoutePlanRequest): RouteCosts {
+export function createRequestCosts(
+  snapshot: RoutingSnapshot,
+  request: RoutePlanRequest,
+  terminals: Terminal[][],
+): RouteCosts {
+  const enclosingSpans = terminals
+    .flat()
+    .flatMap(({ arc, distanceAlongM }) =>
+      listArcSpans(snapshot.structures, arc).filter(
+        ({ startM, endM }) => startM <= distanceAlongM && distanceAlongM <= endM,
+      ),
+    );
   return new RouteCosts(snapshot, {
     profile: getRequestProfile(request, snapshot.networkMask),
     vehicleLengthM: request.convoy?.lengthM,
     avoidedRanges: findAvoidedRanges(snapshot.graph, request.avoidLocations),
+    enclosingStructures: new Set(enclosingSpans.map(({ structureIndex }) => structureIndex)),
   });
 }
 
@@ -46,6 +62,7 @@ export class RouteCosts {
   readonly avoidedRanges: AvoidedRangesByArc;
   private readonly graph: RoadGraph;
   private readonly structures: StructureTable;
+  private readonly enclosingStructures: Set<number>;
   private readonly rightAngleCostS: number;
 
   constructor(snapshot: RoutingSnapshot, options: RouteCostOptions) {
@@ -57,6 +74,7 @@ export class RouteCosts {
     this.graph = snapshot.graph;
     this.structures = snapshot.structures;
     this.avoidedRanges = avoidedRanges;
+    this.enclosingStructures = options.enclosingStructures ?? new Set();
     this.rightAngleCostS = RIGHT_ANGLE_COST_S * (vehicleLengthM / STANDARD_LENGTH_M) ** 2;
   }
 
@@ -90,7 +108,9 @@ export class RouteCosts {
     if (endingFlags & ArcFlag.ACCESS_BAN) costS += ACCESS_BAN_PENALTY_S;
     if (endingFlags & (ArcFlag.DESTINATION_ONLY | ArcFlag.CONDITIONAL)) costS += RESTRICTED_ROAD_PENALTY_S;
     for (let span = firstSpans[arc]; span < firstSpans[arc + 1]; span++) {
-      if (!this.arcCosts.violatesSpan(span, startM, endM) || this.continuesViolation(span, nextArc, nextEndM)) continue;
+      if (!this.arcCosts.violatesSpan(span, startM, endM)) continue;
+      costS += OBSTACLE_PENALTY_S * this.countObstacles(span, startM, endM, endingFlags);
+      if (this.continuesViolation(span, nextArc, nextEndM)) continue;
       const isTrafficOrder = restrictions[spanRestrictions[span]].subtype === 'trafficOrder';
       costS += isTrafficOrder ? TRAFFIC_ORDER_PENALTY_S : PHYSICAL_LIMIT_PENALTY_S;
     }
@@ -98,6 +118,16 @@ export class RouteCosts {
       costS += AVOIDED_LOCATION_PENALTY_S * listEnteredRanges(this.avoidedRanges, arc, startM, endM).length;
     }
     return costS;
+  }
+
+  /** A limit around a point is broken in either direction, but its bridge or tunnel may lie in only one of them. */
+  private countObstacles(span: number, startM: number, endM: number, endingFlags: number): number {
+    const { spanStructures, restrictions, spanRestrictions, firstOverheads, overheadDistancesM } = this.structures;
+    if (!this.enclosingStructures.has(spanStructures[span])) return 0;
+    if (restrictions[spanRestrictions[span]].type === 'bridge') return endingFlags & ArcFlag.BRIDGE ? 1 : 0;
+    return overheadDistancesM
+      .subarray(firstOverheads[span], firstOverheads[span + 1])
+      .filter((distanceM) => startM <= distanceM && distanceM < endM).length;
   }
 
   private continuesViolation(span: number, nextArc: number, nextEndM: number): boolean {

@@ -5,6 +5,8 @@ export const U_TURN_PENALTY_S = 1e5;
 export const TRAFFIC_ORDER_PENALTY_S = 1e6;
 export const ACCESS_BAN_PENALTY_S = 1e6;
 export const BARRIER_PENALTY_S = 4e6;
+/** For each bridge or tunnel that a route passes inside a limit which one of its points has already forced. */
+export const OBSTACLE_PENALTY_S = 1e7;
 export const AVOIDED_LOCATION_PENALTY_S = 2e7;
 export const PHYSICAL_LIMIT_PENALTY_S = 4e8;
 

@@ -9,6 +9,7 @@ import {
   getRoadClass,
   hasArcFlag,
   isForwardArc,
+  isMinorRoad,
   listTraversableArcs,
   type RoadGraph,
 } from '../graph/roadGraph';
@@ -27,6 +28,14 @@ const CARRIAGEWAY_TOLERANCE_M = 40;
 const CARRIAGEWAY_COST_S_PER_M = 2;
 const MIN_OPPOSITE_ANGLE_DEG = 150;
 const MAX_CANDIDATE_EDGE_COUNT = 4;
+
+/**
+ * A via that lies on no road was placed on a zoomed-out map, where minor roads are not drawn. For each meter from the
+ * nearest road, the nearest through road gains tolerance, and the extra distance to it weighs less.
+ */
+const THROUGH_ROAD_TOLERANCE_PER_M = 2;
+const MAX_THROUGH_ROAD_TOLERANCE_M = 150;
+const VIA_IMPRECISION_PER_M = 0.25;
 
 /** A trip rarely starts or ends in a tunnel, so one counts as this much farther away. */
 const TUNNEL_OFFSET_M = 40;
@@ -54,16 +63,31 @@ function snapPoint(graph: RoadGraph, point: RequestPoint, isVia: boolean): Termi
   if (nearbyEdges.length === 0) return [];
   const prefersSurface = !isVia && point.headingDeg === undefined;
   const terminals = listTerminals(graph, prefersSurface ? demoteTunnels(graph, nearbyEdges) : nearbyEdges, point);
+  if (isVia) terminals.push(...listThroughRoadTerminals(graph, point, nearbyEdges[0]));
   if (terminals.some(({ arc }) => !hasArcFlag(graph, arc, ArcFlag.ISOLATED))) return terminals;
 
   const connectedEdges = findNearbyEdges(graph, position, nearbyEdges[0].offsetM + RECONNECTION_DISTANCE_M).filter(
     ({ edge }) => !hasArcFlag(graph, getForwardArc(edge), ArcFlag.ISOLATED),
   );
-  const reconnections = listTerminals(graph, connectedEdges, point);
-  return [
-    ...terminals,
-    ...reconnections.map((terminal) => ({ ...terminal, costS: terminal.costS + RECONNECTION_COST_S })),
-  ];
+  return [...terminals, ...addCost(listTerminals(graph, connectedEdges, point), RECONNECTION_COST_S)];
+}
+
+function listThroughRoadTerminals(graph: RoadGraph, via: RequestPoint, nearest: EdgeProjection): Terminal[] {
+  const isThroughRoad = ({ edge }: EdgeProjection): boolean =>
+    !isMinorRoad(graph, edge) && !hasArcFlag(graph, getForwardArc(edge), ArcFlag.LINK);
+  if (isThroughRoad(nearest)) return [];
+  const toleranceM = OTHER_ROAD_TOLERANCE_M + THROUGH_ROAD_TOLERANCE_PER_M * nearest.offsetM;
+  const radiusM = nearest.offsetM + Math.min(toleranceM, MAX_THROUGH_ROAD_TOLERANCE_M);
+  const throughEdges = findNearbyEdges(graph, toPosition(via), Math.min(radiusM, MAX_SNAP_DISTANCE_M)).filter(
+    isThroughRoad,
+  );
+  if (throughEdges.length === 0) return [];
+  const weightedOffsetM = (throughEdges[0].offsetM - nearest.offsetM) / (1 + VIA_IMPRECISION_PER_M * nearest.offsetM);
+  return addCost(listTerminals(graph, throughEdges, via), OTHER_ROAD_COST_S_PER_M2 * weightedOffsetM ** 2);
+}
+
+function addCost(terminals: Terminal[], costS: number): Terminal[] {
+  return terminals.map((terminal) => ({ ...terminal, costS: terminal.costS + costS }));
 }
 
 function findNearestEdges(graph: RoadGraph, position: Position): EdgeProjection[] {

@@ -42,7 +42,7 @@ test("at weight 1.1, every route has the violations of Dijkstra's and at most 10
 
 test('no arc costs more in the hierarchy that a request uses than it does for the request', () => {
   for (const { snapshot, request } of samples) {
-    const { arcCosts, hierarchyCosts } = createRequestCosts(snapshot, request);
+    const { arcCosts, hierarchyCosts } = createRequestCosts(snapshot, request, []);
     const getCostS = (costs, arc) => costs.getTravelCostS(arc, 0, getArcLengthM(snapshot.graph, arc));
     const arcs = [...snapshot.graph.arcHeads.keys()];
 

@@ -100,6 +100,45 @@ describe('on a ring road', () => {
   });
 });
 
+describe.each([
+  ['a low bridge', { BSUC: { maxheight: '3' }, XY: { railway: 'rail', bridge: 'yes' } }],
+  ['a low tunnel', { BSU: { maxheight: '3' }, UC: { maxheight: '3', tunnel: 'yes' } }],
+  ['a weak bridge', { BSU: { maxweight: '12' }, UC: { maxweight: '12', bridge: 'yes' } }],
+])('between %s and the start of its limit', (_name, limitedWays) => {
+  const map = `
+             X
+    A--B--S-U-C--T
+    |        Y   |
+    E------------F`;
+  const definition = { map, ways: { AB: {}, CT: {}, AEFT: {}, ...limitedWays } };
+
+  test('a start leaves the other way', async () => {
+    expect((await planRouteOnMap(definition, 'ST')).path).toBe('SBAEFT');
+  });
+
+  test('an end is reached from the other side', async () => {
+    expect((await planRouteOnMap(definition, 'TS')).path).toBe('TFEABS');
+  });
+});
+
+describe('beside a main road with a cul-de-sac', () => {
+  const map = `
+    A----------B-T--------C
+
+
+               W V
+               D`;
+  const definition = { map, ways: { ABTC: {}, BWD: { highway: 'residential' } }, gridSizeM: 25 };
+
+  test('a via 50 m from the cul-de-sac and 75 m from the main road stays on the main road', async () => {
+    expect(await planRouteOnMap(definition, 'AVC')).toMatchObject({ path: 'ABTC', warnings: [] });
+  });
+
+  test('a via on the cul-de-sac is visited', async () => {
+    expect((await planRouteOnMap(definition, 'AWC')).path).toBe('ABWBTC');
+  });
+});
+
 describe('on a dead end', () => {
   const deadEnd = { map: 'A--V--B', ways: { AVB: {} } };
 

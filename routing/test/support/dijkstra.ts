@@ -7,8 +7,9 @@ import { snapPoints } from '../../src/search/snapPoint';
 /** The optimal cost of a request, by Dijkstra's algorithm without any hierarchy. Infinity if it has no route. */
 export function findOptimalCostS(snapshot, request) {
   const { graph } = snapshot;
-  const costs = createRequestCosts(snapshot, request);
-  const arrivals = snapPoints(graph, request.points).reduce((previousArrivals, targets) => {
+  const terminals = snapPoints(graph, request.points);
+  const costs = createRequestCosts(snapshot, request, terminals);
+  const arrivals = terminals.reduce((previousArrivals, targets) => {
     const sources = previousArrivals.flatMap((arrival) => listDepartures(graph, arrival, arrival.costS));
     const entries = listEntries(graph, costs, sources);
     return targets.map((target) => ({
