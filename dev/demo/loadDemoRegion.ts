@@ -13,9 +13,9 @@ import { generateRoadNetwork } from './generator/generateRoadNetwork';
 import { buildIgnFeatures } from './generator/ignFeatures';
 import { buildOsmElements } from './generator/osmElements';
 import type { RoadNetwork } from './generator/way';
+import { DEMO_DATASET_LABEL, installDemoCleanup } from './installDemoCleanup';
 import { seedCommunityData } from './seedCommunityData';
 
-const DATASET_LABEL = 'Demo data';
 const DATASET_EDITION = '2026-09-15';
 
 interface ImportOptions {
@@ -28,7 +28,8 @@ interface ImportOptions {
 export async function loadDemoRegion(database: Database, dataDirectory: string): Promise<void> {
   if (await readActiveVersion(dataDirectory)) return;
   const network = generateRoadNetwork();
-  const options = { database, dataDirectory, label: DATASET_LABEL };
+  const options = { database, dataDirectory, label: DEMO_DATASET_LABEL };
+  await installDemoCleanup(database);
   // In this order the snapshot is built once.
   if (!(await hasRealIgnData(database))) await importDemoIgnData(network, options);
   await importDemoRoads(network, options);
@@ -38,7 +39,7 @@ export async function loadDemoRegion(database: Database, dataDirectory: string):
 /** A download from IGN can precede the first road import, and the demo's layers would replace it. */
 async function hasRealIgnData(database: Database): Promise<boolean> {
   const datasets = await listDatasets(database);
-  return datasets.some(({ provider, label }) => provider !== 'osm' && label !== DATASET_LABEL);
+  return datasets.some(({ provider, label }) => provider !== 'osm' && label !== DEMO_DATASET_LABEL);
 }
 
 async function importDemoIgnData(network: RoadNetwork, options: ImportOptions): Promise<void> {

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { Queryable } from '@gabarit/backend/database/database';
 import { insertReport } from '@gabarit/backend/repositories/reportRepository';
 import { toPoint } from '@gabarit/core/geometry/position';
@@ -6,6 +5,7 @@ import { computeExpiry } from '@gabarit/core/reports/expiry';
 import { PASSAGES, REPORTS, type DemoPassage, type DemoReport } from './description/communityData';
 import { locatePoint } from './description/localPoint';
 import { getStructurePosition, type RoadNetwork } from './generator/way';
+import { createSeededId } from './installDemoCleanup';
 
 const HOUR_MS = 3_600_000;
 
@@ -32,7 +32,7 @@ async function seedReport(database: Queryable, network: RoadNetwork, report: Dem
   const createdAt = new Date(Date.now() - ageHours * HOUR_MS).toISOString();
   const { rows: authors } = await database.query<{ id: string }>('SELECT id FROM users WHERE email = $1', [email]);
   await insertReport(database, {
-    id: randomUUID(),
+    id: createSeededId(),
     authorId: authors[0]?.id ?? null,
     type,
     structureId: isOnStructure ? await findStructureId(database, network, location) : null,
@@ -48,8 +48,9 @@ async function seedPassage(database: Queryable, network: RoadNetwork, passage: D
   for (const name of passage.structureNames) {
     await database.query(
       `INSERT INTO passage_logs (id, structure_id, user_id, passed_at, convoy, direction)
-       VALUES (gen_random_uuid(), $1, (SELECT id FROM users WHERE email = $2), now() - make_interval(days => $3), $4, $5)`,
+       VALUES ($1, $2, (SELECT id FROM users WHERE email = $3), now() - make_interval(days => $4), $5, $6)`,
       [
+        createSeededId(),
         await findStructureId(database, network, name),
         passage.email,
         passage.ageDays,

@@ -1,11 +1,15 @@
+import { join } from 'node:path';
+import { importRoads } from '@gabarit/backend/importers/roads/importRoads';
+import { insertReportRow } from '@gabarit/backend/testing/communityRows';
 import { startTestApi } from '@gabarit/backend/testing/testApi';
 import { getDistanceM } from '@gabarit/core/geometry/distance';
 import { toLatLng } from '@gabarit/core/geometry/position';
 import { TE_CATEGORIES } from '@gabarit/core/schemas/teSection';
 import { readActiveVersion } from '@gabarit/routing/snapshot/snapshotStore';
+import { writeAsciiMapPbf } from '@gabarit/routing/testing/asciiMap';
 import express from 'express';
 import supertest from 'supertest';
-import { describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { createBaseMapRouter } from '../../api/baseMapRouter';
 import { seedTestLogins } from '../../api/seedTestLogins';
 import {
@@ -148,4 +152,38 @@ test('seedCommunityData adds no report to a database that it has seeded', async 
   await seedCommunityData(database, generateRoadNetwork());
 
   expect(await queryColumn('SELECT count(*) FROM reports')).toEqual(expectedCount);
+});
+
+// This block replaces the demo region, so it comes last.
+describe('an import of real roads', () => {
+  beforeAll(async () => {
+    await insertReportRow(database, { position: LOW_BRIDGE_SCENARIO.start });
+    const pbfPath = join(storage.dataDirectory, 'real.osm.pbf');
+    await writeAsciiMapPbf(pbfPath, { map: 'A--B', ways: { AB: { maxheight: '3.1' } } });
+    await importRoads({ database, dataDirectory: storage.dataDirectory, pbfPath });
+  });
+
+  test.each([
+    'te_sections',
+    'te_overview_lines',
+    'prescriptions',
+    'ign_te_structures',
+    'ign_road_limits',
+    'measurements',
+    'passage_logs',
+  ])("deletes the demo's rows from %s", async (tableName) => {
+    expect(await queryColumn(`SELECT 1 FROM ${tableName} LIMIT 1`)).toEqual([]);
+  });
+
+  test('leaves only its own structures active', async () => {
+    expect(await queryColumn('SELECT max_height_m FROM structures WHERE is_active')).toEqual([3.1]);
+  });
+
+  test('leaves only its own dataset', async () => {
+    expect(await queryColumn('SELECT provider FROM datasets')).toEqual(['osm']);
+  });
+
+  test('keeps only the report that a user wrote', async () => {
+    expect(await queryColumn('SELECT id FROM reports')).toHaveLength(1);
+  });
 });
