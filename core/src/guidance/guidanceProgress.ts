@@ -18,6 +18,8 @@ export interface GuidanceProgress {
   /** The worst conflict within the far alert distance or being driven through; otherwise the next structure. */
   featuredTarget: AlertTarget | null;
   isFeaturedTargetRepeating: boolean;
+  /** The worst other structure within the far alert distance, which a long conflict would otherwise hide. */
+  secondaryTarget: AlertTarget | null;
   /** The structures that the route has not exited yet. */
   structuresAhead: RouteStructure[];
   reportsAhead: RouteReport[];
@@ -59,6 +61,23 @@ function findFeaturedTarget({ targets, alertDistances }: GuidanceRoute, progress
   return conflictTargets.at(0) ?? targets.find((target) => !isEntered(target)) ?? null;
 }
 
+function findSecondaryTarget(
+  { targets, alertDistances }: GuidanceRoute,
+  progressM: number,
+  featuredTarget: AlertTarget | null,
+): AlertTarget | null {
+  if (!featuredTarget || !isConflict(featuredTarget.structure)) return null;
+  const otherTargets = targets
+    .filter(
+      ({ structure, distanceAlongM }) =>
+        structure !== featuredTarget.structure &&
+        distanceAlongM >= progressM &&
+        distanceAlongM - progressM <= alertDistances.farAlertDistanceM,
+    )
+    .sort((left, right) => compareSeverities(left.structure.severity, right.structure.severity));
+  return otherTargets.at(0) ?? null;
+}
+
 function listCurrentPrescriptions({ teSections, prescriptions }: RoutePlan, progressM: number): Prescription[] {
   const prescriptionIds = teSections
     .filter(
@@ -73,12 +92,14 @@ export function getGuidanceProgress(route: GuidanceRoute, state: GuidanceState):
   const { plan, line } = route;
   const progressM = state.distanceAlongM;
   const repeatingTarget = listRepeatingTargets(route, state).at(0);
+  const featuredTarget = repeatingTarget ?? findFeaturedTarget(route, progressM);
   return {
     remainingDistanceM: Math.max(0, line.lengthM - progressM),
     remainingDurationS: getRemainingDurationS(plan, progressM),
     nextManeuvers: listNextManeuvers(route, progressM),
-    featuredTarget: repeatingTarget ?? findFeaturedTarget(route, progressM),
+    featuredTarget,
     isFeaturedTargetRepeating: repeatingTarget !== undefined,
+    secondaryTarget: findSecondaryTarget(route, progressM, featuredTarget),
     structuresAhead: plan.structures.filter(({ exitDistanceAlongM }) => exitDistanceAlongM >= progressM),
     reportsAhead: plan.reports.filter(({ distanceAlongM }) => distanceAlongM >= progressM),
     currentPrescriptions: state.status === 'offRoute' ? [] : listCurrentPrescriptions(plan, progressM),

@@ -192,6 +192,14 @@ describe('red conflicts', () => {
     expect(getGuidanceProgress(drive.route, drive.state).featuredTarget.structure.severity).toBe('red');
   });
 
+  test('a long conflict does not hide a tight bridge inside it', () => {
+    const weightLimit = { type: 'other', maxWeightT: 7.5, distanceAlongM: 500, exitDistanceAlongM: 4_000 };
+
+    const drive = startDrive([weightLimit, { maxHeightM: 4.55 }]).followRoute({ toM: 1_500 });
+
+    expect(getGuidanceProgress(drive.route, drive.state).secondaryTarget.structure.severity).toBe('amber');
+  });
+
   test('the last junction before two conflicts is announced once, before it is reached', () => {
     const conflicts = [4_000, 4_500].map((distanceAlongM) => ({
       ...RED,

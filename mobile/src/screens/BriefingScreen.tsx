@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { CheckStatus } from '../components/guidance/briefing/CheckStatus';
+import { RecomputeNotice } from '../components/guidance/briefing/RecomputeNotice';
 import { TripBriefing } from '../components/guidance/briefing/TripBriefing';
 import { RouteUnavailable } from '../components/routes/RouteUnavailable';
 import { EmptyState } from '../components/ui/EmptyState';
@@ -33,7 +34,12 @@ function RouteBriefing({ openRoute, header }: { openRoute: OpenRoute; header: Sc
       <TripBriefing
         header={{ ...header, subtitle: route.name }}
         trip={trip}
-        checkStatus={<CheckStatus recheck={recheck} previousCheck={previousCheck} check={trip.plan} />}
+        checkStatus={
+          <>
+            <CheckStatus recheck={recheck} previousCheck={previousCheck} check={trip.plan} />
+            <RecomputeNotice route={route} check={trip.plan} />
+          </>
+        }
         isChecking={recheck.isFetching}
       />
     );

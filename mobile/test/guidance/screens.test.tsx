@@ -24,13 +24,13 @@ describe('the departure briefing', () => {
   const storedPlan = buildRoutePlan({ checkedAt: '2027-01-04T12:00:00.000Z' });
 
   /** Without `currentStructures`, the new check fails. */
-  async function renderBriefing(currentStructures, platform = createTestPlatform()) {
+  async function renderBriefing(currentStructures, platform = createTestPlatform(), routeFields = {}) {
     platform.fakeApi.setHandler('PUT /routes/:id', () => ({ revision: 1 }));
     if (currentStructures)
       platform.fakeApi.setHandler('POST /route/check', () => buildRoutePlan({ structures: currentStructures }));
     const { services, account } = await launchSignedInServices(platform);
     const draft = account.routes.createDraft();
-    draft.updateRoute(buildRouteContent({}, storedPlan), storedPlan);
+    draft.updateRoute(buildRouteContent(routeFields, storedPlan), storedPlan);
     await draft.closeRoute();
     const { navigationActions } = await renderScreen(services, BriefingScreen, { routeId: draft.getState().route.id });
     await screen.findByText(/Checked just now|could not be checked/);
@@ -42,6 +42,14 @@ describe('the departure briefing', () => {
     await renderBriefing([LOW_BRIDGE]);
 
     expect(screen.getByText('Changed since the last check')).toBeOnTheScreen();
+  });
+
+  test('a conflict on a route computed without the convoy leads back to the editor', async () => {
+    const { navigationActions } = await renderBriefing([LOW_BRIDGE], createTestPlatform(), { routedConvoy: null });
+
+    await pressControl('Edit the route');
+
+    expect(navigationActions).toMatchObject([{ payload: { name: 'RouteEditor' } }]);
   });
 
   test('Start is disabled until each red conflict is acknowledged', async () => {

@@ -1,11 +1,13 @@
 import { compareSeverities } from '@gabarit/core/conflicts/severity';
+import { isConflict } from '@gabarit/core/guidance/alertTargets';
 import type { RouteStructure, Severity } from '@gabarit/core/schemas/routeCheck';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { RADII } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 
-const DOT_SIZE = 16;
+const CONFLICT_DOT_SIZE = 16;
+const TRACK_HEIGHT = 6;
 const INTERVAL_COUNT = 30;
 
 interface RouteStripProps {
@@ -49,6 +51,7 @@ export function RouteStrip({ structures, routeDistanceM, traveledDistanceM = 0 }
           key={intervalIndex}
           style={[
             styles.dot,
+            isConflict({ severity }) && styles.conflictDot,
             { left: toPercentage(distanceAlongM), backgroundColor: dotColors[severity], borderColor: colors.surface },
           ]}
         />
@@ -58,15 +61,20 @@ export function RouteStrip({ structures, routeDistanceM, traveledDistanceM = 0 }
 }
 
 const styles = StyleSheet.create({
-  strip: { justifyContent: 'center', height: DOT_SIZE, marginHorizontal: DOT_SIZE / 2 },
-  track: { position: 'absolute', height: 6, borderRadius: RADII.pill },
+  strip: { justifyContent: 'center', height: CONFLICT_DOT_SIZE, marginHorizontal: CONFLICT_DOT_SIZE / 2 },
+  track: { position: 'absolute', height: TRACK_HEIGHT, borderRadius: RADII.pill },
   remainingTrack: { width: '100%', opacity: 0.28 },
   dot: {
     position: 'absolute',
-    width: DOT_SIZE,
-    height: DOT_SIZE,
-    marginLeft: -DOT_SIZE / 2,
-    borderWidth: 2,
+    width: TRACK_HEIGHT,
+    height: TRACK_HEIGHT,
+    marginLeft: -TRACK_HEIGHT / 2,
     borderRadius: RADII.pill,
+  },
+  conflictDot: {
+    width: CONFLICT_DOT_SIZE,
+    height: CONFLICT_DOT_SIZE,
+    marginLeft: -CONFLICT_DOT_SIZE / 2,
+    borderWidth: 2,
   },
 });

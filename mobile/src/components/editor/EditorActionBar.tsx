@@ -61,52 +61,54 @@ export function EditorActionBar(): ReactElement {
   }
 
   return (
-    <View style={isKeyboardVisible && styles.hidden}>
-      {reason && (
-        <AppText
-          variant="caption"
-          color={neutral.text}
-          isCentered
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          style={[styles.reason, { backgroundColor: neutral.tint }]}
-        >
-          {reason}
-        </AppText>
-      )}
-      <ScreenFooter style={styles.footer}>
-        <Row gap="xs">
-          <BarButton
-            icon={isSaved ? 'bookmark' : 'bookmark-outline'}
-            label={t('common.save')}
-            isActive={isSaved}
-            disabled={blocker === 'missingPoints'}
-            onPress={saveRoute}
-          />
-          <BarButton
-            icon={route.departureAt ? 'calendar' : 'calendar-outline'}
-            label={t('editor.schedule')}
-            isActive={route.departureAt !== null}
-            disabled={blocker === 'missingPoints'}
-            onPress={() => setIsScheduling(true)}
-          />
-          <BarButton
-            icon="qr-code-outline"
-            label={t('editor.share')}
-            disabled={!hasCurrentGeometry(route)}
-            onPress={() => navigation.navigate('ShareRoute', { routeId: route.id })}
-          />
-          <Button
-            icon="navigate"
-            label={t('editor.navigate')}
-            disabled={blocker !== null}
-            accessibilityHint={reason ?? undefined}
-            style={styles.navigateButton}
-            onPress={() => navigation.navigate('Briefing', { routeId: route.id })}
-          />
-        </Row>
-      </ScreenFooter>
+    <>
+      <View style={isKeyboardVisible && styles.hidden}>
+        {reason && (
+          <AppText
+            variant="caption"
+            color={neutral.text}
+            isCentered
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={[styles.reason, { backgroundColor: neutral.tint }]}
+          >
+            {reason}
+          </AppText>
+        )}
+        <ScreenFooter style={styles.footer}>
+          <Row gap="xs">
+            <BarButton
+              icon={isSaved ? 'bookmark' : 'bookmark-outline'}
+              label={t('common.save')}
+              isActive={isSaved}
+              disabled={blocker === 'missingPoints'}
+              onPress={saveRoute}
+            />
+            <BarButton
+              icon={route.departureAt ? 'calendar' : 'calendar-outline'}
+              label={t('editor.schedule')}
+              isActive={route.departureAt !== null}
+              disabled={blocker === 'missingPoints'}
+              onPress={() => setIsScheduling(true)}
+            />
+            <BarButton
+              icon="qr-code-outline"
+              label={t('editor.share')}
+              disabled={!hasCurrentGeometry(route)}
+              onPress={() => navigation.navigate('ShareRoute', { routeId: route.id })}
+            />
+            <Button
+              icon="navigate"
+              label={t('editor.navigate')}
+              disabled={blocker !== null}
+              accessibilityHint={reason ?? undefined}
+              style={styles.navigateButton}
+              onPress={() => navigation.navigate('Briefing', { routeId: route.id })}
+            />
+          </Row>
+        </ScreenFooter>
+      </View>
       {isScheduling && <ScheduleDialog openRoute={openRoute} onClose={() => setIsScheduling(false)} />}
-    </View>
+    </>
   );
 }
 

@@ -1,7 +1,6 @@
 import type { Position } from '@gabarit/core/schemas/geometry';
 import { use, useCallback, useState, type ReactElement } from 'react';
 import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { TOUCH_SIZES } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { BannerHeightContext } from '../ui/BannerLayout';
 import { useToastTop } from '../ui/Toast';
@@ -9,7 +8,7 @@ import { AdvisoryBanner } from './AdvisoryBanner';
 import { EditorActionBar } from './EditorActionBar';
 import { EditorHeader } from './EditorHeader';
 import { EditorMap, listRoutePositions } from './EditorMap';
-import { EditorMapControls } from './EditorMapControls';
+import { EditorMapControls, getControlsWidth } from './EditorMapControls';
 import { EditorSheet } from './EditorSheet';
 import { useRouteEditor } from './editorContext';
 import { PointDialog } from './points/PointDialog';
@@ -26,7 +25,7 @@ export function EditorLayout(): ReactElement {
   const sheetHeights = getSheetHeights(sheetArea.height);
   const mapPadding = {
     top: sheetArea.y,
-    right: TOUCH_SIZES.regular,
+    right: getControlsWidth(sheetArea.height - sheetHeights[SHEET_INDEXES.half]),
     bottom: sheetHeights[Math.min(sheetIndex, SHEET_INDEXES.tall)],
     left: 0,
   };

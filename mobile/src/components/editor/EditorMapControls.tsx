@@ -12,7 +12,12 @@ import { Column, Row } from '../ui/Stack';
 import { useRouteEditor, useRouteState, type MapFocusProps } from './editorContext';
 import { listRoutePositions } from './EditorMap';
 
-const BUTTON_COLUMN_HEIGHT = 3 * (TOUCH_SIZES.regular + SPACING.sm);
+/** The three buttons form a column, or a row when the map is lower than this. */
+const BUTTONS_LENGTH = 3 * (TOUCH_SIZES.regular + SPACING.sm);
+
+export function getControlsWidth(mapHeight: number): number {
+  return mapHeight < BUTTONS_LENGTH ? BUTTONS_LENGTH : TOUCH_SIZES.regular;
+}
 
 function MapInstruction({ message }: { message: string }): ReactElement {
   const { tones, shadows } = useTheme();
@@ -39,7 +44,7 @@ export function EditorMapControls({ mapHeight, onFocusMap }: MapFocusProps & { m
   return (
     <View style={styles.overlay}>
       {nextKind !== 'via' && <MapInstruction message={t(`editor.instructions.${nextKind}`)} />}
-      <Column gap="sm" style={[styles.buttons, mapHeight < BUTTON_COLUMN_HEIGHT && styles.buttonRow]}>
+      <Column gap="sm" style={[styles.buttons, mapHeight < BUTTONS_LENGTH && styles.buttonRow]}>
         {(canUndo || canRedo || nextKind === 'via') && (
           <Row gap="sm">
             {canRedo && <IconButton icon="arrow-redo" label={t('editor.redo')} onPress={() => editor.redoEdit()} />}

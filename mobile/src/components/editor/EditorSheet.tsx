@@ -10,7 +10,7 @@ import { SegmentedTabs } from '../ui/SegmentedTabs';
 import { Sheet } from '../ui/Sheet';
 import { ConflictsTab } from './conflicts/ConflictsTab';
 import { ConvoyTab } from './ConvoyTab';
-import type { MapFocusProps } from './editorContext';
+import { useRouteState, type MapFocusProps } from './editorContext';
 import { NetworkTab } from './NetworkTab';
 import { PointsTab } from './points/PointsTab';
 import { RouteSummary } from './RouteSummary';
@@ -68,7 +68,8 @@ export function EditorSheet({
 }: EditorSheetProps): ReactElement {
   const { t } = useTranslation();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const [tab, setTab] = useState<Tab>('points');
+  const hasRedConflict = useRouteState(({ check }) => check?.structures.some(({ severity }) => severity === 'red'));
+  const [tab, setTab] = useState<Tab>(hasRedConflict ? 'conflicts' : 'points');
 
   function selectTab(selectedTab: Tab): void {
     setTab(selectedTab);

@@ -2,7 +2,6 @@ import { hasCurrentGeometry } from '@gabarit/core/routes/routeGeometry';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { usePlanningState, useRouteEditor, useRouteState } from './editorContext';
 
@@ -16,16 +15,8 @@ export function PlanningNotice(): ReactElement | null {
 
   if (!failure || isGeometryCurrent) return null;
   if (!isOnline) return <Notice tone="neutral" icon="cloud-offline" message={t('editor.offline')} />;
+  const retryAction = { label: t('common.retry'), onPress: () => void planner.refreshRoute() };
   return (
-    <Notice tone="error" message={t(`errors.${failure.code}`)}>
-      {!failure.pointId && (
-        <Button
-          variant="floating"
-          size="regular"
-          label={t('common.retry')}
-          onPress={() => void planner.refreshRoute()}
-        />
-      )}
-    </Notice>
+    <Notice tone="error" message={t(`errors.${failure.code}`)} action={failure.pointId ? undefined : retryAction} />
   );
 }

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useAccount } from '../../hooks/useServices';
-import { getErrorCode } from '../../services/api/RequestError';
 import type { TripSnapshot } from '../../services/guidance/tripSnapshot';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { Notice } from '../ui/Notice';
+import { RequestErrorNotice } from '../ui/RequestErrorNotice';
 import { showToast } from '../ui/Toast';
 
 export function EndTripDialog({ snapshot, onClose }: { snapshot: TripSnapshot; onClose(): void }): ReactElement {
@@ -59,8 +59,8 @@ export function EndTripDialog({ snapshot, onClose }: { snapshot: TripSnapshot; o
       actions={actions}
       onClose={onClose}
     >
-      {count > 0 && <Notice icon="cube" message={formatter.formatConvoy(snapshot.trip.plan.convoy)} />}
-      {error && <Notice tone="error" message={t(`errors.${getErrorCode(error)}`)} />}
+      {count > 0 && <Notice icon="bus" message={formatter.formatConvoy(snapshot.trip.plan.convoy)} />}
+      <RequestErrorNotice error={error} />
     </Dialog>
   );
 }

@@ -1,5 +1,6 @@
 import type { RoutePointer } from '@gabarit/core/guidance/detour';
 import type { Maneuver } from '@gabarit/core/schemas/routePlan';
+import type { TFunction } from 'i18next';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +10,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useTheme } from '../../hooks/useTheme';
 import type { ActiveTripState } from '../../services/guidance/ActiveTrip';
 import { describeInstruction } from '../../services/guidance/wording/maneuverWording';
-import { capitalizeText } from '../../services/guidance/wording/spokenQuantities';
+import { capitalizeText, toInlineLabel, type Wording } from '../../services/guidance/wording/spokenQuantities';
 import { joinDetails } from '../conflicts/conflictWording';
 import { BrandGradient } from '../ui/BrandGradient';
 import { FocusedStatusBar } from '../ui/FocusedStatusBar';
@@ -44,6 +45,17 @@ function HeaderRow({ title, titleVariant, detail, children }: PropsWithChildren<
   );
 }
 
+function getExitLabel({ type, exitNumber }: Maneuver, t: TFunction): string | null {
+  return type === 'roundabout' && exitNumber !== undefined ? t('guidance.exit', { exitNumber }) : null;
+}
+
+/** A roundabout's whole instruction would be cut off before its exit number. */
+function describeFollowingManeuver(maneuver: Maneuver, wording: Wording): string {
+  const exitLabel = getExitLabel(maneuver, wording.t);
+  const instruction = exitLabel ? toInlineLabel(exitLabel, wording) : describeInstruction(maneuver, wording.t);
+  return capitalizeText(wording.t('voice.maneuvers.then', { instruction }));
+}
+
 function NextManeuvers({ maneuvers, progressM }: { maneuvers: Maneuver[]; progressM: number }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
@@ -56,23 +68,25 @@ function NextManeuvers({ maneuvers, progressM }: { maneuvers: Maneuver[]; progre
     maneuver.destination ?? (maneuver.roadName !== maneuver.roadNumber && maneuver.roadName),
   ]);
   const distance = formatter.formatDistance(Math.max(0, maneuver.distanceAlongM - progressM));
-  const exit =
-    maneuver.type === 'roundabout' &&
-    maneuver.exitNumber !== undefined &&
-    t('guidance.exit', { exitNumber: maneuver.exitNumber });
 
   return (
     <>
       <View accessible aria-label={joinDetails([distance, instruction, road])}>
-        <HeaderRow title={distance} titleVariant="display" detail={joinDetails([exit, road]) || instruction}>
+        <HeaderRow
+          title={distance}
+          titleVariant="display"
+          detail={joinDetails([getExitLabel(maneuver, t), road]) || instruction}
+        >
           <ManeuverIcon maneuver={maneuver} size={ICON_SIZE} color={onGradient} />
         </HeaderRow>
       </View>
       {followingManeuver && (
         <Row gap="sm" accessible style={[styles.following, { backgroundColor: gradientButton }]}>
-          <ManeuverIcon maneuver={followingManeuver} size={22} color={onGradient} />
+          <View>
+            <ManeuverIcon maneuver={followingManeuver} size={22} color={onGradient} />
+          </View>
           <DrivingText variant="subtitle" color={onGradient} numberOfLines={1} style={styles.followingText}>
-            {capitalizeText(t('voice.maneuvers.then', { instruction: describeInstruction(followingManeuver, t) }))}
+            {describeFollowingManeuver(followingManeuver, { t, formatter })}
           </DrivingText>
           <DrivingText color={onGradient}>
             {formatter.formatDistance(followingManeuver.distanceAlongM - maneuver.distanceAlongM)}

@@ -86,7 +86,7 @@ function NextStructureCard({
           </DrivingText>
           <DrivingText isMuted numberOfLines={2}>
             {joinDetails([
-              getStructureTypeLabel(structure, t),
+              structure.subtype !== 'heightLimit' && getStructureTypeLabel(structure, t),
               worstMargin && t(`common.dimensions.${worstMargin.dimension}`),
               getConflictNote(structure, t) || structure.name,
             ])}

@@ -1,4 +1,5 @@
-import type { RouteReport } from '@gabarit/core/schemas/routeCheck';
+import { listDecisiveMargins, type AlertTarget } from '@gabarit/core/guidance/alertTargets';
+import type { GuidanceProgress } from '@gabarit/core/guidance/guidanceProgress';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,6 +7,8 @@ import { useFormatter } from '../../hooks/useFormatter';
 import type { ActiveTripState } from '../../services/guidance/ActiveTrip';
 import { joinDetails } from '../conflicts/conflictWording';
 import { REPORT_ICONS } from '../reports/reportDisplay';
+import { SEVERITY_STYLES } from '../structures/severityStyle';
+import { getStructureTypeLabel } from '../structures/structureDisplay';
 import { Row } from '../ui/Stack';
 import { StatusPill } from '../ui/StatusPill';
 
@@ -21,25 +24,43 @@ function useIsFixStale(timestampMs: number | undefined): boolean {
   return timestampMs !== undefined && timestampMs === staleTimestampMs;
 }
 
+function StructureBadge({ target, progressM }: { target: AlertTarget; progressM: number }): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { structure, distanceAlongM } = target;
+  const worstMargin = listDecisiveMargins(structure).at(0);
+  const label = joinDetails([
+    worstMargin
+      ? `${t(`common.dimensions.${worstMargin.dimension}`)} ${formatter.formatDimension(worstMargin.dimension, worstMargin.limit)}`
+      : getStructureTypeLabel(structure, t),
+    t('guidance.ahead.distance', { distance: formatter.formatDistance(distanceAlongM - progressM) }),
+  ]);
+  return <StatusPill {...SEVERITY_STYLES[structure.severity]} label={label} />;
+}
+
 interface TripBadgesProps {
   tripState: ActiveTripState;
-  nextReport: RouteReport | undefined;
+  progress: GuidanceProgress;
 }
 
 export function TripBadges({
   tripState: { snapshot, locationAccess },
-  nextReport,
+  progress: { reportsAhead, secondaryTarget },
 }: TripBadgesProps): ReactElement | null {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { status, distanceAlongM, lastFix, weakSignalSinceMs } = snapshot.state;
   const isSignalWeak = useIsFixStale(lastFix?.timestampMs) || weakSignalSinceMs !== null;
   const remainingDetourM = (snapshot.detour?.lengthM ?? 0) - distanceAlongM;
+  const nextReport = reportsAhead.at(0);
   const reportDistanceM = (nextReport?.distanceAlongM ?? Infinity) - distanceAlongM;
   if (status === 'arrived' || locationAccess === 'none') return null;
 
   return (
     <Row gap="xs" isWrapping style={styles.badges}>
+      {status === 'onRoute' && secondaryTarget && (
+        <StructureBadge target={secondaryTarget} progressM={distanceAlongM} />
+      )}
       {isSignalWeak && <StatusPill tone="warning" icon="locate" label={t('guidance.status.weakSignal')} />}
       {locationAccess === 'foregroundOnly' && (
         <StatusPill tone="warning" icon="lock-closed" label={t('guidance.location.keepOpen')} />

@@ -88,16 +88,18 @@ export function TripPanel({ progress, state, onShowRouteAhead, onEnd }: TripPane
           variant={hasArrived ? 'gradient' : 'tinted'}
           tone="neutral"
           label={t('guidance.end.button')}
-          style={hasArrived ? styles.fill : styles.endButton}
+          style={hasArrived ? styles.arrivedButton : styles.endButton}
           onPress={onEnd}
         />
       </Row>
-      <Touchable accessibilityHint={t('guidance.ahead.title')} onPress={onShowRouteAhead}>
-        <Row style={styles.conflicts}>
-          <ConflictsAhead structures={structuresAhead} isOffRoute={state.status === 'offRoute'} />
-          <Icon name="chevron-up" color={colors.mutedText} />
-        </Row>
-      </Touchable>
+      {!hasArrived && (
+        <Touchable accessibilityHint={t('guidance.ahead.title')} onPress={onShowRouteAhead}>
+          <Row style={styles.conflicts}>
+            <ConflictsAhead structures={structuresAhead} isOffRoute={state.status === 'offRoute'} />
+            <Icon name="chevron-up" color={colors.mutedText} />
+          </Row>
+        </Touchable>
+      )}
     </View>
   );
 }
@@ -110,6 +112,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADII.sheet,
   },
   fill: { flex: 1 },
+  arrivedButton: { flex: 1, marginBottom: SPACING.lg },
   endButton: { minWidth: 112 },
   conflicts: { minHeight: TOUCH_SIZES.large },
 });

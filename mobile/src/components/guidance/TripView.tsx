@@ -87,7 +87,7 @@ export function TripView({ activeTrip }: { activeTrip: ActiveTrip }): ReactEleme
         alerts={
           <>
             <MainAlert activeTrip={activeTrip} tripState={tripState} progress={progress} />
-            <TripBadges tripState={tripState} nextReport={progress.reportsAhead.at(0)} />
+            <TripBadges tripState={tripState} progress={progress} />
           </>
         }
         controls={

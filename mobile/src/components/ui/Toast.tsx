@@ -42,6 +42,9 @@ export function useToastTop(topPx: number): void {
 
 function ToastCard({ message, tone, action }: ToastProps): ReactElement {
   const { colors, tones, shadows } = useTheme();
+  const defaultTopPx = useSafeAreaInsets().top + TOP_OFFSET;
+  // The library fixes `topOffset` when a toast appears. A margin follows a change of screen.
+  const marginTop = use(BannerHeightContext) + (useStore(toastPlacement).topPx ?? defaultTopPx);
 
   function handleActionPress(): void {
     ToastMessage.hide();
@@ -52,7 +55,7 @@ function ToastCard({ message, tone, action }: ToastProps): ReactElement {
     <Row
       style={[
         styles.card,
-        { backgroundColor: colors.surface, borderColor: colors.border, boxShadow: shadows.floating },
+        { marginTop, backgroundColor: colors.surface, borderColor: colors.border, boxShadow: shadows.floating },
       ]}
     >
       <Icon name={TONE_ICONS[tone]} color={tones[tone].text} />
@@ -67,9 +70,7 @@ function ToastCard({ message, tone, action }: ToastProps): ReactElement {
 const TOAST_CONFIG: ToastConfig = { card: ({ props }) => <ToastCard {...props} /> };
 
 export function ToastHost(): ReactElement {
-  const defaultTopPx = useSafeAreaInsets().top + TOP_OFFSET;
-  const topPx = useStore(toastPlacement).topPx ?? defaultTopPx;
-  return <ToastMessage config={TOAST_CONFIG} topOffset={use(BannerHeightContext) + topPx} />;
+  return <ToastMessage config={TOAST_CONFIG} topOffset={0} />;
 }
 
 const styles = StyleSheet.create({

@@ -2,7 +2,7 @@ import type { editor as englishMessages } from '../en/editor';
 
 export const editor: typeof englishMessages = {
   title: 'Route',
-  advisory: 'Unverbindliche Route. Genehmigung und Schilder gehen vor.',
+  advisory: 'Ohne Gewähr. Genehmigung und Schilder gelten.',
   pointKinds: {
     start: 'Start',
     via: 'Zwischenziel {{number}}',

@@ -12,6 +12,9 @@ export const guidance: typeof englishMessages = {
     incomplete:
       'Die Navigation braucht eine berechnete Route und die Maße des Transports. Ergänzen Sie beides im Editor.',
     changes: 'Neu seit der letzten Prüfung',
+    notComputedForConvoy:
+      'Diese Route wurde nicht für diesen Transport berechnet. Eine Neuberechnung kann die Konflikte vermeiden.',
+    editRoute: 'Route bearbeiten',
     resolved_one: '{{count}} Konflikt besteht nicht mehr',
     resolved_other: '{{count}} Konflikte bestehen nicht mehr',
     acknowledgeHint: 'Zum Starten jeden abhaken. Angesagt werden trotzdem alle.',

@@ -9,6 +9,8 @@ export const guidance = {
     notReady: 'Not ready to navigate',
     incomplete: 'Navigation needs a computed route and the convoy’s dimensions. Complete them in the editor.',
     changes: 'Changed since the last check',
+    notComputedForConvoy: 'This route was not computed for this convoy. Recomputing it may avoid its conflicts.',
+    editRoute: 'Edit the route',
     resolved_one: '{{count}} conflict no longer applies',
     resolved_other: '{{count}} conflicts no longer apply',
     acknowledgeHint: 'Tick each one to start. All of them will still be announced.',

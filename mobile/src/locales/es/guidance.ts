@@ -11,6 +11,8 @@ export const guidance: typeof englishMessages = {
     notReady: 'Aún no se puede navegar',
     incomplete: 'La navegación necesita una ruta calculada y las dimensiones del convoy. Complételas en el editor.',
     changes: 'Cambios desde la última comprobación',
+    notComputedForConvoy: 'Esta ruta no se calculó para este convoy. Recalcularla puede evitar sus conflictos.',
+    editRoute: 'Editar la ruta',
     resolved_one: '{{count}} conflicto ha desaparecido',
     resolved_other: '{{count}} conflictos han desaparecido',
     acknowledgeHint: 'Marque cada uno para iniciar. Todos se anunciarán igualmente.',

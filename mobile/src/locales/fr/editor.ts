@@ -2,7 +2,7 @@ import type { editor as englishMessages } from '../en/editor';
 
 export const editor: typeof englishMessages = {
   title: 'Itinéraire',
-  advisory: 'Itinéraire indicatif. Autorisation et panneaux priment.',
+  advisory: 'Tracé indicatif. Autorisation et panneaux priment.',
   pointKinds: {
     start: 'Départ',
     via: 'Étape {{number}}',

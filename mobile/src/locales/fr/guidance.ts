@@ -12,6 +12,8 @@ export const guidance: typeof englishMessages = {
     incomplete:
       'La navigation demande un itinéraire calculé et les dimensions du convoi. Complétez-les dans l’éditeur.',
     changes: 'Changements depuis la dernière vérification',
+    notComputedForConvoy: 'Ce tracé n’a pas été calculé pour ce convoi. Un recalcul peut éviter ses conflits.',
+    editRoute: 'Modifier l’itinéraire',
     resolved_one: '{{count}} conflit a disparu',
     resolved_other: '{{count}} conflits ont disparu',
     acknowledgeHint: 'Cochez chaque conflit pour démarrer. Tous restent annoncés.',

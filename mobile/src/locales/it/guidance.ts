@@ -11,6 +11,9 @@ export const guidance: typeof englishMessages = {
     notReady: 'Non è ancora possibile navigare',
     incomplete: 'Servono un percorso calcolato e le dimensioni del convoglio. Completali nell’editor.',
     changes: 'Novità dall’ultima verifica',
+    notComputedForConvoy:
+      'Questo percorso non è stato calcolato per questo convoglio. Ricalcolarlo può evitare i conflitti.',
+    editRoute: 'Modifica il percorso',
     resolved_one: '{{count}} conflitto non c’è più',
     resolved_other: '{{count}} conflitti non ci sono più',
     acknowledgeHint: 'Spuntali tutti per partire. Saranno comunque annunciati.',

@@ -12,6 +12,8 @@ export const guidance: typeof englishMessages = {
     incomplete:
       'Voor navigatie zijn een berekende route en de afmetingen van het transport nodig. Vul ze aan in de editor.',
     changes: 'Gewijzigd sinds de vorige controle',
+    notComputedForConvoy: 'Deze route is niet voor dit transport berekend. Herberekenen kan de conflicten vermijden.',
+    editRoute: 'Route bewerken',
     resolved_one: '{{count}} conflict is vervallen',
     resolved_other: '{{count}} conflicten zijn vervallen',
     acknowledgeHint: 'Vink ze allemaal aan om te starten. Ze worden toch gemeld.',

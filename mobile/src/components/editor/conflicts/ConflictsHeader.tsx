@@ -5,7 +5,6 @@ import { useTheme } from '../../../hooks/useTheme';
 import { getCheckSummary } from '../../conflicts/conflictWording';
 import { RouteStrip } from '../../conflicts/RouteStrip';
 import { AppText } from '../../ui/AppText';
-import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Column } from '../../ui/Stack';
 import { useRouteState } from '../editorContext';
@@ -28,9 +27,12 @@ export function ConflictsHeader({ check, onEnterConvoy }: { check: RouteCheck; o
           {isGeometryStale ? t('conflicts.previousGeometry') : message}
         </AppText>
       ) : (
-        <Notice tone="neutral" icon="help-circle" message={t('conflicts.needsConvoy')}>
-          <Button variant="floating" size="regular" label={t('conflicts.enterConvoy')} onPress={onEnterConvoy} />
-        </Notice>
+        <Notice
+          tone="neutral"
+          icon="help-circle"
+          message={t('conflicts.needsConvoy')}
+          action={{ label: t('conflicts.enterConvoy'), onPress: onEnterConvoy }}
+        />
       )}
       <RecomputeButton />
     </Column>

@@ -40,11 +40,17 @@ function ConflictList({ check, geometry, onFocusMap, onEnterConvoy }: ConflictLi
     return getPositionAlong(measureLine(geometry.coordinates), distanceAlongM);
   }
 
+  function scrollToRow(key: string | null): void {
+    const index = items.findIndex((item) => item.key === key);
+    const layout = index >= 0 && listRef.current?.getLayout(index);
+    if (layout) listRef.current?.scrollToOffset({ offset: layout.y, skipFirstItemOffset: false, animated: false });
+  }
+
   /** The row moves to the top of the list, where it stays visible once the sheet is lowered. */
   function selectItem(item: ConflictItem, position: Position): void {
     setSelectedKey(item.key);
     onFocusMap([position]);
-    void listRef.current?.scrollToIndex({ index: items.indexOf(item), animated: true });
+    scrollToRow(item.key);
   }
 
   function renderRow(item: ConflictItem): ReactElement {
@@ -80,6 +86,8 @@ function ConflictList({ check, geometry, onFocusMap, onEnterConvoy }: ConflictLi
       contentContainerStyle={tabStyles.content}
       ListHeaderComponent={<ConflictsHeader check={check} onEnterConvoy={onEnterConvoy} />}
       ListFooterComponent={<ConflictsFooter check={check} />}
+      // A short list can scroll only once the sheet has been lowered.
+      onLayout={() => scrollToRow(selectedKey)}
       renderItem={({ item }) => <Card style={[tabStyles.card, tabStyles.listItem]}>{renderRow(item)}</Card>}
     />
   );

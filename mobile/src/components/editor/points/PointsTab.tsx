@@ -4,7 +4,7 @@ import { numberPoints, type NumberedPoint } from '@gabarit/core/routes/numberPoi
 import { MAX_VIA_COUNT } from '@gabarit/core/schemas/routePlan';
 import { useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
 import { SPACING } from '../../../constants/theme';
@@ -59,6 +59,11 @@ export function PointsTab({ onFocusMap, onSelectPoint }: PointsTabProps): ReactE
   return (
     <Animated.ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" contentContainerStyle={tabStyles.content}>
       <PlanningNotice />
+      {!hasStartAndEnd(points) && (
+        <View style={tabStyles.listItem}>
+          <AddPointButtons onFocusMap={onFocusMap} />
+        </View>
+      )}
       {start ? renderPoint(start) : <MissingPointRow kind="start" />}
       {vias.length > 0 && (
         <Sortable.Grid
@@ -80,16 +85,16 @@ export function PointsTab({ onFocusMap, onSelectPoint }: PointsTabProps): ReactE
         />
       )}
       {end ? renderPoint(end) : <MissingPointRow kind="end" />}
-      <Column gap="sm" style={styles.footer}>
-        {hasStartAndEnd(points) && (
+      {hasStartAndEnd(points) && (
+        <Column gap="sm" style={styles.footer}>
           <AppText variant="caption" isMuted isCentered>
             {canAddPoint(points)
               ? t('editor.instructions.via')
               : t('editor.points.viaLimit', { maxCount: MAX_VIA_COUNT })}
           </AppText>
-        )}
-        {canAddPoint(points) && <AddPointButtons onFocusMap={onFocusMap} />}
-      </Column>
+          {canAddPoint(points) && <AddPointButtons onFocusMap={onFocusMap} />}
+        </Column>
+      )}
     </Animated.ScrollView>
   );
 }

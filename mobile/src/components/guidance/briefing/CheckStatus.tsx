@@ -7,7 +7,6 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { ConflictRow } from '../../conflicts/ConflictRow';
 import { PrescriptionCard } from '../../conflicts/PrescriptionCard';
 import { ReportRow } from '../../reports/ReportRow';
-import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { SectionCard } from '../../ui/SectionCard';
 
@@ -57,16 +56,12 @@ export function CheckStatus({ recheck, previousCheck, check }: CheckStatusProps)
   if (recheck.isError) {
     const date = check.checkedAt ? formatter.formatDateTime(check.checkedAt) : '–';
     return (
-      <Notice tone="warning" icon="cloud-offline" message={t('guidance.briefing.storedCheck', { date })}>
-        <Button
-          variant="text"
-          tone="warning"
-          size="regular"
-          icon="refresh"
-          label={t('common.retry')}
-          onPress={recheck.refetch}
-        />
-      </Notice>
+      <Notice
+        tone="warning"
+        icon="cloud-offline"
+        message={t('guidance.briefing.storedCheck', { date })}
+        action={{ label: t('common.retry'), onPress: () => void recheck.refetch() }}
+      />
     );
   }
   if (!previousCheck) return <Notice icon="sync" message={t('guidance.briefing.checked')} />;

@@ -46,15 +46,15 @@ export function TripBriefing({ header, trip, checkStatus, isChecking }: TripBrie
     <Screen {...header} footer={footer}>
       {permissionState === 'none' && <LocationNotice access="none" />}
       <TripSummaryCard plan={trip.plan} />
+      {hasConflicts && <ConflictChecklist items={checklistItems} />}
       {checkStatus}
       {permissionState === 'notRequested' && (
         <Notice tone="neutral" icon="location" message={t('guidance.location.disclosure')} />
       )}
       {permissionState === 'foregroundOnly' && <LocationNotice access="foregroundOnly" />}
       <DrivingBanNotice departureMs={departureMs} durationS={trip.plan.durationS} />
-      {hasConflicts && <ConflictChecklist items={checklistItems} />}
-      <CautionCards check={trip.plan} />
       <RoleCard selectedRole={role} onSelect={setRole} />
+      <CautionCards check={trip.plan} />
       <VoiceCard />
     </Screen>
   );
