@@ -10,7 +10,7 @@ const CONVOY_FIELD_LABELS = {
 };
 
 /** Share is enabled only while the geometry is up to date. */
-export function waitForGeometry(device) {
+function waitForGeometry(device) {
   return expect(device.getButton('Share')).toBeEnabled();
 }
 
@@ -37,21 +37,8 @@ export async function enterConvoy(device, convoy = DEMO_CONVOY) {
   await expect(device.getButton('Navigate')).toBeEnabled();
 }
 
-/** From the Convoy or Conflicts tab. */
-export async function recomputeRoute(device) {
-  await device.getButton('Recompute for this convoy').tap();
-  await expect(device.getButton('Recompute for this convoy')).toBeHidden();
-  await waitForGeometry(device);
-}
-
 export async function renameRoute(device, name) {
   await device.getButton('Route options').tap();
   await device.getField('Route name').fill(name);
   await device.getButton('Done').tap();
-}
-
-/** Resolves once the server has the saved route. */
-export async function saveRoute(device) {
-  await device.getButton('Save').tap();
-  await expect(device.getText(/ Saved$/)).toBeVisible();
 }

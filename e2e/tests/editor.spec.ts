@@ -59,7 +59,7 @@ test('acceptance check 3: a via dragged to the top redraws the line and stays fi
   await device.restartApp();
   await device.getTab('My routes').tap();
   await device.getText('Three vias').tap();
-  expect(await listViaRoads(device)).toEqual([thirdRoad, firstRoad, secondRoad]);
+  await expect.poll(() => listViaRoads(device)).toEqual([thirdRoad, firstRoad, secondRoad]);
 });
 
 test('acceptance check 4: a 4.30 m bridge is listed red for a convoy 4.50 m high', async ({ openDevice }) => {

@@ -9,7 +9,6 @@ export const dataSourceSchema = z.object({
   /** The edition of the data. Null when the source states none. */
   sourceUpdatedAt: dateSchema.nullable(),
 });
-export type DataSource = z.infer<typeof dataSourceSchema>;
 
 export const datasetSchema = dataSourceSchema.extend({
   importedAt: dateSchema,

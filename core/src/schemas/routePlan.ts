@@ -22,7 +22,7 @@ export const routePlanRequestSchema = z.object({
 });
 export type RoutePlanRequest = z.infer<typeof routePlanRequestSchema>;
 
-export const MANEUVER_TYPES = [
+const MANEUVER_TYPES = [
   'depart',
   'turn',
   'fork',
@@ -34,7 +34,6 @@ export const MANEUVER_TYPES = [
   'via',
   'arrive',
 ] as const;
-export type ManeuverType = (typeof MANEUVER_TYPES)[number];
 
 export const TURN_DIRECTIONS = [
   'sharpLeft',
