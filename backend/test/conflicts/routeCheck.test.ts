@@ -1,9 +1,10 @@
 import { join } from 'node:path';
 import { toLineString } from '@gabarit/core/geometry/position';
-import { routeCheckSchema } from '@gabarit/core/schemas/routeCheck';
+import { routeCheckRequestSchema, routeCheckSchema } from '@gabarit/core/schemas/routeCheck';
 import { buildPosition, TEST_CONVOY } from '@gabarit/core/testing/builders';
 import { writeAsciiMapPbf } from '@gabarit/routing/testing/asciiMap';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { z } from 'zod';
 import { importRoads } from '../../src/importers/roads/importRoads';
 import { insertCommunityStructureRow, insertReportRow } from '../support/communityRows';
 import { startTestApi } from '../support/testApi';
@@ -106,6 +107,10 @@ describe('reports', () => {
 
     expect((await checkRoute('ABCD')).reports).toMatchObject([{ distanceAlongM: 500 }]);
   });
+});
+
+test('zod can compile the request schema', () => {
+  expect(() => z.compile(routeCheckRequestSchema, { strict: true })).not.toThrow();
 });
 
 test.each([

@@ -94,13 +94,11 @@ export type RouteWarning = z.infer<typeof routeWarningSchema>;
 const MAX_CHECKED_LENGTH_KM = 5_000;
 
 export const routeCheckRequestSchema = z.object({
-  geometry: lineStringSchema.refine(
-    ({ coordinates }) => measureLine(coordinates).lengthM <= MAX_CHECKED_LENGTH_KM * 1_000,
-    {
-      error: `Expected a length of at most ${MAX_CHECKED_LENGTH_KM} km`,
-      when: ({ issues }) => issues.length === 0,
-    },
-  ),
+  // Not a refinement with the `when` option, which keeps zod from compiling the geometry's parser.
+  geometry: lineStringSchema.superRefine(({ coordinates }, context) => {
+    if (context.issues.length > 0 || measureLine(coordinates).lengthM <= MAX_CHECKED_LENGTH_KM * 1_000) return;
+    context.addIssue({ code: 'custom', message: `Expected a length of at most ${MAX_CHECKED_LENGTH_KM} km` });
+  }),
   convoy: convoySchema.nullable(),
 });
 export type RouteCheckRequest = z.infer<typeof routeCheckRequestSchema>;
