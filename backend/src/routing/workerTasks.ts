@@ -2,7 +2,6 @@ import type { MessagePort } from 'node:worker_threads';
 import { assessStructure } from '@gabarit/core/conflicts/severity';
 import { compareRouteOrder } from '@gabarit/core/routes/routeOrder';
 import type { Convoy } from '@gabarit/core/schemas/convoy';
-import type { Position } from '@gabarit/core/schemas/geometry';
 import type { RoutePlan, RoutePlanRequest } from '@gabarit/core/schemas/routePlan';
 import type { CheckData } from '@gabarit/routing/check/checkData';
 import { checkGeometry, isGeometryCovered } from '@gabarit/routing/check/checkGeometry';
@@ -34,7 +33,10 @@ export async function planRoute({ input, recordPort }: Task<RoutePlanRequest>): 
   if ('code' in result) return result;
   const { coordinates, costS, ...route } = result;
   const graphCheck = checkGeometry(snapshot, coordinates, input.convoy);
-  const check = await completeRouteCheck(graphCheck, input.convoy, createPortRecordReader(recordPort));
+  const pendingCheck = completeRouteCheck(graphCheck, input.convoy, createPortRecordReader(recordPort));
+  // Runs while the check waits for the database.
+  const geometryJson = encodeLineString(coordinates);
+  const check = await pendingCheck;
   const avoidedStructures = route.avoidedStructures.map((structure) => ({
     ...structure,
     ...assessStructure(structure, input.convoy),
@@ -43,12 +45,12 @@ export async function planRoute({ input, recordPort }: Task<RoutePlanRequest>): 
     updatedAt: snapshot.extension.builtAt,
   }));
   const warnings = [...route.warnings, ...check.warnings].sort(compareRouteOrder);
-  return serializePlan({ ...route, avoidedStructures, ...check, warnings }, coordinates);
+  return serializePlan({ ...route, avoidedStructures, ...check, warnings }, geometryJson);
 }
 
-function serializePlan(plan: Omit<RoutePlan, 'geometry'>, coordinates: Position[]): Uint8Array {
+function serializePlan(plan: Omit<RoutePlan, 'geometry'>, geometryJson: Uint8Array): Uint8Array {
   const openObject = Buffer.from(JSON.stringify(plan)).subarray(0, -1);
-  return Buffer.concat([openObject, Buffer.from(',"geometry":'), encodeLineString(coordinates), Buffer.from('}')]);
+  return Buffer.concat([openObject, Buffer.from(',"geometry":'), geometryJson, Buffer.from('}')]);
 }
 
 /** Returns a `RouteCheck` as UTF-8 JSON, or null for a geometry outside the area of the imported roads. */

@@ -1,15 +1,24 @@
 import type { BoundingBox, Position } from '../schemas/geometry';
 import { getMetersPerLongitudeDegree, METERS_PER_LATITUDE_DEGREE } from './distance';
 
-export function getBoundingBox(positions: readonly Position[]): BoundingBox {
-  const box: BoundingBox = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const position of positions) {
-    if (position[0] < box[0]) box[0] = position[0];
-    if (position[1] < box[1]) box[1] = position[1];
-    if (position[0] > box[2]) box[2] = position[0];
-    if (position[1] > box[3]) box[3] = position[1];
+/** The box of the positions from `startIndex` to `endIndex`, exclusive. */
+export function getBoundingBox(
+  positions: readonly Position[],
+  startIndex = 0,
+  endIndex = positions.length,
+): BoundingBox {
+  let west = Infinity;
+  let south = Infinity;
+  let east = -Infinity;
+  let north = -Infinity;
+  for (let index = startIndex; index < endIndex; index++) {
+    const position = positions[index];
+    if (position[0] < west) west = position[0];
+    if (position[1] < south) south = position[1];
+    if (position[0] > east) east = position[0];
+    if (position[1] > north) north = position[1];
   }
-  return box;
+  return [west, south, east, north];
 }
 
 /** Grows a box by at least `paddingM` on every side. */

@@ -15,7 +15,8 @@ export function indexLine(coordinates: readonly Position[]): IndexedLine {
   const segmentCount = coordinates.length - 1;
   const chunkIndex = new Flatbush(Math.ceil(segmentCount / SEGMENTS_PER_CHUNK));
   for (let startIndex = 0; startIndex < segmentCount; startIndex += SEGMENTS_PER_CHUNK) {
-    chunkIndex.add(...getBoundingBox(coordinates.slice(startIndex, startIndex + SEGMENTS_PER_CHUNK + 1)));
+    const endIndex = Math.min(startIndex + SEGMENTS_PER_CHUNK, segmentCount) + 1;
+    chunkIndex.add(...getBoundingBox(coordinates, startIndex, endIndex));
   }
   chunkIndex.finish();
   return { ...measureLine(coordinates), chunkIndex };

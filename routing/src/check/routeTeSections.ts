@@ -62,6 +62,11 @@ function findFollowedRuns(graph: RoadNetwork, table: TeSectionTable, route: Matc
   return runs;
 }
 
+function hasRunInChunk(runs: RunsByItinerary, itinerary: number, chunk: LineChunk): boolean {
+  const itineraryRuns = runs.get(itinerary);
+  return itineraryRuns !== undefined && intersectsAny(itineraryRuns, chunk);
+}
+
 /** Adds the runs inside the buffer of `chunk`. Where the route is matched, one point of an itinerary is enough. */
 function addNearbyRuns(
   table: TeSectionTable,
@@ -74,7 +79,7 @@ function addNearbyRuns(
   const knownItineraries: number[] = [];
   const isKnown = (itinerary: number): boolean => {
     if (knownItineraries.includes(itinerary)) return true;
-    const hasRun = [followedRuns, nearbyRuns].some((runs) => intersectsAny(runs.get(itinerary) ?? [], chunk));
+    const hasRun = hasRunInChunk(followedRuns, itinerary, chunk) || hasRunInChunk(nearbyRuns, itinerary, chunk);
     if (hasRun) knownItineraries.push(itinerary);
     return hasRun;
   };

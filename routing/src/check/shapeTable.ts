@@ -51,7 +51,7 @@ export function listChunks(line: MeasuredLine, chunkLengthM: number, paddingM: n
     const startM = line.distancesAlongM[firstVertex];
     const endM = line.distancesAlongM[lastVertex];
     if (endM - startM < chunkLengthM && lastVertex < line.coordinates.length - 1) continue;
-    const box = padBoundingBox(getBoundingBox(line.coordinates.slice(firstVertex, lastVertex + 1)), paddingM);
+    const box = padBoundingBox(getBoundingBox(line.coordinates, firstVertex, lastVertex + 1), paddingM);
     chunks.push({ firstVertex, lastVertex, startM, endM, box });
     firstVertex = lastVertex;
   }
@@ -95,14 +95,17 @@ function findApproach(
   return { startM, endM, offsetM, angleDeg: Math.atan(Math.abs(directionY / directionX)) / RADIANS_PER_DEGREE };
 }
 
+/** Adds the approaches to the shape's segment that ends at `vertex`. */
 function addSegmentApproaches(
-  start: Position,
-  end: Position,
+  vertexCoordinates: Int32Array,
+  vertex: number,
   { coordinates, distancesAlongM }: MeasuredLine,
   chunk: LineChunk,
   radiusM: number,
   approaches: Approach[],
 ): void {
+  const start = getVertexPosition(vertexCoordinates, vertex - 1);
+  const end = getVertexPosition(vertexCoordinates, vertex);
   const metersPerLongitudeDegree = getMetersPerLongitudeDegree(end[1]);
   const shapeSegment = toPlanarSegment(start, end, metersPerLongitudeDegree);
   const box = padBoundingBox(getBoundingBox([start, end]), radiusM);
@@ -124,12 +127,11 @@ export function findApproaches(
   maxCount = Infinity,
 ): Approach[] {
   const approaches: Approach[] = [];
-  let start = getVertexPosition(vertexCoordinates, firstVertices[shape]);
   for (let vertex = firstVertices[shape] + 1; vertex < firstVertices[shape + 1]; vertex++) {
-    const end = getVertexPosition(vertexCoordinates, vertex);
-    if (segmentTouchesBox(start, end, chunk.box)) addSegmentApproaches(start, end, line, chunk, radiusM, approaches);
+    const start = getVertexPosition(vertexCoordinates, vertex - 1);
+    if (!segmentTouchesBox(start, getVertexPosition(vertexCoordinates, vertex), chunk.box)) continue;
+    addSegmentApproaches(vertexCoordinates, vertex, line, chunk, radiusM, approaches);
     if (approaches.length >= maxCount) return approaches.slice(0, maxCount);
-    start = end;
   }
   return approaches;
 }

@@ -10,7 +10,10 @@ export function getOverlapM(left: Interval, right: Interval): number {
 }
 
 export function intersectsAny(intervals: readonly Interval[], interval: Interval): boolean {
-  return intervals.some((candidate) => getOverlapM(candidate, interval) >= 0);
+  for (const candidate of intervals) {
+    if (getOverlapM(candidate, interval) >= 0) return true;
+  }
+  return false;
 }
 
 export function getTotalLengthM(intervals: readonly Interval[]): number {
