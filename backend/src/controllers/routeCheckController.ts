@@ -6,6 +6,7 @@ import type { Dependencies } from '../dependencies';
 import { defineEndpoint, type Endpoint } from '../http/endpoint';
 import { listDatasets } from '../repositories/datasetRepository';
 import { createCorridorRecordReader } from '../repositories/routeCheckRepository';
+import { sendEncodedJson } from '../routing/responseBody';
 
 /** A position with two numbers at full precision takes about 40 bytes of JSON. */
 const MAX_CHECK_BODY_BYTES = MAX_LINE_VERTEX_COUNT * 50;
@@ -19,8 +20,8 @@ export function createRouteCheckEndpoints({ database, routingEngine }: Dependenc
     body: routeCheckRequestSchema,
     maxBodyBytes: MAX_CHECK_BODY_BYTES,
     handleRequest: async ({ body, user, response }) => {
-      const checkJson = await routingEngine.checkRoute(body, createCorridorRecordReader(database, user.id));
-      response.type('json').send(checkJson);
+      const readRecords = createCorridorRecordReader(database, user.id);
+      await sendEncodedJson(response, (encoding) => routingEngine.checkRoute(body, { encoding, readRecords }));
     },
   });
   return [

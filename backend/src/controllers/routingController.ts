@@ -2,6 +2,7 @@ import { routePlanRequestSchema, routePlanSchema } from '@gabarit/core/schemas/r
 import type { Dependencies } from '../dependencies';
 import { defineEndpoint, type Endpoint } from '../http/endpoint';
 import { createCorridorRecordReader } from '../repositories/routeCheckRepository';
+import { sendEncodedJson } from '../routing/responseBody';
 
 export function createRoutingEndpoints({ database, routingEngine }: Dependencies): Endpoint[] {
   const planEndpoint = defineEndpoint({
@@ -11,8 +12,8 @@ export function createRoutingEndpoints({ database, routingEngine }: Dependencies
     access: 'user',
     body: routePlanRequestSchema,
     handleRequest: async ({ body, user, response }) => {
-      const planJson = await routingEngine.planRoute(body, createCorridorRecordReader(database, user.id));
-      response.type('json').send(planJson);
+      const readRecords = createCorridorRecordReader(database, user.id);
+      await sendEncodedJson(response, (encoding) => routingEngine.planRoute(body, { encoding, readRecords }));
     },
   });
   return [{ ...planEndpoint, response: routePlanSchema }];

@@ -4,9 +4,8 @@ import type { RoutePlanRequest } from '@gabarit/core/schemas/routePlan';
 import { readActiveVersion, readSnapshot } from '@gabarit/routing/snapshot/snapshotStore';
 import { serializeError, type Logger } from '../config/logger';
 import { ApiError } from '../http/ApiError';
-import type { CorridorRecordReader } from '../repositories/routeCheckRepository';
 import { packCoordinates } from './packedCoordinates';
-import { startWorkerPool, type WorkerPool } from './workerPool';
+import { startWorkerPool, type TaskContext, type WorkerPool } from './workerPool';
 
 const WORKER_URL = new URL('./worker.js', import.meta.url);
 const POLL_INTERVAL_MS = 1_000;
@@ -18,10 +17,10 @@ const MAX_DEFAULT_WORKER_COUNT = 4;
 export interface RoutingEngine {
   /** Whether a graph snapshot is loaded. */
   isReady(): boolean;
-  /** Returns a `RoutePlan` as UTF-8 JSON. */
-  planRoute(request: RoutePlanRequest, readRecords: CorridorRecordReader): Promise<Buffer>;
-  /** Returns a `RouteCheck` as UTF-8 JSON. */
-  checkRoute(request: RouteCheckRequest, readRecords: CorridorRecordReader): Promise<Buffer>;
+  /** Returns a `RoutePlan` as JSON, in `context.encoding`. */
+  planRoute(request: RoutePlanRequest, context: TaskContext): Promise<Uint8Array>;
+  /** Returns a `RouteCheck` as JSON, in `context.encoding`. */
+  checkRoute(request: RouteCheckRequest, context: TaskContext): Promise<Uint8Array>;
   /** Switches to the active snapshot now, instead of at the next poll. */
   reloadSnapshot(): Promise<void>;
   close(): Promise<void>;
@@ -31,11 +30,6 @@ export interface RoutingEngineOptions {
   dataDirectory: string;
   logger: Logger;
   workerCount?: number;
-}
-
-/** A worker's Buffer arrives as a Uint8Array, which Express would copy. */
-function wrapInBuffer(bytes: Uint8Array): Buffer {
-  return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 }
 
 function createUncoveredGeometryError(): ApiError {
@@ -87,16 +81,16 @@ export async function createRoutingEngine({
 
   return {
     isReady: () => pool !== undefined,
-    async planRoute(request, readRecords) {
-      const result = await getPool().runTask('planRoute', request, readRecords);
+    async planRoute(request, context) {
+      const result = await getPool().runTask('planRoute', request, context);
       if ('code' in result) throw new ApiError(result.code, result.message, { pointIndex: result.pointIndex });
-      return wrapInBuffer(result);
+      return result;
     },
-    async checkRoute({ geometry, convoy }, readRecords) {
+    async checkRoute({ geometry, convoy }, context) {
       const input = { packedCoordinates: packCoordinates(geometry.coordinates), convoy };
-      const checkJson = await getPool().runTask('checkRoute', input, readRecords);
+      const checkJson = await getPool().runTask('checkRoute', input, context);
       if (!checkJson) throw createUncoveredGeometryError();
-      return wrapInBuffer(checkJson);
+      return checkJson;
     },
     reloadSnapshot,
     async close() {

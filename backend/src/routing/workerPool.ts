@@ -4,6 +4,7 @@ import { serializeError, type Logger } from '../config/logger';
 import { ApiError, createUnavailableError } from '../http/ApiError';
 import type { CorridorRecordReader } from '../repositories/routeCheckRepository';
 import { runWithRecordPort } from './recordChannel';
+import type { ContentEncoding } from './responseBody';
 import type * as tasks from './workerTasks';
 
 /** Large enough for a route's short-lived objects to die before a garbage collection copies them. */
@@ -11,11 +12,16 @@ const YOUNG_GENERATION_SIZE_MB = 96;
 
 type Tasks = Omit<typeof tasks, 'confirmStart'>;
 
+export interface TaskContext {
+  encoding: ContentEncoding;
+  readRecords: CorridorRecordReader;
+}
+
 export interface WorkerPool {
   runTask<Name extends keyof Tasks>(
     name: Name,
     input: Parameters<Tasks[Name]>[0]['input'],
-    readRecords: CorridorRecordReader,
+    context: TaskContext,
   ): Promise<Awaited<ReturnType<Tasks[Name]>>>;
   /** Finishes the accepted tasks first. */
   close(): Promise<void>;
@@ -59,7 +65,7 @@ export async function startWorkerPool(
   }
 
   return {
-    async runTask(name, input, readRecords) {
+    async runTask(name, input, { encoding, readRecords }) {
       if (pool.queueSize >= maxQueueLength) {
         throw new ApiError(
           'SERVICE_UNAVAILABLE',
@@ -69,7 +75,7 @@ export async function startWorkerPool(
       const signal = AbortSignal.timeout(taskTimeoutMs);
       try {
         return await runWithRecordPort(readRecords, (recordPort) =>
-          pool.run({ input, recordPort }, { name, signal, transferList: [recordPort] }),
+          pool.run({ input, encoding, recordPort }, { name, signal, transferList: [recordPort] }),
         );
       } catch (error) {
         if (signal.aborted) throw new ApiError('SERVICE_UNAVAILABLE', `Routing took more than ${taskTimeoutMs} ms`);

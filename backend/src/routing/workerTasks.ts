@@ -13,12 +13,14 @@ import { completeRouteCheck } from '../services/routeCheckService';
 import { encodeLineString } from './encodeLineString';
 import { unpackCoordinates } from './packedCoordinates';
 import { createPortRecordReader } from './recordChannel';
+import { createBodyStream, finishBody, type ContentEncoding } from './responseBody';
 
 const snapshot: RoutingSnapshot<CheckData> = workerData;
 const router = new Router(snapshot);
 
 interface Task<Input> {
   input: Input;
+  encoding: ContentEncoding;
   recordPort: MessagePort;
 }
 
@@ -27,16 +29,20 @@ interface CheckInput {
   convoy: Convoy | null;
 }
 
-/** Returns a `RoutePlan` as UTF-8 JSON. */
-export async function planRoute({ input, recordPort }: Task<RoutePlanRequest>): Promise<Uint8Array | RoutingFailure> {
+/** Returns a `RoutePlan` as encoded JSON. */
+export async function planRoute({
+  input,
+  encoding,
+  recordPort,
+}: Task<RoutePlanRequest>): Promise<Uint8Array | RoutingFailure> {
   const result = router.planRoute(input);
   if ('code' in result) return result;
   const { coordinates, costS, ...route } = result;
+  const bodyStream = createBodyStream(encoding);
+  bodyStream.write(Buffer.concat([Buffer.from('{"geometry":'), encodeLineString(coordinates), Buffer.from(',')]));
+
   const graphCheck = checkGeometry(snapshot, coordinates, input.convoy);
-  const pendingCheck = completeRouteCheck(graphCheck, input.convoy, createPortRecordReader(recordPort));
-  // Runs while the check waits for the database.
-  const geometryJson = encodeLineString(coordinates);
-  const check = await pendingCheck;
+  const check = await completeRouteCheck(graphCheck, input.convoy, createPortRecordReader(recordPort));
   const avoidedStructures = route.avoidedStructures.map((structure) => ({
     ...structure,
     ...assessStructure(structure, input.convoy),
@@ -45,21 +51,18 @@ export async function planRoute({ input, recordPort }: Task<RoutePlanRequest>): 
     updatedAt: snapshot.extension.builtAt,
   }));
   const warnings = [...route.warnings, ...check.warnings].sort(compareRouteOrder);
-  return serializePlan({ ...route, avoidedStructures, ...check, warnings }, geometryJson);
+  const plan: Omit<RoutePlan, 'geometry'> = { ...route, avoidedStructures, ...check, warnings };
+  // The stream already has the object's opening brace.
+  return finishBody(bodyStream, JSON.stringify(plan).slice(1));
 }
 
-function serializePlan(plan: Omit<RoutePlan, 'geometry'>, geometryJson: Uint8Array): Uint8Array {
-  const openObject = Buffer.from(JSON.stringify(plan)).subarray(0, -1);
-  return Buffer.concat([openObject, Buffer.from(',"geometry":'), geometryJson, Buffer.from('}')]);
-}
-
-/** Returns a `RouteCheck` as UTF-8 JSON, or null for a geometry outside the area of the imported roads. */
-export async function checkRoute({ input, recordPort }: Task<CheckInput>): Promise<Uint8Array | null> {
+/** Returns a `RouteCheck` as encoded JSON, or null for a geometry outside the area of the imported roads. */
+export async function checkRoute({ input, encoding, recordPort }: Task<CheckInput>): Promise<Uint8Array | null> {
   const coordinates = unpackCoordinates(input.packedCoordinates);
   if (!isGeometryCovered(snapshot, coordinates)) return null;
   const graphCheck = checkGeometry(snapshot, coordinates, input.convoy);
   const check = await completeRouteCheck(graphCheck, input.convoy, createPortRecordReader(recordPort));
-  return Buffer.from(JSON.stringify(check));
+  return finishBody(createBodyStream(encoding), JSON.stringify(check));
 }
 
 /** Does nothing: its completion shows that a worker has loaded. */

@@ -4,7 +4,7 @@ import { routePlanRequestSchema, routePlanSchema } from '@gabarit/core/schemas/r
 import { TEST_CONVOY } from '@gabarit/core/testing/builders';
 import { writeAsciiMapPbf } from '@gabarit/routing/testing/asciiMap';
 import { createDetourMap } from '@gabarit/routing/testing/testRouter';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { importRoads } from '../../src/importers/roads/importRoads';
 import { createCorridorRecordReader } from '../../src/repositories/routeCheckRepository';
 import { startTestApi } from '../support/testApi';
@@ -23,7 +23,7 @@ await routingEngine.reloadSnapshot();
 
 const locatePoints = (names) => [...names].map((name) => toLatLng(positions[name]));
 const request = routePlanRequestSchema.parse({ points: locatePoints('AD'), convoy: TEST_CONVOY });
-const readRecords = createCorridorRecordReader(api.database, crypto.randomUUID());
+const context = { encoding: 'gzip', readRecords: createCorridorRecordReader(api.database, crypto.randomUUID()) };
 const postRoute = (overrides) => client.post('/route').send({ ...request, ...overrides });
 
 test('the response is exactly a route plan of the shared schema', async () => {
@@ -77,7 +77,7 @@ test('a request without a session gets a 401', async () => {
 
 test('a burst beyond the queue is refused with a 503, and the rest is served', async () => {
   const results = await Promise.allSettled(
-    Array.from({ length: 100 }, () => routingEngine.planRoute(request, readRecords)),
+    Array.from({ length: 100 }, () => routingEngine.planRoute(request, context)),
   );
 
   expect(results[0]).toMatchObject({ status: 'fulfilled' });
@@ -85,21 +85,33 @@ test('a burst beyond the queue is refused with a 503, and the rest is served', a
 });
 
 test('a task that throws in the worker leaves it serving', async () => {
-  await expect(routingEngine.planRoute({ ...request, points: null }, readRecords)).rejects.toThrow();
+  await expect(routingEngine.planRoute({ ...request, points: null }, context)).rejects.toThrow();
 
   expect((await postRoute()).status).toBe(200);
 });
 
-test('a failed database read rejects the plan with its own error', async () => {
+describe('a failed database read', () => {
   const error = new Error('Connection terminated');
+  const failingContext = { ...context, readRecords: () => Promise.reject(error) };
 
-  await expect(routingEngine.planRoute(request, () => Promise.reject(error))).rejects.toBe(error);
+  test('rejects the plan with its own error', async () => {
+    await expect(routingEngine.planRoute(request, failingContext)).rejects.toBe(error);
+  });
+
+  test('leaves the worker serving', async () => {
+    await Promise.allSettled([routingEngine.planRoute(request, failingContext)]);
+
+    expect((await postRoute()).status).toBe(200);
+  });
 });
 
-test('a failed database read leaves the worker serving', async () => {
-  await Promise.allSettled([
-    routingEngine.planRoute(request, () => Promise.reject(new Error('Connection terminated'))),
-  ]);
+test.each([
+  ['gzip, deflate, br', 'gzip'],
+  ['deflate', 'deflate'],
+  ['gzip;q=0', undefined],
+  ['identity', undefined],
+])('a client that accepts "%s" reads a plan with the encoding %s', async (acceptedEncodings, expectedEncoding) => {
+  const { headers, body } = await postRoute().set('Accept-Encoding', acceptedEncodings);
 
-  expect((await postRoute()).status).toBe(200);
+  expect([headers['content-encoding'], body.geometry.type]).toEqual([expectedEncoding, 'LineString']);
 });

@@ -13,7 +13,10 @@ async function startFaultyPool(taskTimeoutMs) {
 test('a crashed worker fails its own task, and its replacement runs the queued one', async () => {
   const pool = await startFaultyPool(25_000);
 
-  const results = await Promise.allSettled([pool.runTask('exitThread'), pool.runTask('confirmStart')]);
+  const results = await Promise.allSettled([
+    pool.runTask('exitThread', null, {}),
+    pool.runTask('confirmStart', null, {}),
+  ]);
 
   expect(results).toMatchObject([{ reason: { status: 503 } }, { value: 'started' }]);
 });
@@ -21,5 +24,5 @@ test('a crashed worker fails its own task, and its replacement runs the queued o
 test('a task that never ends gets a 503', async () => {
   const pool = await startFaultyPool(50);
 
-  await expect(pool.runTask('blockThread')).rejects.toMatchObject({ status: 503 });
+  await expect(pool.runTask('blockThread', null, {})).rejects.toMatchObject({ status: 503 });
 });
