@@ -4,6 +4,7 @@ import { routeCheckRequestSchema, routeCheckSchema } from '@gabarit/core/schemas
 import { z } from 'zod';
 import type { Dependencies } from '../dependencies';
 import { defineEndpoint, type Endpoint } from '../http/endpoint';
+import { truncateInvalidGeometry } from '../http/listTruncation';
 import { listDatasets } from '../repositories/datasetRepository';
 import { createCorridorRecordReader } from '../repositories/routeCheckRepository';
 import { sendEncodedJson } from '../routing/responseBody';
@@ -11,13 +12,17 @@ import { sendEncodedJson } from '../routing/responseBody';
 /** A position with two numbers at full precision takes about 40 bytes of JSON. */
 const MAX_CHECK_BODY_BYTES = MAX_LINE_VERTEX_COUNT * 50;
 
+const checkBodySchema = routeCheckRequestSchema.extend({
+  geometry: z.preprocess(truncateInvalidGeometry, routeCheckRequestSchema.shape.geometry),
+});
+
 export function createRouteCheckEndpoints({ database, routingEngine }: Dependencies): Endpoint[] {
   const checkEndpoint = defineEndpoint({
     method: 'post',
     path: '/route/check',
     summary: 'Check an existing geometry for conflicts with a convoy',
     access: 'user',
-    body: routeCheckRequestSchema,
+    body: checkBodySchema,
     maxBodyBytes: MAX_CHECK_BODY_BYTES,
     handleRequest: async ({ body, user, response }) => {
       const readRecords = createCorridorRecordReader(database, user.id);

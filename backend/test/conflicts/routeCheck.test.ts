@@ -127,3 +127,11 @@ test.each([
 
   expect(response).toMatchObject({ status: 400, body: { error: { message: expect.stringMatching(/^geometry/) } } });
 });
+
+test('a geometry is validated only up to its first invalid position', async () => {
+  const geometry = toLineString([positions.A, [181, 47], [182, 47]]);
+
+  const { body } = await client.post('/route/check').send({ geometry, convoy: TEST_CONVOY });
+
+  expect(body.error.issues).toMatchObject([{ parameter: 'geometry.coordinates.1.0' }]);
+});
