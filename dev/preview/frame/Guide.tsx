@@ -28,7 +28,7 @@ export function Guide({ preview }: PreviewProps): ReactElement {
         <ol>
           <li>
             Choose <b>New route</b>. Hold the mouse button on the map to place a start, an end, then vias. Drag the
-            markers and the rows.
+            markers and the rows’ handles. The wheel scrolls.
           </li>
           <li>
             Under <b>Convoy</b>, enter 22 × 3.5 × 4.5 m, 60 t and 6 axles. Then read <b>Conflicts</b>.

@@ -69,7 +69,13 @@ export function buildBaseLayers({ map }: Theme): LayerSpecification[] {
       id: 'roadNames',
       minzoom: 12,
       filter: roadLayer.filter,
-      layout: { 'symbol-placement': 'line', 'text-field': ['get', 'name'], 'text-font': LABEL_FONTS, 'text-size': 11 },
+      layout: {
+        'symbol-placement': 'line',
+        'text-field': ['get', 'name'],
+        'text-font': LABEL_FONTS,
+        'text-size': 11,
+        'text-offset': [0, -1],
+      },
     },
     {
       ...labelLayer,
