@@ -46,7 +46,7 @@ export function StructureDetailScreen({ route: { params }, navigation }: ScreenP
       footer={
         isStored && (
           <Button
-            icon="megaphone"
+            icon="megaphone-outline"
             label={t('structures.report')}
             onPress={() => navigation.navigate('ReportComposer', { structure: latestStructure })}
           />

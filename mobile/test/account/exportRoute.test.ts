@@ -44,9 +44,14 @@ const FULL_PLAN = {
   datasets: [{ provider: 'osm', sourceUpdatedAt: '2026-09-15', importedAt: '2026-10-01', label: null }],
 };
 
-async function exportFile(format, { plan: planOverrides = FULL_PLAN, route: routeFields = {}, language = 'en' } = {}) {
+async function exportFile(
+  format,
+  { plan: planOverrides = FULL_PLAN, route: routeFields = {}, language = 'en', blockedUserId } = {},
+) {
   const { platform, account } = await launchSignedInServices();
   await account.settings.saveState({ language });
+  platform.fakeApi.setHandler('PUT /blocks/:id', () => {});
+  if (blockedUserId) await account.reports.blockUser(blockedUserId);
   const plan = buildRoutePlan(planOverrides);
   const route = buildRouteContent(routeFields, plan);
   await exportRoute(account, { route, geometry: plan.geometry, check: plan }, format);
@@ -70,6 +75,14 @@ test("a file is named after its route, inside the account's directory", async ()
 });
 
 describe('the road book', () => {
+  test("omits a blocked author's text", async () => {
+    const report = { ...buildReport({ text: 'Cheap tires' }), distanceAlongM: 700 };
+
+    const { content } = await exportFile('pdf', { plan: { reports: [report] }, blockedUserId: report.authorId });
+
+    expect(content).not.toContain('Cheap tires');
+  });
+
   test.each([
     ['Conflicts and tight margins', '1.0 Pont bas · Underpass Height 4.30 m Conflict, margin −0.20 m'],
     ['Clearances to measure', '2.0 Pont sans panneau'],

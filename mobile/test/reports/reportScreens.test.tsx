@@ -137,6 +137,15 @@ describe('Report detail', () => {
     expect(await screen.findByText(/The server did not answer/)).toBeOnTheScreen();
   });
 
+  test('hides the text of a copy that predates the block', async () => {
+    await renderDetail();
+    platform.fakeApi.setHandler(`PUT /blocks/${report.authorId}`, () => {});
+
+    await act(() => account.reports.blockUser(report.authorId));
+
+    expect(screen.queryByText('Fallen tree')).toBeNull();
+  });
+
   test('hides the text once its author is blocked', async () => {
     await renderDetail();
     platform.fakeApi.setHandler(`PUT /blocks/${report.authorId}`, () =>
@@ -187,6 +196,17 @@ test('Blocked users is empty after the last user is unblocked', async () => {
   await renderScreen(services, BlockedUsersScreen);
 
   await pressText('Unblock');
+
+  expect(await screen.findByText('Nobody is blocked')).toBeOnTheScreen();
+});
+
+test('Blocked users, opened offline, loads by itself on reconnection', async () => {
+  platform.fakeApi.setHandler('GET /blocks', () => ({ users: [] }));
+  await goOffline();
+  await renderScreen(services, BlockedUsersScreen);
+  await screen.findByText('You are offline');
+
+  await act(async () => platform.deviceStatus.setState({ isOnline: true }));
 
   expect(await screen.findByText('Nobody is blocked')).toBeOnTheScreen();
 });

@@ -18,6 +18,12 @@ test.each(LANGUAGES.filter((language) => language !== 'en'))(
   },
 );
 
+test('French has a no-break space before double punctuation and inside quotation marks', () => {
+  const catalogLines = JSON.stringify(RESOURCES.fr, null, 1).split('\n');
+
+  expect(catalogLines.filter((line) => / [?!:;»]|« /.test(line))).toEqual([]);
+});
+
 test('French uses the singular for zero', async () => {
   const { services } = await launchServices();
 

@@ -51,11 +51,11 @@ export function CodeField({ code, error, onChange }: CodeFieldProps): ReactEleme
           onBlur={() => setIsFocused(false)}
         />
       </View>
-      {error && (
+      {error ? (
         <AppText variant="caption" role="alert" color={tones.error.text}>
           {error}
         </AppText>
-      )}
+      ) : null}
     </Column>
   );
 }

@@ -65,7 +65,7 @@ export function MapControls({ viewport, onLocate }: { viewport: MapViewport | nu
       <Row style={styles.passThrough}>
         <Button
           variant="floating"
-          icon="megaphone"
+          icon="megaphone-outline"
           label={t('map.report')}
           style={styles.reportButton}
           onPress={() => navigation.navigate('ReportComposer', {})}

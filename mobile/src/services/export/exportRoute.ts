@@ -1,4 +1,5 @@
-import type { AccountContext } from '../accountContext';
+import { applyBlockList } from '@gabarit/core/reports/blockedAuthor';
+import type { AccountServices } from '../createAccountServices';
 import { getFormatter } from '../i18n/formatter';
 import { buildGpx } from './buildGpx';
 import type { ExportableRoute, ExportContext } from './exportContext';
@@ -15,12 +16,15 @@ function getFileName(routeName: string, format: ExportFormat): string {
 
 /** The file goes in the account's directory, which signing out deletes. */
 export function exportRoute(
-  { i18n, platform, settings, storage }: AccountContext,
+  { i18n, platform, settings, storage, reports }: AccountServices,
   exportableRoute: ExportableRoute,
   format: ExportFormat,
 ): Promise<void> {
+  const { check } = exportableRoute;
+  const { userIds: blockedUserIds } = reports.blockList.getState();
   const context: ExportContext = {
     ...exportableRoute,
+    check: { ...check, reports: check.reports.map((report) => applyBlockList(report, blockedUserIds)) },
     t: i18n.t,
     formatter: getFormatter(settings.getState().language),
   };

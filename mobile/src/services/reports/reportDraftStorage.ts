@@ -4,7 +4,8 @@ import { REPORT_TYPES } from '@gabarit/core/schemas/report';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 import type { AccountContext } from '../accountContext';
-import { decodeStoredValue, encodeStoredValue } from '../storage/storedFormat';
+import { encodeStoredValue } from '../storage/storedFormat';
+import { readStoredValue } from '../storage/storedValues';
 
 const PHOTO_DIRECTORY = 'reportDraftPhotos';
 
@@ -44,9 +45,8 @@ export function createReportDraftStorage({ platform, storage }: AccountContext):
 
   return {
     async loadDraft() {
-      const text = await storage.keyValues.getItem(DRAFT_FORMAT.name);
-      if (text === null) return null;
-      const draft = decodeStoredValue(DRAFT_FORMAT, text);
+      const draft = await readStoredValue(storage.keyValues, DRAFT_FORMAT.name, DRAFT_FORMAT);
+      if (!draft) return null;
       return { ...draft, photos: await Promise.all(draft.photos.map(({ id }) => resolvePhoto(id))) };
     },
     saveDraft: (draft) => storage.keyValues.setItem(DRAFT_FORMAT.name, encodeStoredValue(DRAFT_FORMAT, draft)),

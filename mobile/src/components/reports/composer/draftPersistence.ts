@@ -4,15 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useErrorToast } from '../../../hooks/useErrorToast';
 import { useAccount } from '../../../hooks/useServices';
 import { useAppNavigation } from '../../../navigators/screenParams';
+import { logFailure } from '../../../services/logFailure';
 import {
   createReportDraftStorage,
   type ReportDraft,
   type ReportDraftStorage,
 } from '../../../services/reports/reportDraftStorage';
 import { showToast } from '../../ui/Toast';
-
-/** The form still holds its content, and Send reports a storage failure to the user. */
-function ignoreStorageError(): void {}
 
 export function useDraftStorage(): ReportDraftStorage {
   const account = useAccount();
@@ -24,10 +22,14 @@ export function useDraftAutosave(draft: ReportDraft | null): void {
   const storage = useDraftStorage();
 
   useEffect(() => {
-    (draft ? storage.saveDraft(draft) : storage.deleteDraft()).catch(ignoreStorageError);
+    // After a failure the form still holds its content, and Send tells the user about a full disk.
+    void logFailure('Storing the report draft', draft ? storage.saveDraft(draft) : storage.deleteDraft());
   }, [storage, draft]);
 
-  useEffect(() => () => void storage.deleteDraft().then(storage.deletePhotos).catch(ignoreStorageError), [storage]);
+  useEffect(
+    () => () => void logFailure('Deleting the report draft', storage.deleteDraft().then(storage.deletePhotos)),
+    [storage],
+  );
 }
 
 /** Reopens a composer that was open when the app was killed. It waits for focus, so it never covers a resumed trip. */

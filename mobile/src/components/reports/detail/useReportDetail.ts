@@ -1,4 +1,5 @@
 import { getBoundingBoxAround } from '@gabarit/core/geometry/boundingBox';
+import { applyBlockList } from '@gabarit/core/reports/blockedAuthor';
 import { recountVotes } from '@gabarit/core/reports/expiry';
 import type { Report, ReportDetail } from '@gabarit/core/schemas/report';
 import { useQuery } from '@tanstack/react-query';
@@ -32,6 +33,7 @@ function mergeCopies(fetchedReport?: ReportDetail, liveReport?: Report): Detaile
 export function useReportDetail(reportId: string): ReportDetailState {
   const { reports, pendingOps, responseCache, queryClient, session } = useAccount();
   const liveReport = useStore(reports.store, ({ reportsById }) => reportsById.get(reportId));
+  const { userIds: blockedUserIds } = useStore(reports.blockList);
   const operations = useStore(pendingOps.store, (state) => state.operations);
   const reportOperation = findOperation(operations, 'report', reportId);
   const voteOperation = findOperation(operations, 'reportVote', reportId);
@@ -65,5 +67,5 @@ export function useReportDetail(reportId: string): ReportDetailState {
 
   const report = buildReport();
   useAreaWatch(report ? getBoundingBoxAround(report.location.coordinates, WATCH_RADIUS_M) : null);
-  return { report, error, refetchReport: () => void refetch() };
+  return { report: report && applyBlockList(report, blockedUserIds), error, refetchReport: () => void refetch() };
 }

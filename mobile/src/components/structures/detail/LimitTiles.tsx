@@ -50,14 +50,14 @@ function LimitTile({ structure, dimension, isSelected, onPress }: LimitTileProps
           </AppText>
         )}
       </View>
-      {measuredText && (
+      {measuredText ? (
         <Row gap="xs" accessible aria-label={t('structures.measuredValue', { value: measuredText })}>
           <Icon name="people" size={15} color={tones.accent.text} />
           <AppText variant="label" color={tones.accent.text}>
             {measuredText}
           </AppText>
         </Row>
-      )}
+      ) : null}
     </Card>
   );
 }
