@@ -186,7 +186,7 @@ describe('Settings', () => {
 
     await renderSignedIn(DataSourcesScreen, platform);
 
-    await expectText('Data of 15 Sep 2026');
+    await expectText('Data as of 15 Sep 2026');
   });
 
   test('the credits are shown offline', async () => {

@@ -90,9 +90,9 @@ describe('the road book', () => {
     ['Other structures', '4.0 Pont haut'],
     ['Warnings and reports', '0.5 Toll plaza'],
     ['TE sections', 'D 164 · Followed for 5.0 km TE72 P1'],
-    ['Prescriptions', `P1 · Particular prescription · DIR Ouest ${PRESCRIPTION.text}`],
+    ['Prescriptions', `P1 · Specific prescription · DIR Ouest ${PRESCRIPTION.text}`],
     ['Turn by turn', '1.0 Pont bas Height 4.30 m Conflict, margin −0.20 m 1.5 Turn right · D 67'],
-    ['Data sources', '© OpenStreetMap contributors, ODbL 1.0 · Data of 15 Sep 2026'],
+    ['Data sources', '© OpenStreetMap contributors, ODbL 1.0 · Data as of 15 Sep 2026'],
     ['Disclaimer', 'A private aid with no legal value'],
   ])('fills its section "%s"', async (title, expectedText) => {
     expect(getSectionText((await exportFile('pdf')).content, title)).toContain(expectedText);

@@ -144,7 +144,7 @@ test('without location permission the map reopens on the last region', async () 
 test('locating without permission explains how to allow it', async () => {
   await renderMap(denyLocation);
 
-  await pressControl('button', 'Center on my position');
+  await pressControl('button', 'Centre on my position');
 
   expect(screen.getByText('Allow location access to see your position.')).toBeOnTheScreen();
 });
