@@ -7,8 +7,9 @@ import { createExpoFileStorage } from '../../src/platform/adapters/expoFileStora
 import { createExpoPhotos } from '../../src/platform/adapters/expoPhotos';
 import { MapScreen } from '../../src/screens/MapScreen';
 import { ReportComposerScreen } from '../../src/screens/ReportComposerScreen';
+import { pickImages, pressControl, sendObstacle, typeText } from '../support/composerSteps';
 import { fireCoordinateEvent } from '../support/mapEvents';
-import { createImageFile, nativeCameraModule, nativePickerModule, readImageFile } from '../support/nativePhotos';
+import { nativeCameraModule, nativePickerModule, readImageFile } from '../support/nativePhotos';
 import { renderScreen } from '../support/renderScreen';
 import { createTestPlatform } from '../support/testPlatform';
 import { launchServices, launchSignedInServices } from '../support/testServices';
@@ -37,19 +38,7 @@ beforeEach(async () => {
 });
 
 const renderComposer = (params) => renderScreen(services, ReportComposerScreen, params);
-const pressControl = async (label) => fireEventAsync.press(await screen.findByLabelText(label));
-const typeText = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 const listSentReports = () => platform.fakeApi.listRequests('POST /reports').map(({ body }) => body);
-
-async function sendObstacle() {
-  await pressControl('Obstacle');
-  await pressControl('Send report');
-}
-
-async function pickImages(images) {
-  nativePickerModule.launchImageLibraryAsync.mockResolvedValueOnce({ assets: images.map(createImageFile) });
-  await pressControl('Library');
-}
 
 describe('the form', () => {
   test('sends the type, text and measurement at the current position, then closes', async () => {
@@ -91,9 +80,10 @@ describe('the form', () => {
   test('keeps its text when the phone cannot store the report', async () => {
     await renderComposer();
     typeText('Description', 'Fallen tree');
+    await pressControl('Obstacle');
     jest.spyOn(platform.keyValueStorage, 'setItem').mockRejectedValue(new Error('Disk full'));
 
-    await sendObstacle();
+    await pressControl('Send report');
 
     expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Description')).toHaveDisplayValue('Fallen tree');

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { use, useCallback, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastMessage, { type ToastConfig } from 'react-native-toast-message';
 import { createStore, useStore } from 'zustand';
@@ -52,18 +52,20 @@ function ToastCard({ message, tone, action }: ToastProps): ReactElement {
   }
 
   return (
-    <Row
+    <View
       style={[
         styles.card,
         { marginTop, backgroundColor: colors.surface, borderColor: colors.border, boxShadow: shadows.floating },
       ]}
     >
-      <Icon name={TONE_ICONS[tone]} color={tones[tone].text} />
-      <AppText variant="label" style={styles.message}>
-        {message}
-      </AppText>
+      <Row style={styles.content}>
+        <Icon name={TONE_ICONS[tone]} color={tones[tone].text} />
+        <AppText variant="label" style={styles.message}>
+          {message}
+        </AppText>
+      </Row>
       {action && <Button variant="text" size="regular" label={action.label} onPress={handleActionPress} />}
-    </Row>
+    </View>
   );
 }
 
@@ -74,7 +76,12 @@ export function ToastHost(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // The action moves beneath a message that needs the whole width.
   card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
     width: '92%',
     maxWidth: 440,
     minHeight: TOUCH_SIZES.large,
@@ -83,5 +90,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADII.card,
   },
-  message: { flex: 1, paddingVertical: SPACING.sm },
+  content: { flexGrow: 1, flexShrink: 1 },
+  message: { flexShrink: 1, paddingVertical: SPACING.sm },
 });

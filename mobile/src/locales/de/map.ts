@@ -1,7 +1,7 @@
 import type { map as englishMessages } from '../en/map';
 
 export const map: typeof englishMessages = {
-  search: 'Bauwerke nach Höhe, Breite, Gewicht',
+  search: 'Bauwerke nach Maß, Gewicht',
   network: 'Netz {{category}}',
   showReports: 'Meldungen anzeigen',
   reportsShown: 'Meldungen eingeblendet',

@@ -10,7 +10,7 @@ export const reports: typeof englishMessages = {
   },
   votes: {
     still: 'Noch da',
-    gone: 'Nicht mehr da',
+    gone: 'Behoben',
   },
   statuses: {
     active: 'Aktiv',

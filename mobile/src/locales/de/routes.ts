@@ -67,7 +67,7 @@ export const routes: typeof englishMessages = {
   empty: {
     all: {
       title: 'Noch keine Routen – erstellen Sie eine',
-      message: 'Setzen Sie Start und Ziel, und Gabarit gleicht die Bauwerke mit Ihrem Transport ab.',
+      message: 'Setzen Sie Start und Ziel. Gabarit prüft die Bauwerke.',
     },
     draft: {
       title: 'Keine Entwürfe',

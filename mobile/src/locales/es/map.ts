@@ -1,7 +1,7 @@
 import type { map as englishMessages } from '../en/map';
 
 export const map: typeof englishMessages = {
-  search: 'Estructuras por altura, anchura, peso',
+  search: 'Estructuras por gálibo o peso',
   network: 'Red {{category}}',
   showReports: 'Mostrar avisos',
   reportsShown: 'Avisos visibles',

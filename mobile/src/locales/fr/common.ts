@@ -10,7 +10,7 @@ export const common: typeof englishMessages = {
   loading: 'Chargement',
   loadFailed: 'Chargement impossible',
   openPhoneSettings: 'Ouvrir les réglages du téléphone',
-  offlineBanner: 'Hors ligne\u00A0: données du téléphone.',
+  offlineBanner: 'Hors ligne. Données non actualisées.',
   offlineTitle: 'Vous êtes hors ligne',
   offlineMessage: 'Ce contenu s’affichera dès le retour du réseau.',
   sessionExpiredBanner: 'Session expirée. Reconnectez-vous.',

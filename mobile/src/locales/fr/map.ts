@@ -1,7 +1,7 @@
 import type { map as englishMessages } from '../en/map';
 
 export const map: typeof englishMessages = {
-  search: 'Ouvrages par hauteur, largeur, poids',
+  search: 'Ouvrages par gabarit ou tonnage',
   network: 'Réseau {{category}}',
   showReports: 'Afficher les signalements',
   reportsShown: 'Signalements affichés',

@@ -5,7 +5,7 @@ import { getCheckSummary, getConflictNote, joinDetails } from '../../components/
 import { getStructureTypeLabel } from '../../components/structures/structureDisplay';
 import type { ExportContext } from './exportContext';
 import { describeLimits, listNamedPoints } from './exportWording';
-import { markup, type Markup } from './markup';
+import { buildMarkup, type Markup } from './markup';
 
 /** About 0.1 m. A fixed count also avoids the exponent notation that GPX forbids, near the Greenwich meridian. */
 const COORDINATE_DIGIT_COUNT = 6;
@@ -24,7 +24,7 @@ function renderStructureWaypoint(structure: RouteStructure, context: ExportConte
     getConflictNote(structure, context.t),
   ]);
   const coordinates = renderCoordinates(toLatLng(structure.location.coordinates));
-  return markup`  <wpt ${coordinates}><name>${name}</name><desc>${description}</desc></wpt>\n`;
+  return buildMarkup`  <wpt ${coordinates}><name>${name}</name><desc>${description}</desc></wpt>\n`;
 }
 
 /** GPX 1.1 with a track. It has no `rte` element, which a device would recompute without the convoy's limits. */
@@ -37,15 +37,15 @@ export function buildGpx(context: ExportContext): string {
   ]);
   const waypoints = [
     listNamedPoints(context).map(
-      (point) => markup`  <wpt ${renderCoordinates(point)}><name>${point.name}</name></wpt>\n`,
+      (point) => buildMarkup`  <wpt ${renderCoordinates(point)}><name>${point.name}</name></wpt>\n`,
     ),
     check.structures.map((structure) => renderStructureWaypoint(structure, context)),
   ];
   const trackPoints = geometry.coordinates.map(
-    (position) => markup`<trkpt ${renderCoordinates(toLatLng(position))}/>\n`,
+    (position) => buildMarkup`<trkpt ${renderCoordinates(toLatLng(position))}/>\n`,
   );
 
-  return markup`<?xml version="1.0" encoding="UTF-8"?>
+  return buildMarkup`<?xml version="1.0" encoding="UTF-8"?>
 <gpx version="1.1" creator="Gabarit" xmlns="http://www.topografix.com/GPX/1/1">
   <metadata>
     <name>${route.name}</name>

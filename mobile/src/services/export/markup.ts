@@ -1,7 +1,7 @@
 // HTML and XML templates in which every interpolated string is escaped, so that users' and sources' text stays text.
 import escapeHtml from 'escape-html';
 
-/** The result of `markup`, which another template inserts as it is. */
+/** The result of `buildMarkup`, which another template inserts as it is. */
 export interface Markup {
   source: string;
 }
@@ -19,6 +19,6 @@ function renderValue(value: MarkupValue): string {
   return Array.isArray(value) ? value.map(renderValue).join('') : value.source;
 }
 
-export function markup(literals: TemplateStringsArray, ...values: MarkupValue[]): Markup {
+export function buildMarkup(literals: TemplateStringsArray, ...values: MarkupValue[]): Markup {
   return { source: literals.reduce((source, literal, index) => source + renderValue(values[index - 1]) + literal) };
 }

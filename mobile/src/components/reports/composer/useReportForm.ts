@@ -4,7 +4,7 @@ import {
   parseMeasurementInputs,
   type MeasurementErrors,
 } from '@gabarit/core/reports/parseMeasurementInputs';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useAccount } from '../../../hooks/useServices';
 import type { StackParams } from '../../../navigators/screenParams';
 import type { ReportDraft } from '../../../services/reports/reportDraftStorage';
@@ -57,7 +57,8 @@ export function useReportForm(params: ComposerParams): ReportForm {
   const text = fields.text.trim();
   const hasContent = text !== '' || photos.length > 0 || measurements.length > 0 || hasMeasurementError;
   const hasUnsavedContent = hasContent && status !== 'saved';
-  useDraftAutosave(hasUnsavedContent ? { ...fields, position, structureId, photos } : null);
+  const draft = useMemo(() => ({ ...fields, position, structureId, photos }), [fields, position, structureId, photos]);
+  useDraftAutosave(hasUnsavedContent ? draft : null);
 
   function findError(): ReportForm['error'] {
     if (status === 'failed') return 'storage';

@@ -39,7 +39,7 @@ function describeMargin(margin: Margin, t: TFunction, formatter: Formatter): str
   return t(`conflicts.margins.${severity}`, { margin: formatter.formatMargin(margin) });
 }
 
-function Verdict({ structure, dimension }: FitProps): ReactElement | null {
+function FitNotice({ structure, dimension }: FitProps): ReactElement | null {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { margin } = getFit(structure, dimension);
@@ -112,7 +112,7 @@ export function FitCard({ onAddConvoy, ...props }: FitProps & { onAddConvoy?(): 
           )}
         </Column>
       </Row>
-      <Verdict {...props} />
+      <FitNotice {...props} />
       {!convoy && onAddConvoy && (
         <Button
           variant="tinted"

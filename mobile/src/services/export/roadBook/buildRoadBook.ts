@@ -1,5 +1,5 @@
 import type { ExportContext } from '../exportContext';
-import { markup } from '../markup';
+import { buildMarkup } from '../markup';
 import {
   renderConflicts,
   renderLevelCrossings,
@@ -40,7 +40,7 @@ const SECTION_RENDERERS = [
 
 /** A printable HTML document. It loads no resource, so it prints offline. */
 export function buildRoadBook(context: ExportContext): string {
-  return markup`<!doctype html>
+  return buildMarkup`<!doctype html>
 <html lang="${context.formatter.language}">
 <head>
 <meta charset="utf-8">

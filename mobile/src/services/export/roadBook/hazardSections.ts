@@ -7,7 +7,7 @@ import { SEVERITY_STYLES } from '../../../components/structures/severityStyle';
 import { getStructureTitle, getStructureTypeLabel } from '../../../components/structures/structureDisplay';
 import type { ExportContext } from '../exportContext';
 import { describeLimit, describeLimits } from '../exportWording';
-import { markup, type Markup, type MarkupValue } from '../markup';
+import { buildMarkup, type Markup, type MarkupValue } from '../markup';
 import {
   formatKm,
   formatPrescriptionNumbers,
@@ -47,8 +47,9 @@ function buildStructureRow(structure: RouteStructure, context: ExportContext, co
 /** One line per limit, the worst first. */
 export function renderLimits(structure: RouteStructure, context: ExportContext): Markup[] {
   return describeLimits(structure, context).map(({ limitText, margin }) => {
-    const pill = margin && markup`<span class="pill ${SEVERITY_STYLES[margin.severity].tone}">${margin.text}</span>`;
-    return markup`<div><b>${limitText}</b> ${pill}</div>`;
+    const pill =
+      margin && buildMarkup`<span class="pill ${SEVERITY_STYLES[margin.severity].tone}">${margin.text}</span>`;
+    return buildMarkup`<div><b>${limitText}</b> ${pill}</div>`;
   });
 }
 
@@ -61,7 +62,7 @@ function buildLimitRow(structure: RouteStructure, context: ExportContext): Table
       t('roadBook.lastJunction', { position: formatter.formatDistanceAlong(junctionDistanceM) }),
   ]);
   return buildStructureRow(structure, context, {
-    limits: [renderLimits(structure, context), notes && markup`<div class="muted">${notes}</div>`],
+    limits: [renderLimits(structure, context), notes && buildMarkup`<div class="muted">${notes}</div>`],
   });
 }
 

@@ -1,6 +1,6 @@
 import type { roadBook } from '../../../locales/en/roadBook';
 import type { ExportContext } from '../exportContext';
-import { markup, type Markup, type MarkupValue } from '../markup';
+import { buildMarkup, type Markup, type MarkupValue } from '../markup';
 
 /** Names a column's heading, and its class in the stylesheet. */
 type ColumnName = keyof typeof roadBook.columns;
@@ -9,7 +9,7 @@ type ColumnName = keyof typeof roadBook.columns;
 export type TableRow = Partial<Record<ColumnName, MarkupValue>>;
 
 export function renderSection(title: string, content: MarkupValue): Markup {
-  return markup`<section><h2>${title}</h2>${content}</section>`;
+  return buildMarkup`<section><h2>${title}</h2>${content}</section>`;
 }
 
 /**
@@ -17,24 +17,25 @@ export function renderSection(title: string, content: MarkupValue): Markup {
  * that the data has nothing, never that the road has nothing.
  */
 export function renderTableSection(title: string, rows: TableRow[], { t }: ExportContext, leadText?: string): Markup {
-  const lead = leadText && markup`<p class="muted">${leadText}</p>`;
-  if (rows.length === 0) return renderSection(title, markup`<p class="muted">${t('roadBook.noneKnown')}</p>${lead}`);
+  const lead = leadText && buildMarkup`<p class="muted">${leadText}</p>`;
+  if (rows.length === 0)
+    return renderSection(title, buildMarkup`<p class="muted">${t('roadBook.noneKnown')}</p>${lead}`);
 
   const columns = Object.keys(rows[0]) as ColumnName[];
   const renderCells = (row: TableRow): Markup[] =>
-    columns.map((column) => markup`<td class="${column}">${row[column]}</td>`);
-  return markup`<section><table>
-    <colgroup>${columns.map((column) => markup`<col class="${column}">`)}</colgroup>
+    columns.map((column) => buildMarkup`<td class="${column}">${row[column]}</td>`);
+  return buildMarkup`<section><table>
+    <colgroup>${columns.map((column) => buildMarkup`<col class="${column}">`)}</colgroup>
     <thead>
       <tr><td colspan="${columns.length}"><h2>${title} <span class="pill">${rows.length}</span></h2>${lead}</td></tr>
-      <tr>${columns.map((column) => markup`<th class="${column}">${t(`roadBook.columns.${column}`)}</th>`)}</tr>
+      <tr>${columns.map((column) => buildMarkup`<th class="${column}">${t(`roadBook.columns.${column}`)}</th>`)}</tr>
     </thead>
-    <tbody>${rows.map((row) => markup`<tr>${renderCells(row)}</tr>`)}</tbody>
+    <tbody>${rows.map((row) => buildMarkup`<tr>${renderCells(row)}</tr>`)}</tbody>
   </table></section>`;
 }
 
 export function renderTitledText(title: string, details: string | null): Markup {
-  return markup`<b>${title}</b>${details && markup`<span class="muted"> · ${details}</span>`}`;
+  return buildMarkup`<b>${title}</b>${details && buildMarkup`<span class="muted"> · ${details}</span>`}`;
 }
 
 export function formatKm(distanceAlongM: number, { formatter }: ExportContext): string {

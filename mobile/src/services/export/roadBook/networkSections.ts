@@ -4,7 +4,7 @@ import { joinDetails } from '../../../components/conflicts/conflictWording';
 import { LIGHT_THEME } from '../../../constants/theme';
 import type { ExportContext } from '../exportContext';
 import { describeLimit } from '../exportWording';
-import { markup, type Markup, type MarkupValue } from '../markup';
+import { buildMarkup, type Markup, type MarkupValue } from '../markup';
 import {
   formatKm,
   formatPrescriptionNumbers,
@@ -49,7 +49,7 @@ function buildStretchRow(sections: RouteTeSection[], context: ExportContext): Ta
       t(`conflicts.network.${relation}`, { distance }),
     ),
     network: sections.map(
-      ({ category }) => markup`<b style="color: ${LIGHT_THEME.teColors[category]}">${category}</b> `,
+      ({ category }) => buildMarkup`<b style="color: ${LIGHT_THEME.teColors[category]}">${category}</b> `,
     ),
     prescriptions: formatPrescriptionNumbers(prescriptionIds, context),
   };
@@ -75,7 +75,7 @@ function renderPrescription(prescription: Prescription, context: ExportContext):
     validFrom && t('conflicts.prescriptions.validFrom', { date: formatter.formatDate(validFrom) }),
     validUntil && t('conflicts.prescriptions.validUntil', { date: formatter.formatDate(validUntil) }),
   ]);
-  return markup`<div class="prescription"><div>${renderTitledText(title, details)}</div><p lang="fr">${text}</p></div>`;
+  return buildMarkup`<div class="prescription"><div>${renderTitledText(title, details)}</div><p lang="fr">${text}</p></div>`;
 }
 
 export function renderPrescriptions(context: ExportContext): MarkupValue {

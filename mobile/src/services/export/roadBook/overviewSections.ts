@@ -6,7 +6,7 @@ import { listDatasetDates } from '../../../components/settings/datasetWording';
 import { DISCLAIMER_CLAUSES } from '../../../constants/disclaimer';
 import type { ExportContext } from '../exportContext';
 import { listNamedPoints } from '../exportWording';
-import { markup, type Markup } from '../markup';
+import { buildMarkup, type Markup } from '../markup';
 import { formatKm, renderSection, renderTableSection, renderTitledText } from './layout';
 
 export function renderHeader({ route, check, t, formatter }: ExportContext): Markup {
@@ -16,7 +16,7 @@ export function renderHeader({ route, check, t, formatter }: ExportContext): Mar
     check.convoy && t('convoy.category', { category: getConvoyCategory(check.convoy) }),
     route.departureAt && t('roadBook.departure', { date: formatter.formatDateTime(route.departureAt) }),
   ]);
-  return markup`<header><b>${t('account.appName')}</b> · ${t('roadBook.title')}<h1>${route.name}</h1>${details}</header>`;
+  return buildMarkup`<header><b>${t('account.appName')}</b> · ${t('roadBook.title')}<h1>${route.name}</h1>${details}</header>`;
 }
 
 export function renderConvoy({ check: { convoy }, t, formatter }: ExportContext): Markup | null {
@@ -28,8 +28,8 @@ export function renderConvoy({ check: { convoy }, t, formatter }: ExportContext)
     ['weightT', formatter.formatDimension('weight', convoy.weightT)],
     ['axles', convoy.axles],
   ] as const;
-  const tiles = figures.map(([field, value]) => markup`<div>${t(`convoy.fields.${field}`)}<b>${value}</b></div>`);
-  return markup`<div class="figures">${tiles}</div>`;
+  const tiles = figures.map(([field, value]) => buildMarkup`<div>${t(`convoy.fields.${field}`)}<b>${value}</b></div>`);
+  return buildMarkup`<div class="figures">${tiles}</div>`;
 }
 
 export function renderCheckSummary({ check, t, formatter }: ExportContext): Markup {
@@ -38,7 +38,7 @@ export function renderCheckSummary({ check, t, formatter }: ExportContext): Mark
     check.checkedAt && t('conflicts.checkedAt', { date: formatter.formatDateTime(check.checkedAt) }),
     t('editor.advisory'),
   ]);
-  return markup`<div class="summary ${tone}"><b>${message}</b>${details}</div>`;
+  return buildMarkup`<div class="summary ${tone}"><b>${message}</b>${details}</div>`;
 }
 
 export function renderPoints(context: ExportContext): Markup {
@@ -60,15 +60,15 @@ export function renderDataSources({ check, t, formatter }: ExportContext): Marku
           ...listDatasetDates(dataset, t, formatter),
         ])
       : t('settings.sources.notImported');
-    return markup`<p>${renderTitledText(t(`settings.sources.${provider}.title`), details)}</p>`;
+    return buildMarkup`<p>${renderTitledText(t(`settings.sources.${provider}.title`), details)}</p>`;
   });
-  return renderSection(t('settings.sources.title'), markup`<div class="clauses">${paragraphs}</div>`);
+  return renderSection(t('settings.sources.title'), buildMarkup`<div class="clauses">${paragraphs}</div>`);
 }
 
 export function renderDisclaimer({ t }: ExportContext): Markup {
   const paragraphs = DISCLAIMER_CLAUSES.map(
     (clause) =>
-      markup`<p><b>${t(`account.disclaimer.${clause}.title`)}.</b> ${t(`account.disclaimer.${clause}.text`)}</p>`,
+      buildMarkup`<p><b>${t(`account.disclaimer.${clause}.title`)}.</b> ${t(`account.disclaimer.${clause}.text`)}</p>`,
   );
-  return renderSection(t('account.disclaimer.title'), markup`<div class="clauses">${paragraphs}</div>`);
+  return renderSection(t('account.disclaimer.title'), buildMarkup`<div class="clauses">${paragraphs}</div>`);
 }

@@ -6,7 +6,7 @@ import type { Position } from '@gabarit/core/schemas/geometry';
 import { LIGHT_THEME } from '../../../constants/theme';
 import type { ExportContext } from '../exportContext';
 import { listNamedPoints } from '../exportWording';
-import { markup, type Markup } from '../markup';
+import { buildMarkup, type Markup } from '../markup';
 
 const WIDTH_PX = 700;
 const HEIGHT_PX = 380;
@@ -60,7 +60,7 @@ function renderLabel([markerX, markerY]: Pixel, text: string, { linePixels }: Sk
     return { x, y, clearance };
   });
   const [{ x, y }] = candidates.sort((left, right) => right.clearance - left.clearance);
-  return markup`<text x="${x}" y="${y}" dy="4" stroke="${colors.surface}" stroke-width="3" paint-order="stroke">${text}</text>`;
+  return buildMarkup`<text x="${x}" y="${y}" dy="4" stroke="${colors.surface}" stroke-width="3" paint-order="stroke">${text}</text>`;
 }
 
 /** Kilometer marks give the scale, and locate each table row on the sketch. */
@@ -73,7 +73,7 @@ function renderDistanceMarks(sketch: Sketch, { formatter }: ExportContext): Mark
     const distanceKm = (index + 1) * stepKm;
     const [x, y] = project(getPositionAlong(line, distanceKm * 1_000));
     const label = renderLabel([x, y], `km ${formatter.formatNumber(distanceKm)}`, sketch);
-    return markup`<circle cx="${x}" cy="${y}" r="3" fill="${colors.surface}" stroke="${colors.text}"/>${label}`;
+    return buildMarkup`<circle cx="${x}" cy="${y}" r="3" fill="${colors.surface}" stroke="${colors.text}"/>${label}`;
   });
 }
 
@@ -85,10 +85,11 @@ function renderConflicts({ project }: Sketch, { check }: ExportContext): Markup[
       .map(({ location }) => project(location.coordinates));
   return [
     ...listPixels('amber').map(
-      ([x, y]) => markup`<path d="M${x} ${y - 8}l8 14h-16z" fill="${tones.warning.solid}" stroke="${colors.text}"/>`,
+      ([x, y]) =>
+        buildMarkup`<path d="M${x} ${y - 8}l8 14h-16z" fill="${tones.warning.solid}" stroke="${colors.text}"/>`,
     ),
     ...listPixels('red').map(
-      ([x, y]) => markup`<g stroke="${tones.error.onSolid}" stroke-width="1.6">
+      ([x, y]) => buildMarkup`<g stroke="${tones.error.onSolid}" stroke-width="1.6">
         <circle cx="${x}" cy="${y}" r="8" fill="${tones.error.solid}"/><path d="M${x - 3} ${y - 3}l6 6m0-6-6 6"/></g>`,
     ),
   ];
@@ -99,9 +100,9 @@ function renderPoints(sketch: Sketch, context: ExportContext): Markup[] {
     const [x, y] = sketch.project(toPosition(point));
     const label =
       point.kind === 'via'
-        ? markup`<text x="${x}" y="${y}" dy="4" fill="${colors.surface}">${point.viaNumber}</text>`
+        ? buildMarkup`<text x="${x}" y="${y}" dy="4" fill="${colors.surface}">${point.viaNumber}</text>`
         : renderLabel([x, y], context.t(`editor.pointKinds.${point.kind}`), sketch);
-    return markup`<circle cx="${x}" cy="${y}" r="9" fill="${POINT_COLORS[point.kind]}" stroke="${colors.surface}" stroke-width="2"/>${label}`;
+    return buildMarkup`<circle cx="${x}" cy="${y}" r="9" fill="${POINT_COLORS[point.kind]}" stroke="${colors.surface}" stroke-width="2"/>${label}`;
   });
 }
 
@@ -113,7 +114,7 @@ export function renderRouteSketch(context: ExportContext): Markup {
   );
   const sketch: Sketch = { line, linePixels, project };
 
-  return markup`<svg class="sketch" viewBox="0 0 ${WIDTH_PX} ${HEIGHT_PX}" font-size="11" font-weight="600" text-anchor="middle" stroke-linejoin="round">
+  return buildMarkup`<svg class="sketch" viewBox="0 0 ${WIDTH_PX} ${HEIGHT_PX}" font-size="11" font-weight="600" text-anchor="middle" stroke-linejoin="round">
     <path d="M22 28l6 18-6-4-6 4z" fill="${tones.neutral.solid}"/><text x="22" y="23">N</text>
     <polyline points="${linePixels.join(' ')}" fill="none" stroke="${map.route}" stroke-width="4"/>
     ${renderDistanceMarks(sketch, context)}

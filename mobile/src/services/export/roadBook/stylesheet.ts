@@ -1,11 +1,11 @@
 import { LIGHT_THEME } from '../../../constants/theme';
 import { PDF_PAGE } from '../../../platform/documents';
-import { markup } from '../markup';
+import { buildMarkup } from '../markup';
 
 const { colors, tones, gradient, map } = LIGHT_THEME;
 
 /** Every color comes with words, so that a black-and-white print loses nothing. */
-export const STYLESHEET = markup`
+export const STYLESHEET = buildMarkup`
 @page {
   size: A4;
   margin: ${PDF_PAGE.marginPt}pt;

@@ -5,21 +5,21 @@ import { getStructureTitle } from '../../../components/structures/structureDispl
 import { describeInstruction } from '../../guidance/wording/maneuverWording';
 import { capitalizeText, joinParts } from '../../guidance/wording/spokenQuantities';
 import type { ExportContext } from '../exportContext';
-import { markup, type Markup } from '../markup';
+import { buildMarkup, type Markup } from '../markup';
 import { isConflict, renderLimits } from './hazardSections';
 import { formatKm, renderTableSection, renderTitledText } from './layout';
 
 function renderArrow(maneuver: Maneuver): Markup {
-  if (maneuver.type === 'via' || maneuver.type === 'arrive') return markup`<circle cx="24" cy="24" r="12"/>`;
+  if (maneuver.type === 'via' || maneuver.type === 'arrive') return buildMarkup`<circle cx="24" cy="24" r="12"/>`;
   const { arrow, otherRoads } = drawManeuver(maneuver);
-  return markup`${otherRoads && markup`<path d="${otherRoads}" stroke-opacity="0.35"/>`}<path d="${arrow}"/>`;
+  return buildMarkup`${otherRoads && buildMarkup`<path d="${otherRoads}" stroke-opacity="0.35"/>`}<path d="${arrow}"/>`;
 }
 
 function renderInstruction(maneuver: Maneuver, { t }: ExportContext): Markup {
   const { roadNumber, roadName, destination } = maneuver;
   const road = joinParts([roadNumber, roadName, destination && t('voice.maneuvers.toward', { destination })], ' · ');
   const text = renderTitledText(capitalizeText(describeInstruction(maneuver, t)), road);
-  return markup`<div class="entry"><svg class="arrow" viewBox="0 0 48 48">${renderArrow(maneuver)}</svg><div>${text}</div></div>`;
+  return buildMarkup`<div class="entry"><svg class="arrow" viewBox="0 0 48 48">${renderArrow(maneuver)}</svg><div>${text}</div></div>`;
 }
 
 /** Conflicts are repeated between the turns, because this is the page that is open while driving. */
@@ -35,7 +35,7 @@ export function renderTurns(context: ExportContext): Markup {
   });
   const conflicts = check.structures.filter(isConflict).map((structure) => ({
     distanceAlongM: structure.distanceAlongM,
-    instruction: markup`<div class="reminder">${getStructureTitle(structure, t)}${renderLimits(structure, context)[0]}</div>`,
+    instruction: buildMarkup`<div class="reminder">${getStructureTitle(structure, t)}${renderLimits(structure, context)[0]}</div>`,
     nextDistance: undefined,
   }));
   const rows = [...turns, ...conflicts]
