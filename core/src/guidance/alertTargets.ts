@@ -25,13 +25,17 @@ export function hasUnverifiedHeight(structure: AssessedStructure): boolean {
   return hasUnknownClearance(structure) && !hasHeightConflict;
 }
 
-/** Whether `target` is the height limit of `previous` again. A conflict never is: it keeps its own alerts. */
+/** Whether a target is a rule of its road, and no obstacle that the convoy is known to come near. */
+function isRoadRule({ structure, isInsideLimit }: AlertTarget): boolean {
+  if (isInsideLimit || structure.measurements.length > 0) return false;
+  return structure.subtype === 'trafficOrder' || (structure.subtype === 'heightLimit' && !isConflict(structure));
+}
+
+/** Whether `target` is the limit of `previous` again. A physical conflict never is: it keeps its own alerts. */
 export function resumesLimit(previous: AlertTarget, target: AlertTarget): boolean {
-  const areMildLimits = [previous, target].every(
-    ({ structure, isInsideLimit }) => structure.subtype === 'heightLimit' && !isInsideLimit && !isConflict(structure),
-  );
   return (
-    areMildLimits &&
+    isRoadRule(previous) &&
+    isRoadRule(target) &&
     target.distanceAlongM - previous.exitDistanceAlongM <= MAX_LIMIT_GAP_M &&
     Object.values(LIMIT_FIELDS).every((field) => target.structure[field] === previous.structure[field])
   );
@@ -76,4 +80,11 @@ export function listAlertTargets(structures: RouteStructure[]): AlertTarget[] {
   return [...indexByPass(structures)]
     .flatMap(([passKey, structure]) => listPassTargets(passKey, structure))
     .sort(compareRouteOrder);
+}
+
+/** The red targets, without those that only resume the limit of the one before. */
+export function listDistinctRedTargets(targets: AlertTarget[]): AlertTarget[] {
+  return targets
+    .filter(({ structure }) => structure.severity === 'red')
+    .filter((target, index, redTargets) => index === 0 || !resumesLimit(redTargets[index - 1], target));
 }

@@ -1,7 +1,7 @@
 import { indexLine, type IndexedLine } from '../geometry/indexedLine';
 import type { RouteStructure } from '../schemas/routeCheck';
 import type { RoutePlan } from '../schemas/routePlan';
-import { listAlertTargets, type AlertTarget } from './alertTargets';
+import { listAlertTargets, listDistinctRedTargets, type AlertTarget } from './alertTargets';
 import type { Cue } from './guidanceEvent';
 import { listManeuverCues } from './maneuverCues';
 import { listPrescriptionCues, listReportCues, listWarningCues } from './noticeCues';
@@ -51,10 +51,10 @@ export function prepareGuidanceRoute(
       startM: cue.triggerDistanceAlongM,
       endM: cue.announcement.expiryDistanceAlongM,
     })),
-    repeatedTargets: new StretchIndex(
-      targets.filter(({ structure }) => structure.severity === 'red'),
-      ({ distanceAlongM }) => ({ startM: distanceAlongM - alertDistances.nearAlertDistanceM, endM: distanceAlongM }),
-    ),
+    repeatedTargets: new StretchIndex(listDistinctRedTargets(targets), ({ distanceAlongM }) => ({
+      startM: distanceAlongM - alertDistances.nearAlertDistanceM,
+      endM: distanceAlongM,
+    })),
     structureExits: new StretchIndex(plan.structures, ({ exitDistanceAlongM }) => ({
       startM: exitDistanceAlongM,
       endM: exitDistanceAlongM,

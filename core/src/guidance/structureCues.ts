@@ -1,6 +1,6 @@
 import { MOTORWAY_CLEARANCE_M } from '../conflicts/severity';
 import type { Convoy } from '../schemas/convoy';
-import { isConflict, resumesLimit, type AlertTarget } from './alertTargets';
+import { isConflict, listDistinctRedTargets, resumesLimit, type AlertTarget } from './alertTargets';
 import type { AlertStage, Cue } from './guidanceEvent';
 import type { Stretch } from './stretch';
 import { advanceBeforeTunnel, findTunnel } from './tunnels';
@@ -132,9 +132,9 @@ export function listStructureCues(
 /** One warning per junction, about the first red conflict beyond it. */
 export function listLastJunctionCues(targets: AlertTarget[], tunnels: Stretch[]): Cue[] {
   const cuesByJunction = new Map<number, Cue>();
-  for (const { key, structure } of targets) {
+  for (const { key, structure } of listDistinctRedTargets(targets)) {
     const junctionM = structure.lastJunctionDistanceAlongM;
-    if (structure.severity !== 'red' || junctionM === null || cuesByJunction.has(junctionM)) continue;
+    if (junctionM === null || cuesByJunction.has(junctionM)) continue;
     cuesByJunction.set(junctionM, {
       key: `junction:${key}`,
       triggerDistanceAlongM: advanceBeforeTunnel(tunnels, junctionM - LAST_JUNCTION_LEAD_M),

@@ -103,10 +103,22 @@ describe('shared sentences', () => {
     expect(drive.listAlerts()).toEqual(['far 1000', 'near 300']);
   });
 
+  test('a traffic order that resumes after a junction is not announced again', () => {
+    const order = { subtype: 'trafficOrder', maxWeightT: 3.5 };
+    const drive = startDrive([
+      buildLimit(1_500, order),
+      buildLimit(2_900, { ...order, lastJunctionDistanceAlongM: 2_800 }),
+    ]);
+
+    drive.followRoute();
+
+    expect(drive.events.filter(({ distanceAlongM }) => distanceAlongM === 2_900)).toEqual([]);
+  });
+
   test.each([
     ['with another figure', CLEAR, { maxHeightM: 4.8 }],
     ['as an underpass', {}, { type: 'underpass', subtype: null }],
-    ['and is a conflict', RED, RED],
+    ['too low for the convoy', RED, RED],
   ])('a limit that resumes %s has its own alerts', (_description, firstFields, secondFields) => {
     const drive = startDrive([buildLimit(1_500, firstFields), buildLimit(2_600, secondFields)]).followRoute();
 

@@ -49,11 +49,7 @@ function RouteBriefing({ openRoute, header }: { openRoute: OpenRoute; header: Sc
       {recheck.isPending && <LoadingState />}
       {recheck.isError && <ErrorState error={recheck.error} onRetry={recheck.refetch} />}
       {recheck.isSuccess && (
-        <EmptyState
-          icon="create-outline"
-          title={t('guidance.briefing.notReady')}
-          message={t('guidance.briefing.incomplete')}
-        />
+        <EmptyState icon="create" title={t('guidance.briefing.notReady')} message={t('guidance.briefing.incomplete')} />
       )}
     </Screen>
   );

@@ -29,7 +29,7 @@ export function ConvoyProfilesScreen({ navigation }: ScreenProps<'ConvoyProfiles
       ))}
       {profiles.length === 0 ? (
         <EmptyState
-          icon="bus-outline"
+          icon="truck"
           title={t('convoy.profiles.emptyTitle')}
           message={t('convoy.profiles.emptyMessage')}
           action={addAction}

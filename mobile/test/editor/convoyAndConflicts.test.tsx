@@ -85,7 +85,7 @@ describe('convoy form', () => {
     await pressButton('Navigate');
 
     const [{ payload }] = navigationActions;
-    const { route } = await act(() => account.routes.loadRoute(payload.params.routeId));
+    const { route } = (await act(() => account.routes.openRoute(payload.params.routeId))).getState();
     expect(payload.name).toBe('Briefing');
     expect(route.convoy).toEqual(TEST_CONVOY);
   });

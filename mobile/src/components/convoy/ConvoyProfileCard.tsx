@@ -32,7 +32,7 @@ export function ConvoyProfileCard({
   return (
     <Card onPress={onPress}>
       <ListRow
-        icon="bus"
+        icon="truck"
         title={name}
         subtitle={joinDetails([
           t('convoy.category', { category: getConvoyCategory(convoy) }),

@@ -17,16 +17,12 @@ export function MissingCheck(): ReactElement {
   return (
     <ScrollView contentContainerStyle={tabStyles.content}>
       {!isRoutable && (
-        <EmptyState
-          icon="git-branch-outline"
-          title={t('conflicts.noRoute.title')}
-          message={t('conflicts.noRoute.message')}
-        />
+        <EmptyState icon="git-branch" title={t('conflicts.noRoute.title')} message={t('conflicts.noRoute.message')} />
       )}
       {isRoutable && !failure && <LoadingState />}
       {failure && (
         <EmptyState
-          icon="help-circle-outline"
+          icon="help-circle"
           tone="neutral"
           title={t('common.notChecked')}
           message={t(`errors.${failure.code}`)}

@@ -78,7 +78,7 @@ export function NetworkTab({ onFocusMap }: MapFocusProps): ReactElement {
       }
       ListEmptyComponent={
         <EmptyState
-          icon="git-network-outline"
+          icon="git-network"
           title={t('conflicts.network.emptyTitle')}
           message={t('conflicts.network.emptyMessage')}
         />

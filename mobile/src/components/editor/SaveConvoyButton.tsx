@@ -24,7 +24,7 @@ function SaveConvoyDialog({ convoy, onClose }: { convoy: Convoy; onClose(): void
   return (
     <Dialog
       title={t('convoy.profiles.saveCurrent')}
-      icon="bus"
+      icon="truck"
       message={formatter.formatConvoy(convoy)}
       actions={<Button label={t('convoy.profiles.save')} onPress={handleSubmit} />}
       onClose={onClose}

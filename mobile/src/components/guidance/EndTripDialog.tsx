@@ -59,7 +59,7 @@ export function EndTripDialog({ snapshot, onClose }: { snapshot: TripSnapshot; o
       actions={actions}
       onClose={onClose}
     >
-      {count > 0 && <Notice icon="bus" message={formatter.formatConvoy(snapshot.trip.plan.convoy)} />}
+      {count > 0 && <Notice icon="truck" message={formatter.formatConvoy(snapshot.trip.plan.convoy)} />}
       <RequestErrorNotice error={error} />
     </Dialog>
   );

@@ -5,7 +5,7 @@ import { useFocusEffect, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useServices } from '../../hooks/useServices';
 import type { ActiveTrip, ActiveTripState } from '../../services/guidance/ActiveTrip';
-import { logFailure } from '../../services/guidance/logFailure';
+import { logFailure } from '../../services/logFailure';
 import { QuickReportDialog } from '../reports/QuickReportDialog';
 import { EndTripDialog } from './EndTripDialog';
 import { GuidanceHeader } from './GuidanceHeader';

@@ -22,8 +22,8 @@ import { DetourButton } from './DetourButton';
 const GROUP_ICONS: Record<StructureGroup, IconName> = {
   unknown: 'help',
   levelCrossings: 'train',
-  others: 'git-commit-outline',
-  avoided: 'git-branch-outline',
+  others: 'git-commit',
+  avoided: 'git-branch',
   adjacent: 'shuffle',
 };
 

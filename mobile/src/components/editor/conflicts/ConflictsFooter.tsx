@@ -20,7 +20,7 @@ export function ConflictsFooter({ check: { checkedAt } }: { check: RouteCheck })
   return (
     <Card style={tabStyles.card}>
       <SwitchRow
-        icon="shield-half-outline"
+        icon="shield-half"
         title={t('conflicts.avoidConflicts.title')}
         subtitle={t(avoidConflicts ? 'conflicts.avoidConflicts.on' : 'conflicts.avoidConflicts.off')}
         value={avoidConflicts}
@@ -28,7 +28,7 @@ export function ConflictsFooter({ check: { checkedAt } }: { check: RouteCheck })
       />
       <Divider />
       <ListRow
-        icon="server-outline"
+        icon="server"
         tone="neutral"
         title={t('settings.sources.title')}
         subtitle={checkedAt && t('conflicts.checkedAt', { date: formatter.formatDateTime(checkedAt) })}
