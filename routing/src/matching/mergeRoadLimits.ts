@@ -37,9 +37,15 @@ function shareDimension(roadLimit: GraphStructure, target: GraphStructure): bool
   return LIMIT_FIELD_NAMES.some((field) => roadLimit[field] !== null && target[field] !== null);
 }
 
+/** A permit lifts a traffic order, but not the capacity of a bridge inside it. An equal weight is the order's own. */
+function isWeakBridgeInOrder(roadLimit: GraphStructure, target: GraphStructure): boolean {
+  return roadLimit.type === 'bridge' && target.subtype === 'trafficOrder' && roadLimit.maxWeightT !== target.maxWeightT;
+}
+
 /** Two limits that merely meet end to end are two structures. */
 function isSameStructure(roadLimit: MergedStructure, target: MergedStructure): boolean {
   if (!shareDimension(roadLimit.structure, target.structure)) return false;
+  if (isWeakBridgeInOrder(roadLimit.structure, target.structure)) return false;
   const targetLengthM = getRoadLengthM(target.spans);
   const spreadM = getExtensionM(roadLimit.spans, target.spans);
   const shorterLengthM = Math.min(targetLengthM, getRoadLengthM(roadLimit.spans));

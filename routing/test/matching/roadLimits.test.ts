@@ -214,3 +214,14 @@ describe('merging with OSM', () => {
     expect(checkRoute('DCBA').structures).toMatchObject([{ maxHeightM: 4.8 }]);
   });
 });
+
+test('a weak bridge stays a structure of its own inside a stricter traffic order', async () => {
+  const ways = { ABCD: { 'maxweight:hgv': '7.5' } };
+  const { structures } = await buildCheckedMap({
+    map: 'A----BC----D',
+    ways,
+    roadLimits: [{ nodes: 'BC', level: 1, maxWeightT: 19 }],
+  });
+
+  expect(structures).toMatchObject([{ subtype: 'trafficOrder' }, { type: 'bridge', maxWeightT: 19 }]);
+});
