@@ -98,9 +98,14 @@ function isRival(junction: Junction, other: Branch): boolean {
   );
 }
 
-/** Whether `other` looks smaller than the road before and after the junction. Beside a ramp, no main road does. */
+/**
+ * Whether `other` looks smaller than the road before and after the junction. A main road beside a ramp does not, nor
+ * does a link that goes straight on where the road turns.
+ */
 function isMinorBranch({ graph, incomingArc, taken }: Junction, other: Branch): boolean {
   if (isLink(graph, taken.arc) && !isMinorRoad(graph, getEdge(other.arc))) return false;
+  if (isLink(graph, other.arc) && Math.abs(taken.angleDeg) - Math.abs(other.angleDeg) > STRAIGHT_ANGLE_DEG)
+    return false;
   return getRank(graph, other.arc) > Math.max(getRank(graph, incomingArc), getRank(graph, taken.arc));
 }
 

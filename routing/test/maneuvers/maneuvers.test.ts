@@ -60,6 +60,12 @@ describe('a bend', () => {
     expect(await listInstructions({ map, ways }, 'AD')).toMatchObject([{ type: 'fork', direction: 'slightLeft' }]);
   });
 
+  test('is a fork when a link of the same class goes straight on', async () => {
+    const ways = { AB: mainRoad, BD: mainRoad, BE: { highway: 'primary_link' } };
+
+    expect(await listInstructions({ map, ways }, 'AD')).toMatchObject([{ type: 'fork', direction: 'slightLeft' }]);
+  });
+
   test('at a right angle is a turn when another road goes straight on', async () => {
     const ways = { AB: mainRoad, BC: mainRoad, BE: { highway: 'secondary' } };
 
