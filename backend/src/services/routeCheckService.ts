@@ -23,18 +23,30 @@ interface CheckContext {
   measurementsByStructureId: Map<string, Measurement[]>;
 }
 
-/** The prescriptions in force on `entries`, each once, in route order. */
+/** Each ID once, in route order. */
+function listPrescriptionIds(entries: (RouteTeSection | RouteStructure)[]): string[] {
+  const ids = new Set<string>();
+  for (const { prescriptionIds = [] } of entries.toSorted(compareRouteOrder)) {
+    for (const id of prescriptionIds) ids.add(id);
+  }
+  return [...ids];
+}
+
+/** The prescriptions in force on `entries`, in route order. */
 async function readPrescriptions(
   entries: (RouteTeSection | RouteStructure)[],
   readRecords: CorridorRecordReader,
 ): Promise<Prescription[]> {
-  const prescriptionIds = [
-    ...new Set(entries.toSorted(compareRouteOrder).flatMap((entry) => entry.prescriptionIds ?? [])),
-  ];
+  const prescriptionIds = listPrescriptionIds(entries);
   if (prescriptionIds.length === 0) return [];
   const { prescriptions } = await readRecords({ prescriptionIds });
   const prescriptionsById = new Map(prescriptions.map((prescription) => [prescription.id, prescription]));
   return prescriptionIds.flatMap((id) => prescriptionsById.get(id) ?? []);
+}
+
+function selectPrescriptionsInForce(section: RouteTeSection, idsInForce: Set<string>): RouteTeSection {
+  const prescriptionIds = section.prescriptionIds.filter((id) => idsInForce.has(id));
+  return prescriptionIds.length === section.prescriptionIds.length ? section : { ...section, prescriptionIds };
 }
 
 function groupMeasurements(measurements: CorridorRecords['measurements']): Map<string, Measurement[]> {
@@ -54,10 +66,10 @@ function listPublicStructures({ graphCheck, convoy, measurementsByStructureId }:
 }
 
 function listAdjacentStructures({ graphCheck, measurementsByStructureId }: CheckContext): RouteStructure[] {
-  return graphCheck.adjacentStructures.map((structure) => ({
-    ...structure,
-    measurements: measurementsByStructureId.get(structure.id) ?? [],
-  }));
+  return graphCheck.adjacentStructures.map((structure) => {
+    const measurements = measurementsByStructureId.get(structure.id);
+    return measurements ? { ...structure, measurements } : structure;
+  });
 }
 
 /** A community structure is a point, and lasts while it has a measurement. */
@@ -129,10 +141,7 @@ export async function completeRouteCheck(
       ...listPrescriptionLimits(context),
     ].sort(compareRouteOrder),
     adjacentStructures: listAdjacentStructures(context),
-    teSections: teSections.map((section) => ({
-      ...section,
-      prescriptionIds: section.prescriptionIds.filter((id) => idsInForce.has(id)),
-    })),
+    teSections: teSections.map((section) => selectPrescriptionsInForce(section, idsInForce)),
     prescriptions,
     offNetworkDistanceM: convoy && getOffNetworkDistanceM(teSections, convoy, graphCheck.lengthM),
     reports: listRouteReports(context),
