@@ -5,7 +5,7 @@ import type { IgnData } from './ignData';
 import { createMergedStructure, type MergedStructure } from './mergedStructure';
 import { mergeRoadLimits } from './mergeRoadLimits';
 import { mergeTeStructures } from './mergeTeStructures';
-import { placeRoadLimit } from './placeRoadLimit';
+import { matchRoadLimit } from './matchRoadLimit';
 import { buildEdgeNetworkMasks, listTeLines, matchTeLines } from './teLines';
 import { listTePoints } from './tePoints';
 
@@ -18,7 +18,7 @@ export function buildOverlay({ graph, osmStructures }: BaseGraph, ignData: IgnDa
   const roadStructures = mergeRoadLimits(
     graph,
     osmStructures.map(({ structure, spans }) => createMergedStructure(structure, spans)),
-    groupRoadLimits(ignData.roadLimits).map((group) => placeRoadLimit(graph, group)),
+    groupRoadLimits(ignData.roadLimits).map((group) => matchRoadLimit(graph, group)),
   );
   const structures = mergeTeStructures(graph, roadStructures, listTePoints(ignData.teStructures));
   const teLines = listTeLines(ignData.teSections);

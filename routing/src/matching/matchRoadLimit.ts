@@ -31,7 +31,7 @@ function findOsmRoadName(graph: RoadNetwork, spans: StructureSpan[]): string | n
   return longestSpan ? getRoadName(graph, getEdge(longestSpan.arc)) : null;
 }
 
-export function placeRoadLimit(graph: RoadNetwork, { structure, members }: RoadLimitGroup): MergedStructure {
+export function matchRoadLimit(graph: RoadNetwork, { structure, members }: RoadLimitGroup): MergedStructure {
   const hasLongTunnel = getUndergroundLengthM(members) >= MIN_LONG_TUNNEL_LENGTH_M;
   const spans: StructureSpan[] = [];
   const offGraphLines: Position[][] = [];
