@@ -50,7 +50,8 @@ export interface ComputedRoute extends Pick<
   'distanceM' | 'durationS' | 'snappedPoints' | 'maneuvers' | 'warnings'
 > {
   coordinates: Position[];
-  avoidedStructures: GraphStructure[];
+  /** Searches the direct route, so the caller runs it when it would otherwise be idle. */
+  findAvoidedStructures(): GraphStructure[];
   /** What the search minimized. */
   costS: number;
 }
@@ -84,14 +85,14 @@ export class Router {
     const route = this.describeRoute(path.legs, costs);
     if (route.coordinates.length > MAX_LINE_VERTEX_COUNT) return describeOversizedRoute(route.coordinates.length);
     if (isFallback) route.warnings.unshift({ code: 'SEARCH_LIMIT_REACHED', distanceAlongM: 0, roadName: null });
-    return { ...route, avoidedStructures: this.findAvoidedStructures(terminals, path.legs, costs.arcCosts) };
+    return { ...route, findAvoidedStructures: () => this.findAvoidedStructures(terminals, path.legs, costs.arcCosts) };
   }
 
   private createSearch(costs: RouteCosts): LegSearch {
     return new LegSearch(this.snapshot.graph, this.memory, costs, this.options.heuristicWeight);
   }
 
-  private describeRoute(legs: Leg[], costs: RouteCosts): Omit<ComputedRoute, 'avoidedStructures'> {
+  private describeRoute(legs: Leg[], costs: RouteCosts): Omit<ComputedRoute, 'findAvoidedStructures'> {
     const { graph } = this.snapshot;
     const track = buildRouteTrack(graph, legs, costs.arcCosts.profile.category);
     const end = roundProgress(track.points[legs.length]);

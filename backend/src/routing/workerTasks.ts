@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { MessagePort } from 'node:worker_threads';
 import { assessStructure } from '@gabarit/core/conflicts/severity';
 import { compareRouteOrder } from '@gabarit/core/routes/routeOrder';
@@ -37,13 +38,17 @@ export async function planRoute({
 }: Task<RoutePlanRequest>): Promise<Uint8Array | RoutingFailure> {
   const result = router.planRoute(input);
   if ('code' in result) return result;
-  const { coordinates, costS, ...route } = result;
+  const { coordinates, costS, findAvoidedStructures, ...route } = result;
   const bodyStream = createBodyStream(encoding);
   bodyStream.write(Buffer.concat([Buffer.from('{"geometry":'), encodeLineString(coordinates), Buffer.from(',')]));
 
   const graphCheck = checkGeometry(snapshot, coordinates, input.convoy);
-  const check = await completeRouteCheck(graphCheck, input.convoy, createPortRecordReader(recordPort));
-  const avoidedStructures = route.avoidedStructures.map((structure) => ({
+  // The query leaves first, and PostgreSQL runs it while this thread searches the direct route.
+  const [check, avoidedRecords] = await Promise.all([
+    completeRouteCheck(graphCheck, input.convoy, createPortRecordReader(recordPort)),
+    setImmediate().then(findAvoidedStructures),
+  ]);
+  const avoidedStructures = avoidedRecords.map((structure) => ({
     ...structure,
     ...assessStructure(structure, input.convoy),
     source: 'public' as const,

@@ -58,6 +58,7 @@ export async function planRouteOnMap(
   const namesByPosition = new Map(Object.entries(positions).map(([name, position]) => [position.join(), name]));
   return {
     ...route,
+    avoidedStructures: route.findAvoidedStructures(),
     path: route.coordinates.map((position) => namesByPosition.get(position.join())).join(''),
     structures: check.structures,
     warnings: [...route.warnings, ...check.warnings],
