@@ -45,6 +45,24 @@ describe('the stored user', () => {
   });
 });
 
+describe('a new account', () => {
+  const launchNewAccount = () => launchSignedInServices(undefined, buildSession({ disclaimerAcceptedAt: null }));
+
+  test('requests nothing before the disclaimer is accepted', async () => {
+    const { platform } = await launchNewAccount();
+
+    expect(platform.fakeApi.listRequests('GET .*')).toEqual([]);
+  });
+
+  test('pulls its routes once the disclaimer is accepted', async () => {
+    const { platform, services, session } = await launchNewAccount();
+
+    await services.session.saveUser({ ...session.user, disclaimerAcceptedAt: session.user.createdAt });
+
+    await waitFor(() => expect(platform.fakeApi.listRequests('GET /routes')).toHaveLength(1));
+  });
+});
+
 describe('a session', () => {
   test.each([
     ["takes the account's language", false, 'es'],

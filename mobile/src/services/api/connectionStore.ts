@@ -6,7 +6,7 @@ import type { SessionStore } from '../../stores/sessionStore';
 export interface Connection {
   /** This account's token. Null once its session has expired or another account has signed in. */
   token: string | null;
-  /** The phone is online and has a token. */
+  /** The phone is online and has a token, and the user has accepted the disclaimer, as the API requires. */
   canSend: boolean;
 }
 
@@ -24,7 +24,8 @@ export function createConnectionStore(
   function computeConnection(): Connection {
     const { user, token: sessionToken } = session.getState();
     const token = user?.id === userId && !closeSignal.aborted ? sessionToken : null;
-    return { token, canSend: token !== null && deviceStatus.getState().isOnline };
+    const isAuthorized = token !== null && Boolean(user?.disclaimerAcceptedAt);
+    return { token, canSend: isAuthorized && deviceStatus.getState().isOnline };
   }
 
   const { setState, ...store } = createStore(computeConnection);
