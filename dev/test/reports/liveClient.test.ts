@@ -4,6 +4,7 @@ import { beforeEach, expect, test, vi } from 'vitest';
 import { startFakeLiveServer } from '../../live/fakeLiveServer';
 import { createPhonePlatform, launchReportService } from '../support/reportingPhone';
 
+const USER = { id: 'driver', disclaimerAcceptedAt: '2026-12-01T08:00:00.000Z' };
 const TOKEN = 'accepted-token';
 const POLL_OPTIONS = { timeout: 20_000, interval: 10 };
 
@@ -14,7 +15,7 @@ beforeEach(async () => {
 });
 
 async function watchOrigin(token = TOKEN) {
-  const phone = await launchReportService(createPhonePlatform(server.apiUrl), { user: { id: 'driver' }, token });
+  const phone = await launchReportService(createPhonePlatform(server.apiUrl), { user: USER, token });
   phone.reports.watchArea().updateArea(getBoundingBoxAround(buildPosition(0), 1_000));
   return phone;
 }

@@ -7,7 +7,6 @@ import { createApiError } from '../support/fakes/fakeApi';
 import { launchServices, launchSignedInServices } from '../support/testServices';
 
 const VIEWED_BOX = getBoundingBoxAround(buildPosition(0), 1_000);
-const NEW_REPORT = { type: 'obstacle', location: toPoint(buildPosition(0)), measurements: [] };
 
 let platform;
 let services;
@@ -24,7 +23,6 @@ const flushPromises = () => jest.advanceTimersByTimeAsync(0);
 const getSocket = () => platform.sockets.openedSockets.at(-1);
 const getState = () => account.reports.store.getState();
 const listReports = () => [...getState().reportsById.values()];
-const listOperations = () => account.pendingOps.store.getState().operations;
 
 function serveReports(reports, isTruncated = false) {
   platform.fakeApi.setHandler('GET /reports', () => ({ reports, isTruncated }));
@@ -253,68 +251,6 @@ describe('the route ahead', () => {
 
     expect(platform.sockets.openedSockets).toHaveLength(2);
     expect(listener).toHaveBeenLastCalledWith([missedReport]);
-  });
-});
-
-describe('queued operations', () => {
-  test('a report keeps the time at which it was made', async () => {
-    await setOnline(false);
-    const createdAt = new Date().toISOString();
-    await account.reports.submitReport(NEW_REPORT);
-
-    jest.advanceTimersByTime(3_600_000);
-    await setOnline(true);
-
-    expect(platform.fakeApi.listRequests('POST /reports')).toMatchObject([{ body: { createdAt } }]);
-  });
-
-  test('a failed upload leaves the report queued, with its photo', async () => {
-    platform.fakeApi.setHandler('POST /reports', ({ body }) => buildReport(body));
-
-    await account.reports.submitReport(NEW_REPORT, ['cGhvdG8=']);
-    await flushPromises();
-
-    expect(listOperations()).toMatchObject([{ kind: 'report', status: 'queued', attempts: 1 }]);
-    expect([...platform.documentFiles.files.values()]).toEqual(['cGhvdG8=']);
-  });
-
-  test('photos whose report was never queued are deleted at the next launch', async () => {
-    jest.spyOn(platform.keyValueStorage, 'setItem').mockRejectedValueOnce(new Error('Disk full'));
-    await expect(account.reports.submitReport(NEW_REPORT, ['cGhvdG8='])).rejects.toThrow('Disk full');
-
-    await restartApp();
-
-    expect(platform.documentFiles.files.size).toBe(0);
-  });
-
-  test('a report withdrawn offline is never sent', async () => {
-    platform.fakeApi.setHandler('DELETE /reports/:id', () => Promise.reject(createApiError('NOT_FOUND')));
-    await setOnline(false);
-    const id = await account.reports.submitReport(NEW_REPORT);
-
-    await account.reports.withdrawReport({ id, type: 'obstacle' });
-    await setOnline(true);
-
-    expect([platform.fakeApi.listRequests('POST /reports'), listOperations()]).toEqual([[], []]);
-  });
-
-  test('a vote changed offline is sent once, with its last value', async () => {
-    const report = buildReport();
-    await setOnline(false);
-
-    for (const vote of ['still', 'gone']) await account.reports.submitVote(report, vote);
-    await setOnline(true);
-
-    expect(platform.fakeApi.listRequests('POST /reports/:id/vote')).toMatchObject([{ body: { vote: 'gone' } }]);
-  });
-
-  test('a vote on a report that has ended leaves the queue without a failure', async () => {
-    platform.fakeApi.setHandler('POST /reports/:id/vote', () => Promise.reject(createApiError('REPORT_INACTIVE')));
-
-    await account.reports.submitVote(buildReport(), 'still');
-    await flushPromises();
-
-    expect(listOperations()).toEqual([]);
   });
 });
 

@@ -1,5 +1,6 @@
 // The fixture is a phone's storage as release 1.0 wrote it. Never edit or regenerate it: see docs/stored-data.md.
 import { beforeEach, expect, test } from '@jest/globals';
+import { createReportDraftStorage } from '../../src/services/reports/reportDraftStorage';
 import FIXTURE from '../fixtures/storage-1.0.json';
 import { createTestPlatform } from '../support/testPlatform';
 import { launchServices } from '../support/testServices';
@@ -47,6 +48,10 @@ test.each([
   ['blockList', () => account.reports.blockList.getState()],
 ])('the key "%s" opens whole', (key, getState) => {
   expect(getState()).toMatchObject(getStoredValue(key));
+});
+
+test("the composer's unsent report opens whole", async () => {
+  expect(await createReportDraftStorage(account).loadDraft()).toMatchObject(getStoredValue('reportDraft'));
 });
 
 test('every route is listed', () => {

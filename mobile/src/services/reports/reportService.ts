@@ -1,4 +1,3 @@
-import { removeAuthorContent } from '@gabarit/core/reports/blockedAuthor';
 import type { NewReport, Report, Vote } from '@gabarit/core/schemas/report';
 import { randomUUID } from 'expo-crypto';
 import type { AccountContext } from '../accountContext';
@@ -69,8 +68,6 @@ export async function createReportService(context: AccountContext): Promise<Repo
     getQueuedPhotoUri: queuedPhotos.getPhotoUri,
     async blockUser(userId) {
       await blockList.setBlocked(userId, true);
-      const reports = [...store.getState().reportsById.values()];
-      store.putReports(reports.filter(({ authorId }) => authorId === userId).map(removeAuthorContent));
       await invalidateReportQueries(queryClient);
     },
     async unblockUser(userId) {
