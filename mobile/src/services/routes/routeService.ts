@@ -6,7 +6,7 @@ import { createStore, type StoreApi } from 'zustand';
 import type { AccountContext } from '../accountContext';
 import { getFormatter } from '../i18n/formatter';
 import { logFailure } from '../logFailure';
-import { createOpenRoute, type OpenRoute, type OpenRouteState } from './openRoute';
+import { createOpenRoute, type OpenRoute } from './openRoute';
 import type { RouteDocument } from './RouteDocument';
 import { RouteDocumentPool } from './RouteDocumentPool';
 import { RouteDownloader } from './RouteDownloader';
@@ -24,7 +24,6 @@ export interface RouteService {
   createDraft(): OpenRoute;
   /** Resolves to null when the phone has no such route. The caller closes it. */
   openRoute(routeId: string): Promise<OpenRoute | null>;
-  loadRoute(routeId: string): Promise<Pick<OpenRouteState, 'route' | 'check'> | null>;
   /** Resolves to the ID of a new draft with the same content. */
   duplicateRoute(routeId: string): Promise<string | null>;
   deleteRoute(routeId: string): Promise<void>;
@@ -109,11 +108,6 @@ export async function createRouteService(context: AccountContext): Promise<Route
       await logFailure('Queueing unsent edits', requeueEdits(document));
       return createOpenRoute(document, pool, context);
     },
-    loadRoute: (routeId) =>
-      pool.runWithDocument(routeId, (document) => {
-        const { route, check, isDeleted } = document.getValue();
-        return isDeleted ? null : { route, check };
-      }),
     duplicateRoute: (routeId) =>
       pool.runWithDocument(routeId, async (document) => {
         const name = appendNameSuffix(document.getValue().route.name, 'copy', settings.getState().language);
