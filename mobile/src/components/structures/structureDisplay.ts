@@ -49,7 +49,9 @@ export function getStructureTitle(structure: Structure, t: TFunction): string {
 /** What the title leaves out of a structure's type and road. */
 export function listStructureQualifiers(structure: Structure, t: TFunction): (string | null)[] {
   const title = getStructureTitle(structure, t);
-  return [getStructureTypeLabel(structure, t), structure.roadName].filter((text) => text !== title);
+  const qualifiers = [getStructureTypeLabel(structure, t), structure.roadName].filter((text) => text !== title);
+  // A road number such as "D 162" stays on one line.
+  return qualifiers.map((text) => text && text.replace(/ (?=\d)/g, '\u00A0'));
 }
 
 export function formatLimit({ dimension, limit, isUpperBound }: DisplayedLimit, formatter: Formatter): string {
