@@ -9,7 +9,7 @@ import { MapScreen } from '../../src/screens/MapScreen';
 import { ReportComposerScreen } from '../../src/screens/ReportComposerScreen';
 import { pickImages, pressControl, sendObstacle, typeText } from '../support/composerSteps';
 import { fireCoordinateEvent } from '../support/mapEvents';
-import { nativeCameraModule, nativePickerModule, readImageFile } from '../support/nativePhotos';
+import { nativeCameraModule, readImageFile } from '../support/nativePhotos';
 import { renderScreen } from '../support/renderScreen';
 import { createTestPlatform } from '../support/testPlatform';
 import { launchServices, launchSignedInServices } from '../support/testServices';

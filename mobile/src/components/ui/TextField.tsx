@@ -1,10 +1,10 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { useImperativeHandle, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { Pressable, StyleSheet, TextInput, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 import { RADII, SPACING, TOUCH_SIZES, TYPOGRAPHY } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText, MAX_FONT_SCALE } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { Column, Row } from './Stack';
+import { Column } from './Stack';
 
 export interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -18,6 +18,7 @@ export interface TextFieldProps extends TextInputProps {
 }
 
 export function TextField({
+  ref,
   label,
   icon,
   unit,
@@ -32,15 +33,24 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { colors, tones, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current!, []);
   const validBorderColor = isFocused ? tones.brand.solid : colors.border;
   const borderColor = error ? tones.error.text : validBorderColor;
 
   return (
     <Column gap="xs" style={containerStyle}>
       <AppText variant="label">{label}</AppText>
-      <Row gap="sm" style={[styles.frame, { borderColor, backgroundColor: colors.background }]}>
+      {/* The whole frame takes the tap, because the input of a narrow field is too small a target. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        style={[styles.frame, { borderColor, backgroundColor: colors.background }]}
+        onPress={() => inputRef.current?.focus()}
+      >
         {icon && <Icon name={icon} size={20} color={isFocused ? tones.brand.text : colors.mutedText} />}
         <TextInput
+          ref={inputRef}
           aria-label={label}
           placeholderTextColor={colors.mutedText}
           keyboardAppearance={isDark ? 'dark' : 'light'}
@@ -58,7 +68,7 @@ export function TextField({
         />
         {unit ? <AppText isMuted>{unit}</AppText> : null}
         {trailing}
-      </Row>
+      </Pressable>
       {error || hint ? (
         <AppText
           variant="caption"
@@ -73,7 +83,15 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  frame: { minHeight: TOUCH_SIZES.large, paddingHorizontal: SPACING.md, borderWidth: 2, borderRadius: RADII.input },
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: TOUCH_SIZES.large,
+    paddingHorizontal: SPACING.md,
+    borderWidth: 2,
+    borderRadius: RADII.input,
+  },
   input: {
     flex: 1,
     minWidth: 0,
