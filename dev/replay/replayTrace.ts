@@ -23,7 +23,7 @@ export interface ReplayEvent extends EventSummary {
 /** A sentence about several structures gives one summary for each. */
 function summarizeEvent(event: GuidanceEvent, progressM: number): EventSummary[] {
   const { type } = event;
-  const locate = ({ distanceAlongM }: { distanceAlongM: number }): Partial<EventSummary> => ({
+  const getEventDistances = ({ distanceAlongM }: { distanceAlongM: number }): Partial<EventSummary> => ({
     distanceM: Math.max(0, Math.round(distanceAlongM - progressM)),
     distanceAlongM,
   });
@@ -31,20 +31,20 @@ function summarizeEvent(event: GuidanceEvent, progressM: number): EventSummary[]
     case 'structureAlert':
       return event.targets.map((target) => {
         const { id: structureId, severity } = target.structure;
-        return { type, structureId, ...locate(target), stage: event.stage, severity };
+        return { type, structureId, ...getEventDistances(target), stage: event.stage, severity };
       });
     case 'lastJunctionWarning':
-      return [{ type, structureId: event.structure.id, ...locate(event) }];
+      return [{ type, structureId: event.structure.id, ...getEventDistances(event) }];
     case 'maneuverPrompt': {
       const { type: maneuverType, direction, roadName } = event.maneuver;
-      return [{ type, ...locate(event), stage: event.stage, maneuverType, direction, roadName }];
+      return [{ type, ...getEventDistances(event), stage: event.stage, maneuverType, direction, roadName }];
     }
     case 'reportAlert':
-      return [{ type, reportId: event.report.id, ...locate(event) }];
+      return [{ type, reportId: event.report.id, ...getEventDistances(event) }];
     case 'roadWarning':
-      return [{ type, code: event.code, ...locate(event) }];
+      return [{ type, code: event.code, ...getEventDistances(event) }];
     case 'prescriptionNotice':
-      return [{ type, ...locate(event) }];
+      return [{ type, ...getEventDistances(event) }];
     case 'structurePassed':
       return [{ type, structureId: event.structure.id }];
     default:

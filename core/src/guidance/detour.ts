@@ -70,7 +70,7 @@ export function returnToPlannedRoute(
   };
 }
 
-export function pointToPlannedRoute(
+export function findRoutePointer(
   plannedRoute: PlannedRoute,
   detour: Detour | null,
   state: GuidanceState,

@@ -9,7 +9,7 @@ import type { RoutePlan } from '../schemas/routePlan';
 const MAX_REPORT_SPREAD_M = 250;
 
 /** A report counts on each pass within 25 m. One made farther away counts where the route meets its structure. */
-function placeReport(plan: RoutePlan, line: IndexedLine, report: Report): RouteReport[] {
+function projectReport(plan: RoutePlan, line: IndexedLine, report: Report): RouteReport[] {
   const nearbyPasses = findPasses(line, report.location.coordinates, STRUCTURE_BUFFER_M);
   const passes = nearbyPasses.length > 0 ? nearbyPasses : plan.structures.filter(({ id }) => id === report.structureId);
   return passes.map(({ distanceAlongM }) => ({ ...report, distanceAlongM: Math.round(distanceAlongM) }));
@@ -42,7 +42,7 @@ function isSamePass(left: RouteStructure, right: RouteStructure): boolean {
  * is added to its structure, where it can only worsen the severity.
  */
 export function applyLiveReports(plan: RoutePlan, line: IndexedLine, reports: Report[]): RoutePlan {
-  const routeReports = reports.flatMap((report) => placeReport(plan, line, report)).sort(compareRouteOrder);
+  const routeReports = reports.flatMap((report) => projectReport(plan, line, report)).sort(compareRouteOrder);
   const measuredReports = routeReports.filter(
     (report) => report.measurements.length > 0 && !plan.reports.some(({ id }) => id === report.id),
   );

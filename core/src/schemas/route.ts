@@ -24,6 +24,8 @@ export type RoutePoint = z.infer<typeof routePointSchema>;
 /** What the owner edits, and what a share code copies. */
 export const routeContentSchema = z.object({
   name: createTextSchema(1, MAX_ROUTE_NAME_LENGTH),
+  /** The user has not named the route, so the editor names it after its start and its end. */
+  isNameAutomatic: z.boolean().default(false),
   status: z.enum(ROUTE_STATUSES).default('draft'),
   departureAt: timestampSchema.nullable().default(null),
   points: z.array(routePointSchema).max(MAX_POINT_COUNT),

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { toLatLng } from '../../src/geometry/position';
-import { createDetour, pointToPlannedRoute } from '../../src/guidance/detour';
+import { createDetour, findRoutePointer } from '../../src/guidance/detour';
 import { prepareGuidanceRoute } from '../../src/guidance/guidanceRoute';
 import { listRejoinTargetsM, selectRejoinCandidate, shouldRequestReroute } from '../../src/guidance/rejoin';
 import { buildPosition, buildRoutePlan, buildRouteStructure } from '../support/builders';
@@ -60,7 +60,7 @@ describe('requesting a rejoin route', () => {
   test('the pointer gives the distance and side of the planned route', () => {
     const { route, state } = leaveRoute();
 
-    expect(pointToPlannedRoute(route, null, state)).toMatchObject({
+    expect(findRoutePointer(route, null, state)).toMatchObject({
       distanceM: expect.closeTo(200, 0),
       angleDeg: expect.closeTo(90, 0),
     });

@@ -118,7 +118,7 @@ describe('conflicts', () => {
     expect(getLastPlanRequest().avoidConflicts).toBe(false);
   });
 
-  test('a detour that still passes the structure is reported as not found', async () => {
+  test('a bypass that still passes the structure is reported as not found', async () => {
     await openRouteWithConvoy([buildRouteStructure({ maxHeightM: 4.3 })]);
     await pressText('Conflicts');
 

@@ -136,13 +136,14 @@ describe('route name', () => {
     expect(screen.getByText('Road 0 → Road 4000')).toBeOnTheScreen();
   });
 
-  test('a typed name outlasts later edits', async () => {
+  test('a typed name is kept through an undo and later edits', async () => {
     await openEditor([0, 3_000]);
     await pressButton('Route options');
     await typeText('Route name', 'Lyon → Redon');
     await pressButton('Done');
 
-    await pressButton('Swap start and end');
+    await pressButton('Undo');
+    await longPressMap(4_000);
 
     expect(screen.getByText('Lyon → Redon')).toBeOnTheScreen();
   });

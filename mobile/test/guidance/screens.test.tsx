@@ -1,6 +1,6 @@
 import { buildPosition, buildRoutePlan, buildRouteStructure } from '@gabarit/core/testing/builders';
 import { buildRouteContent } from '@gabarit/core/testing/routeBuilders';
-import { describe, expect, test } from '@jest/globals';
+import { describe, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BriefingScreen } from '../../src/screens/BriefingScreen';
 import { GuidanceScreen } from '../../src/screens/GuidanceScreen';
@@ -10,9 +10,12 @@ import { createTestPlatform } from '../support/testPlatform';
 import { launchSignedInServices } from '../support/testServices';
 import { flushPromises, LOW_BRIDGE, startTestTrip } from '../support/trips';
 
+// Otherwise a toast animates outside `act`. `flushPromises` needs the real `setImmediate`.
+jest.useFakeTimers({ doNotFake: ['setImmediate'] });
+
 /** TanStack Query and the stack navigator both update from a timer. */
 function flushUpdates() {
-  return act(() => flushPromises().then(() => new Promise((resolve) => setTimeout(resolve))));
+  return act(() => flushPromises().then(() => jest.advanceTimersByTimeAsync(1)));
 }
 
 async function pressControl(name, role = 'button') {

@@ -18,7 +18,8 @@ export function RouteMenuDialog({ onClose }: { onClose(): void }): ReactElement 
 
   /** Every way out of the dialog keeps the typed name. */
   function closeDialog(): void {
-    if (typedName !== null) openRoute.updateRoute({ name: typedName.trim() });
+    const name = typedName?.trim();
+    if (name) openRoute.updateRoute({ name, isNameAutomatic: false });
     onClose();
   }
 

@@ -1,5 +1,5 @@
 import { toPosition } from '@gabarit/core/geometry/position';
-import { pointToPlannedRoute } from '@gabarit/core/guidance/detour';
+import { findRoutePointer } from '@gabarit/core/guidance/detour';
 import { getGuidanceProgress, type GuidanceProgress } from '@gabarit/core/guidance/guidanceProgress';
 import { useFocusEffect, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
@@ -67,7 +67,7 @@ export function TripView({ activeTrip }: { activeTrip: ActiveTrip }): ReactEleme
   const { snapshot } = tripState;
   const { route, state, plannedRoute, detour, trip } = snapshot;
   const progress = getGuidanceProgress(route, state);
-  const pointer = pointToPlannedRoute(plannedRoute, detour, state);
+  const pointer = findRoutePointer(plannedRoute, detour, state);
   const closeDialog = (): void => setDialogName(null);
 
   return (

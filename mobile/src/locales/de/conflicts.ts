@@ -54,7 +54,7 @@ export const conflicts: typeof englishMessages = {
     on: 'Ausschalten, um dem genehmigten Fahrtweg trotz Beschränkungen zu folgen',
     off: 'Die Route ignoriert Beschränkungen. Konflikte werden weiter angezeigt.',
   },
-  detour: {
+  bypass: {
     find: 'Umfahrung suchen',
     found: 'Die Route umfährt die Stelle jetzt',
     foundWithConflict: 'Die Umfahrung hat einen neuen Konflikt',

@@ -52,7 +52,7 @@ export const conflicts = {
     on: 'Turn off to follow a permit’s itinerary through signed limits',
     off: 'The route ignores limits. Conflicts are still listed.',
   },
-  detour: {
+  bypass: {
     find: 'Find a way round',
     found: 'The route now goes round it',
     foundWithConflict: 'The way round has a new conflict',

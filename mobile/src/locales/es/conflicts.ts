@@ -54,7 +54,7 @@ export const conflicts: typeof englishMessages = {
     on: 'Desactívelo para seguir el itinerario autorizado pese a las limitaciones',
     off: 'El trazado ignora las limitaciones. Los conflictos se siguen indicando.',
   },
-  detour: {
+  bypass: {
     find: 'Buscar un desvío',
     found: 'La ruta ya lo evita',
     foundWithConflict: 'El desvío tiene un conflicto nuevo',

@@ -54,7 +54,7 @@ export const conflicts: typeof englishMessages = {
     on: 'Désactivez pour suivre l’itinéraire d’une autorisation malgré les limitations',
     off: 'Le tracé ignore les limitations. Les conflits restent affichés.',
   },
-  detour: {
+  bypass: {
     find: 'Contourner',
     found: 'L’itinéraire le contourne désormais',
     foundWithConflict: 'Le contournement comporte un nouveau conflit',

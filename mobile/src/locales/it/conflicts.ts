@@ -54,7 +54,7 @@ export const conflicts: typeof englishMessages = {
     on: 'Disattiva per seguire l’itinerario autorizzato nonostante i limiti',
     off: 'Il tracciato ignora i limiti. I conflitti restano segnalati.',
   },
-  detour: {
+  bypass: {
     find: 'Cerca una deviazione',
     found: 'Ora il percorso lo evita',
     foundWithConflict: 'La deviazione presenta un nuovo conflitto',

@@ -54,7 +54,7 @@ export const conflicts: typeof englishMessages = {
     on: 'Zet uit om de route van een ontheffing ondanks beperkingen te volgen',
     off: 'De route negeert beperkingen. Conflicten blijven zichtbaar.',
   },
-  detour: {
+  bypass: {
     find: 'Omweg zoeken',
     found: 'De route gaat er nu omheen',
     foundWithConflict: 'De omleiding heeft een nieuw conflict',

@@ -1,5 +1,5 @@
 import { parseConvoyInput } from '@gabarit/core/convoy/parseConvoyInput';
-import { assessDetour, listDetourLocations, type DetourResult, type RouteHazard } from '@gabarit/core/routes/detour';
+import { assessBypass, listBypassLocations, type BypassResult, type RouteHazard } from '@gabarit/core/routes/bypass';
 import { addPoint, canAddPoint, updatePoint } from '@gabarit/core/routes/editPoints';
 import { applyRoutingInput, type RoutingInput, type RoutingResult } from '@gabarit/core/routes/routeGeometry';
 import {
@@ -29,7 +29,7 @@ interface Snapshot {
 }
 
 /** `interrupted`: the request failed, or a later edit replaced it. */
-export type DetourOutcome = DetourResult | 'tooManyLocations' | 'interrupted';
+export type BypassOutcome = BypassResult | 'tooManyLocations' | 'interrupted';
 
 /** The editor's commands on an open route. The name, the schedule and the convoy are outside the undo history. */
 export class RouteEditor {
@@ -40,7 +40,7 @@ export class RouteEditor {
 
   constructor(
     readonly openRoute: OpenRoute,
-    private readonly account: Pick<AccountServices, 'api' | 'connection' | 'convoyProfiles' | 'i18n'>,
+    private readonly account: Pick<AccountServices, 'api' | 'connection' | 'convoyProfiles'>,
   ) {
     this.planner = new RoutePlanner(openRoute, account.api);
   }
@@ -55,7 +55,7 @@ export class RouteEditor {
       this.history.setState(EMPTY_HISTORY);
       void this.planner.refreshRoute();
     });
-    const stopNaming = maintainAutomaticName(this.openRoute, this.account.i18n.t);
+    const stopNaming = maintainAutomaticName(this.openRoute);
     return () => {
       stopNaming();
       unsubscribeFromConnection();
@@ -99,14 +99,14 @@ export class RouteEditor {
     return this.planner.refreshRoute();
   }
 
-  async findDetour(hazard: RouteHazard): Promise<DetourOutcome> {
+  async findBypass(hazard: RouteHazard): Promise<BypassOutcome> {
     const { route, check: previousCheck } = this.openRoute.getState();
     if (!route.geometry || !previousCheck) return 'interrupted';
-    const avoidLocations = listDetourLocations(route, route.geometry, hazard);
+    const avoidLocations = listBypassLocations(route, route.geometry, hazard);
     if (avoidLocations.length > MAX_AVOID_LOCATION_COUNT) return 'tooManyLocations';
     const isComputed = await this.recomputeRoute({ avoidLocations });
     const { check } = this.openRoute.getState();
-    return isComputed && check ? assessDetour(hazard, previousCheck, check) : 'interrupted';
+    return isComputed && check ? assessBypass(hazard, previousCheck, check) : 'interrupted';
   }
 
   undoEdit(): void {
@@ -123,7 +123,19 @@ export class RouteEditor {
 
   private takeSnapshot(): Snapshot {
     const { route, check } = this.openRoute.getState();
-    const { id, ownerId, revision, updatedAt, name, status, departureAt, convoy, incompleteConvoy, ...content } = route;
+    const {
+      id,
+      ownerId,
+      revision,
+      updatedAt,
+      name,
+      isNameAutomatic,
+      status,
+      departureAt,
+      convoy,
+      incompleteConvoy,
+      ...content
+    } = route;
     return { content, check };
   }
 

@@ -1,4 +1,4 @@
-import { pointToPlannedRoute, type Detour } from '@gabarit/core/guidance/detour';
+import { findRoutePointer, type Detour } from '@gabarit/core/guidance/detour';
 import {
   isAnnouncement,
   isRedAlert,
@@ -88,7 +88,7 @@ export class TripAnnouncer {
 
   private describeNoDetour(reasonKey: 'voice.noDetour' | 'voice.noNetwork'): string {
     const { plannedRoute, detour, state } = this.getSnapshot();
-    const pointer = pointToPlannedRoute(plannedRoute, detour, state);
+    const pointer = findRoutePointer(plannedRoute, detour, state);
     return joinParts(
       [this.context.i18n.t(reasonKey), pointer && describeRoutePointer(pointer, this.getWording())],
       ' ',

@@ -44,7 +44,15 @@ function createEmptyRoute({ i18n, settings, userId }: AccountContext): Route {
     date: formatter.formatDate(updatedAt),
     time: formatter.formatTime(updatedAt),
   });
-  return routeSchema.parse({ id: randomUUID(), ownerId: userId, revision: 0, name, points: [], updatedAt });
+  return routeSchema.parse({
+    id: randomUUID(),
+    ownerId: userId,
+    revision: 0,
+    name,
+    isNameAutomatic: true,
+    points: [],
+    updatedAt,
+  });
 }
 
 export async function createRouteService(context: AccountContext): Promise<RouteService> {

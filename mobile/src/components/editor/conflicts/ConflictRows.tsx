@@ -1,6 +1,6 @@
 import type { ConflictItem, StructureGroup } from '@gabarit/core/routes/conflictItems';
 import { formatCoordinates } from '@gabarit/core/routes/coordinates';
-import type { RouteHazard } from '@gabarit/core/routes/detour';
+import type { RouteHazard } from '@gabarit/core/routes/bypass';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,7 +17,7 @@ import { Row } from '../../ui/Stack';
 import { Touchable } from '../../ui/Touchable';
 import { useRouteEditor, useRouteState } from '../editorContext';
 import { useOpenStructure } from '../useOpenStructure';
-import { DetourButton } from './DetourButton';
+import { BypassButton } from './BypassButton';
 
 const GROUP_ICONS: Record<StructureGroup, IconName> = {
   unknown: 'help',
@@ -37,7 +37,7 @@ function HazardActions({ hazard, onOpenDetails }: { hazard?: RouteHazard; onOpen
   const { t } = useTranslation();
   return (
     <Row gap="sm" isWrapping>
-      {hazard && <DetourButton hazard={hazard} style={styles.action} />}
+      {hazard && <BypassButton hazard={hazard} style={styles.action} />}
       <Button
         variant="tinted"
         tone="neutral"
@@ -50,7 +50,7 @@ function HazardActions({ hazard, onOpenDetails }: { hazard?: RouteHazard; onOpen
   );
 }
 
-/** A red conflict always offers a detour. Another structure offers its actions once it is selected. */
+/** A red conflict always offers a bypass. Another structure offers its actions once it is selected. */
 export function StructureRow({
   item,
   isSelected,

@@ -1,4 +1,4 @@
-import type { RouteHazard } from '@gabarit/core/routes/detour';
+import type { RouteHazard } from '@gabarit/core/routes/bypass';
 import { MAX_AVOID_LOCATION_COUNT } from '@gabarit/core/schemas/routePlan';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,16 +9,16 @@ import { showToast } from '../../ui/Toast';
 import { useRouteEditor, useRouteState } from '../editorContext';
 
 /** Disabled offline, where it would only take away a geometry that can still be navigated. */
-export function DetourButton({ hazard, style }: { hazard: RouteHazard; style?: StyleProp<ViewStyle> }): ReactElement {
+export function BypassButton({ hazard, style }: { hazard: RouteHazard; style?: StyleProp<ViewStyle> }): ReactElement {
   const { t } = useTranslation();
   const editor = useRouteEditor();
   const isOnline = useIsOnline();
   const isGeometryStale = useRouteState(({ route }) => route.isGeometryStale);
 
-  async function findDetour(): Promise<void> {
-    const outcome = await editor.findDetour(hazard);
+  async function findBypass(): Promise<void> {
+    const outcome = await editor.findBypass(hazard);
     if (outcome === 'interrupted') return;
-    const message = t(`conflicts.detour.${outcome}`, { maxCount: MAX_AVOID_LOCATION_COUNT });
+    const message = t(`conflicts.bypass.${outcome}`, { maxCount: MAX_AVOID_LOCATION_COUNT });
     if (outcome === 'foundWithConflict')
       showToast(message, 'error', { label: t('editor.undo'), onPress: () => editor.undoEdit() });
     else showToast(message, outcome === 'found' ? 'success' : 'warning');
@@ -29,10 +29,10 @@ export function DetourButton({ hazard, style }: { hazard: RouteHazard; style?: S
       variant="tinted"
       size="regular"
       icon="git-branch-outline"
-      label={t('conflicts.detour.find')}
+      label={t('conflicts.bypass.find')}
       disabled={!isOnline || isGeometryStale}
       style={style}
-      onPress={() => void findDetour()}
+      onPress={() => void findBypass()}
     />
   );
 }

@@ -8,7 +8,7 @@ import type { RouteCheck, RouteReport, RouteStructure } from '../schemas/routeCh
 
 export type RouteHazard = RouteStructure | RouteReport;
 
-export type DetourResult = 'found' | 'foundWithConflict' | 'notFound';
+export type BypassResult = 'found' | 'foundWithConflict' | 'notFound';
 
 const DUPLICATE_DISTANCE_M = 10;
 
@@ -23,7 +23,7 @@ function isAvoidedByRecomputing(route: RouteContent, hazard: RouteHazard): boole
  * The `avoidLocations` of a route that goes round `hazard`. The added location lies halfway through a structure,
  * so that the junctions at its ends stay open.
  */
-export function listDetourLocations(route: RouteContent, geometry: LineString, hazard: RouteHazard): LatLng[] {
+export function listBypassLocations(route: RouteContent, geometry: LineString, hazard: RouteHazard): LatLng[] {
   const { avoidLocations } = route;
   if (isAvoidedByRecomputing(route, hazard)) return avoidLocations;
   const exitDistanceM = 'exitDistanceAlongM' in hazard ? hazard.exitDistanceAlongM : hazard.distanceAlongM;
@@ -35,7 +35,7 @@ export function listDetourLocations(route: RouteContent, geometry: LineString, h
 }
 
 /** `foundWithConflict`: the only way round `hazard` passes a red conflict that the route did not have. */
-export function assessDetour(hazard: RouteHazard, previousCheck: RouteCheck, check: RouteCheck): DetourResult {
+export function assessBypass(hazard: RouteHazard, previousCheck: RouteCheck, check: RouteCheck): BypassResult {
   if ([...check.structures, ...check.reports].some(({ id }) => id === hazard.id)) return 'notFound';
   const previousIds = new Set(previousCheck.structures.map(({ id }) => id));
   const hasNewConflict = check.structures.some(({ id, severity }) => severity === 'red' && !previousIds.has(id));

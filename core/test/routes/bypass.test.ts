@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { getDistanceM } from '../../src/geometry/distance';
 import { toLatLng, toPosition } from '../../src/geometry/position';
-import { assessDetour, listDetourLocations } from '../../src/routes/detour';
+import { assessBypass, listBypassLocations } from '../../src/routes/bypass';
 import {
   buildMeasurement,
   buildPosition,
@@ -22,7 +22,7 @@ function listAvoidedDistancesM(hazard, routeOverrides = {}) {
     avoidLocations: [],
     ...routeOverrides,
   };
-  return listDetourLocations(route, buildRoutePlan().geometry, hazard).map((location) =>
+  return listBypassLocations(route, buildRoutePlan().geometry, hazard).map((location) =>
     Math.round(getDistanceM(buildPosition(0), toPosition(location))),
   );
 }
@@ -62,5 +62,5 @@ test.each([
   const previousCheck = buildRoutePlan({ structures: [hazard] });
   const check = buildRoutePlan({ structures: [buildRouteStructure({ maxHeightM })] });
 
-  expect(assessDetour(hazard, previousCheck, check)).toBe(expectedResult);
+  expect(assessBypass(hazard, previousCheck, check)).toBe(expectedResult);
 });
