@@ -65,11 +65,20 @@ function isContinuation(graph: RoadNetwork, edge: number, otherEdge: number): bo
   return listEndNodes(graph, edge).some((node) => otherNodes.includes(node) && getNodeDegree(graph, node) === 2);
 }
 
+/** Whether the point fits `road` better than `ownRoad`, whose structure may be another one, such as a side street's porch. */
+function isBetterMatch(graph: RoadNetwork, point: GraphStructure, road: NearbyRoad, ownRoad: NearbyRoad): boolean {
+  const hasPointNumber = ({ edge }: NearbyRoad): boolean => shareRoadNumber(point.roadName, getRoadName(graph, edge));
+  const isDeck = hasArcFlag(graph, getForwardArc(road.edge), ArcFlag.BRIDGE);
+  if (!isDeck && hasPointNumber(road) && !hasPointNumber(ownRoad)) return true;
+  const isSameLevel = graph.edgeLayers[road.edge] === graph.edgeLayers[ownRoad.edge];
+  return road.offsetM < ownRoad.offsetM - (isSameLevel ? 0 : POINT_ACCURACY_M);
+}
+
 /** Whether the point may still govern a road that has none of its targets. */
 function isDoubtfulRoad(graph: RoadNetwork, point: GraphStructure, road: NearbyRoad, ownRoad: NearbyRoad): boolean {
   if (hasCandidateOfType(road, point)) return true;
   if (isContinuation(graph, road.edge, ownRoad.edge)) return false;
-  if (road.offsetM < ownRoad.offsetM - POINT_ACCURACY_M) return true;
+  if (isBetterMatch(graph, point, road, ownRoad)) return true;
   if (point.type === 'bridge' && hasArcFlag(graph, getForwardArc(road.edge), ArcFlag.BRIDGE)) return true;
   const passesPoint = road.distanceAlongM > 0.1 && road.distanceAlongM < graph.edgeLengthsM[road.edge] - 0.1;
   return passesPoint && isParallel(road, ownRoad);

@@ -147,6 +147,21 @@ describe('a point that OSM also knows', () => {
     expect(checkRoute('ABCD').structures).toMatchObject([{ maxWeightT: 48, severity: 'red' }]);
   });
 
+  test.each([
+    ['building_passage', null],
+    ['yes', 'D1'],
+  ])('still governs its road beside a side street with tunnel=%s, with the road name %s', async (tunnel, roadName) => {
+    const map = `
+      A     B     C
+            D
+            E`;
+    const ways = { ABC: { ref: 'D 1' }, BD: {}, DE: { tunnel } };
+    const underpass = { node: 'B', maxHeightM: 4.4, roadName };
+    const { checkRoute } = await buildCheckedMap({ map, gridSizeM: 6, ways, teStructures: [underpass] });
+
+    expect(checkRoute('ABC').structures).toMatchObject([{ severity: 'red' }]);
+  });
+
   test('marks where the bridge is inside a long height limit', async () => {
     const ways = { AB: { maxheight: '4.3' } };
     const bridge = { position: buildPosition(900), maxHeightM: 4.4 };
