@@ -2,8 +2,8 @@ import { constants } from 'node:zlib';
 import compression from 'compression';
 import type { RequestHandler } from 'express';
 
-/** Holds a compressed route, which then needs one trip to the thread pool. */
-const CHUNK_SIZE_BYTES = 131_072;
+/** Holds most compressed responses, which then need one trip to the thread pool. */
+const CHUNK_SIZE_BYTES = 32_768;
 
 export const GZIP_OPTIONS = { level: constants.Z_BEST_SPEED, chunkSize: CHUNK_SIZE_BYTES };
 

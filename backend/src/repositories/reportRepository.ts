@@ -28,13 +28,14 @@ export async function listActiveReports(
   viewerId: string,
   limit: number,
 ): Promise<Report[]> {
-  const { rows } = await database.query<Report>(
-    `SELECT ${buildReportColumns('$5')} FROM (
+  const { rows } = await database.query<Report>({
+    name: 'listActiveReports',
+    text: `SELECT ${buildReportColumns('$5')} FROM (
        SELECT * FROM reports WHERE ${IS_ACTIVE_REPORT} AND location && ST_MakeEnvelope($1, $2, $3, $4, 4326)
        ORDER BY created_at DESC LIMIT $6
      ) AS reports ORDER BY created_at DESC`,
-    [...box, viewerId, limit],
-  );
+    values: [...box, viewerId, limit],
+  });
   return rows;
 }
 

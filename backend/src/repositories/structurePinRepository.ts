@@ -27,11 +27,12 @@ export async function refreshStructurePins(transaction: Queryable): Promise<void
 type PinRow = StructureCluster & { structureId: string | null };
 
 export async function listStructurePins(database: Queryable, { boundingBox, zoom }: MapArea): Promise<PinRow[]> {
-  const { rows } = await database.query<PinRow>(
-    `SELECT ST_AsGeoJSON(location, 6)::json AS location, structure_count AS count, upper(zooms) AS "expansionZoom",
+  const { rows } = await database.query<PinRow>({
+    name: 'listStructurePins',
+    text: `SELECT ST_AsGeoJSON(location, 6)::json AS location, structure_count AS count, upper(zooms) AS "expansionZoom",
        structure_id AS "structureId"
      FROM structure_pins WHERE zooms @> $5::integer AND location && ${VIEWPORT}`,
-    [...boundingBox, zoom],
-  );
+    values: [...boundingBox, zoom],
+  });
   return rows;
 }

@@ -7,22 +7,29 @@ import { buildReportColumns, IS_ACTIVE_REPORT } from './reportColumns';
 import { PRESCRIPTION_COLUMNS, STRUCTURE_COLUMNS, toStructure, type StructureRow } from './structureColumns';
 import { VIEWPORT } from './viewport';
 
-async function selectStructures(database: Queryable, condition: string, values: unknown[]): Promise<Structure[]> {
-  const { rows } = await database.query<StructureRow>(
-    `SELECT ${STRUCTURE_COLUMNS} FROM structures WHERE ${condition}`,
-    values,
-  );
+/** `name` is that of the prepared statement, which saves more planning time than the query takes to run. */
+async function selectStructures(
+  database: Queryable,
+  name: string,
+  condition: string,
+  values: unknown[],
+): Promise<Structure[]> {
+  const text = `SELECT ${STRUCTURE_COLUMNS} FROM structures WHERE ${condition}`;
+  const { rows } = await database.query<StructureRow>({ name, text, values });
   return rows.map(toStructure);
 }
 
 /** An ID that an import merged into another structure finds that structure. */
 export async function findStructure(database: Queryable, id: string): Promise<Structure | undefined> {
   const condition = 'is_active AND id = (SELECT coalesce(merged_into_id, id) FROM structures WHERE id = $1)';
-  return (await selectStructures(database, condition, [id])).at(0);
+  return (await selectStructures(database, 'findStructure', condition, [id])).at(0);
 }
 
-export function listStructuresByIds(database: Queryable, ids: string[]): Promise<Structure[]> {
-  return selectStructures(database, 'is_active AND id = ANY ($1) ORDER BY id', [ids]);
+export async function listStructuresByIds(database: Queryable, ids: string[]): Promise<Structure[]> {
+  if (ids.length === 0) return [];
+  // The subquery hides the array's length, for each of which PostgreSQL would plan the statement anew.
+  const condition = 'is_active AND id = ANY ((SELECT $1::uuid[])::uuid[]) ORDER BY id';
+  return selectStructures(database, 'listStructuresByIds', condition, [ids]);
 }
 
 export async function listStructureIds(

@@ -73,14 +73,15 @@ export async function listTeOverviewLines(
 ): Promise<TeLineGroup[]> {
   const overviewZoom = OVERVIEW_ZOOMS.findLast((candidate) => candidate >= zoom) ?? OVERVIEW_ZOOMS[0];
   const decimalCount = Math.ceil(-Math.log10(TOLERANCE_PX * getDegreesPerPixel(overviewZoom)));
-  const { rows } = await database.query<OverviewRow>(
-    `SELECT category, shared_with AS "sharedWith", source_updated_at AS "sourceUpdatedAt",
+  const { rows } = await database.query<OverviewRow>({
+    name: 'listTeOverviewLines',
+    text: `SELECT category, shared_with AS "sharedWith", source_updated_at AS "sourceUpdatedAt",
        ST_AsGeoJSON(ST_Multi(clipped_geometry), $7)::json AS geometry
      FROM te_overview_lines, ST_CollectionExtract(ST_ClipByBox2D(geometry, ${VIEWPORT}), 2) AS clipped_geometry
      WHERE int4range(zoom, zoom, '[]') @> $5::integer AND geometry && ${VIEWPORT} AND category = ANY ($6)
        AND (shared_with IS NULL OR shared_with && $6) AND NOT ST_IsEmpty(clipped_geometry)`,
-    [...boundingBox, overviewZoom, categories, decimalCount],
-  );
+    values: [...boundingBox, overviewZoom, categories, decimalCount],
+  });
   return rows.map(({ sharedWith, geometry, ...row }) => ({
     ...row,
     sharedWith: sharedWith ?? undefined,
