@@ -4,23 +4,18 @@ import { routeHeaderSchema, routeListSchema, routeSaveSchema } from '@gabarit/co
 import { z } from 'zod';
 import type { Dependencies } from '../dependencies';
 import { defineEndpoint, type Endpoint } from '../http/endpoint';
+import { createListTruncator, truncateInvalidGeometry } from '../http/listTruncation';
 import { deleteRoute, getRoute, listRoutes, saveRoute } from '../services/routeService';
 
 /** Admits a geometry of the maximum vertex count, with its maneuvers. */
 const MAX_ROUTE_BODY_BYTES = 6_000_000;
 
 const routeParamsSchema = routeSchema.pick({ id: true });
-const compiledStructureSchema = z.compile(assessedStructureSchema);
 
-/** zod describes every fault of every item, and a body can hold millions. The first invalid item is enough. */
-function truncateAfterInvalidStructure(structures: unknown): unknown {
-  if (!Array.isArray(structures)) return structures;
-  const invalidIndex = structures.findIndex((structure) => !z.validate(compiledStructureSchema, structure));
-  return invalidIndex === -1 ? structures : structures.slice(0, invalidIndex + 1);
-}
-
+const truncateInvalidStructures = createListTruncator(assessedStructureSchema);
 const saveBodySchema = routeSaveSchema.extend({
-  avoidedStructures: z.preprocess(truncateAfterInvalidStructure, routeSaveSchema.shape.avoidedStructures).default([]),
+  geometry: z.preprocess(truncateInvalidGeometry, routeSaveSchema.shape.geometry).default(null),
+  avoidedStructures: z.preprocess(truncateInvalidStructures, routeSaveSchema.shape.avoidedStructures).default([]),
 });
 
 export function createRouteEndpoints({ database }: Dependencies): Endpoint[] {

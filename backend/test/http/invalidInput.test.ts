@@ -75,6 +75,15 @@ test('a corrupted photo is stored or refused as an image', async () => {
   });
 });
 
+test("a saved route's geometry is validated only up to its first invalid vertex", async () => {
+  const { owner, routeId } = await api.createFixture();
+  const geometry = { type: 'LineString', coordinates: [[2, 47], ...Array(3).fill([2, 99])] };
+
+  const { body } = await owner.client.put(`/routes/${routeId}`).send({ name: 'Crane', geometry });
+
+  expect(body.error.issues).toMatchObject([{ parameter: 'geometry.coordinates.1.1' }]);
+});
+
 describe("a saved route's structures", () => {
   async function listInvalidParameters(buildStructures) {
     const { owner, routeId, plan } = await api.createFixture();
