@@ -38,7 +38,7 @@ export interface GraphCheck extends Pick<RouteCheck, 'structures' | 'adjacentStr
 
 function readStructure(snapshot: Snapshot<CheckData>, structureIndex: number): Structure {
   const record = getRecord(snapshot.structures.records, structureIndex);
-  return Object.assign(record, { source: 'public' as const, measurements: [], updatedAt: snapshot.extension.builtAt });
+  return { source: 'public', measurements: [], updatedAt: snapshot.extension.builtAt, ...record };
 }
 
 function listStructures(

@@ -6,7 +6,11 @@ export interface RecordTable<Item> {
   itemType?: Item;
 }
 
+/** For each table, in each thread. Routes share the main roads, so most of their records are already decoded. */
+const MAX_CACHED_RECORD_COUNT = 50_000;
+
 const textDecoder = new TextDecoder();
+const recordCaches = new WeakMap<RecordTable<unknown>, Map<number, unknown>>();
 
 export function buildRecordTable<Item>(records: readonly Item[]): RecordTable<Item> {
   const texts = records.map((record) => JSON.stringify(record));
@@ -18,11 +22,26 @@ export function buildRecordTable<Item>(records: readonly Item[]): RecordTable<It
   return { offsets, bytes };
 }
 
-/** Decodes a new copy of the record at `index`. */
-export function getRecord<Item>({ offsets, bytes }: RecordTable<Item>, index: number): Item {
+function decodeRecord<Item>({ offsets, bytes }: RecordTable<Item>, index: number): Item {
   return JSON.parse(textDecoder.decode(bytes.subarray(offsets[index], offsets[index + 1])));
 }
 
+/** The record is shared with other callers. */
+export function getRecord<Item>(table: RecordTable<Item>, index: number): Readonly<Item> {
+  let cache = recordCaches.get(table) as Map<number, Item> | undefined;
+  if (!cache || cache.size > MAX_CACHED_RECORD_COUNT) {
+    cache = new Map();
+    recordCaches.set(table, cache);
+  }
+  let record = cache.get(index);
+  if (record === undefined) {
+    record = decodeRecord(table, index);
+    cache.set(index, record);
+  }
+  return record;
+}
+
+/** Decodes a new copy of every record. */
 export function listRecords<Item>(table: RecordTable<Item>): Item[] {
-  return Array.from({ length: table.offsets.length - 1 }, (_, index) => getRecord(table, index));
+  return Array.from({ length: table.offsets.length - 1 }, (_, index) => decodeRecord(table, index));
 }
