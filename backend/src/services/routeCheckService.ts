@@ -32,16 +32,17 @@ function listPrescriptionIds(entries: (RouteTeSection | RouteStructure)[]): stri
   return [...ids];
 }
 
-/** The prescriptions in force on `entries`, in route order. */
-async function readPrescriptions(
-  entries: (RouteTeSection | RouteStructure)[],
+/** The route's TE sections, and the prescriptions in force on them and on its structures, in route order. */
+async function readTeData(
+  graphCheck: GraphCheck,
   readRecords: CorridorRecordReader,
-): Promise<Prescription[]> {
-  const prescriptionIds = listPrescriptionIds(entries);
-  if (prescriptionIds.length === 0) return [];
+): Promise<Pick<CheckContext, 'teSections' | 'prescriptions'>> {
+  const teSections = graphCheck.listTeSections();
+  const prescriptionIds = listPrescriptionIds([...teSections, ...graphCheck.structures]);
+  if (prescriptionIds.length === 0) return { teSections, prescriptions: [] };
   const { prescriptions } = await readRecords({ prescriptionIds });
   const prescriptionsById = new Map(prescriptions.map((prescription) => [prescription.id, prescription]));
-  return prescriptionIds.flatMap((id) => prescriptionsById.get(id) ?? []);
+  return { teSections, prescriptions: prescriptionIds.flatMap((id) => prescriptionsById.get(id) ?? []) };
 }
 
 function selectPrescriptionsInForce(section: RouteTeSection, idsInForce: Set<string>): RouteTeSection {
@@ -124,11 +125,10 @@ export async function completeRouteCheck(
   const { warnings, tollPlazas } = graphCheck;
   const structureIds = [...graphCheck.structures, ...graphCheck.adjacentStructures].map(({ id }) => id);
   // The query leaves first, and PostgreSQL runs it while this thread lists the TE sections.
-  const [records, teSections] = await Promise.all([
+  const [records, { teSections, prescriptions }] = await Promise.all([
     readRecords({ boxes: graphCheck.corridorBoxes, structureIds }),
-    setImmediate().then(graphCheck.listTeSections),
+    setImmediate().then(() => readTeData(graphCheck, readRecords)),
   ]);
-  const prescriptions = await readPrescriptions([...teSections, ...graphCheck.structures], readRecords);
 
   const measurementsByStructureId = groupMeasurements(records.measurements);
   const context: CheckContext = { graphCheck, convoy, records, teSections, prescriptions, measurementsByStructureId };
