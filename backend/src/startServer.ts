@@ -1,7 +1,9 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener, type Server } from 'node:http';
+import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import type { Express } from 'express';
 import type { Dependencies } from './dependencies';
+import { createHttpServer } from './http/createHttpServer';
 import { archiveRoutesJob } from './jobs/archiveRoutesJob';
 import { expireReportsJob } from './jobs/expireReportsJob';
 import { purgeCredentialsJob } from './jobs/purgeCredentialsJob';
@@ -10,8 +12,6 @@ import { attachLiveServer } from './realtime/liveServer';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
-/** Longer than the usual 60 s of a proxy, which could otherwise send a request on a connection that is closing. */
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const JOBS = [archiveRoutesJob, expireReportsJob, purgeCredentialsJob];
 
 export interface RunningServer {
@@ -32,12 +32,12 @@ async function drainConnections(httpServer: Server): Promise<void> {
 
 /** Without `listenAddress`, the server listens on every interface. */
 export async function startServer(
-  app: RequestListener,
+  app: Express,
   dependencies: Dependencies,
   port: number,
   listenAddress?: string,
 ): Promise<RunningServer> {
-  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+  const httpServer = createHttpServer(app);
   const liveServer = await attachLiveServer(httpServer, dependencies);
   await once(httpServer.listen(port, listenAddress), 'listening');
   const cancelJobs = scheduleJobs(dependencies, JOBS);
