@@ -9,6 +9,7 @@ import { forbidCaching } from './middlewares/cacheMiddleware';
 import { createCompression } from './middlewares/compressionMiddleware';
 import { createErrorHandler, rejectUnknownPath } from './middlewares/errorMiddleware';
 import { createRequestLogger } from './middlewares/loggingMiddleware';
+import { rejectWhenOverloaded } from './middlewares/overloadMiddleware';
 
 export function createApp(dependencies: Dependencies): Express {
   const { logger } = dependencies;
@@ -19,6 +20,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(createRequestLogger(logger));
   app.use(helmet());
   app.use(forbidCaching);
+  app.use(rejectWhenOverloaded(dependencies.database));
   app.use(createCompression());
 
   for (const endpoint of createEndpoints(dependencies)) {
