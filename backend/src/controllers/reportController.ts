@@ -13,7 +13,7 @@ import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/ApiError';
 import { defineEndpoint, type Endpoint } from '../http/endpoint';
 import { MAX_FORM_BYTES, photoUpload } from '../middlewares/photoUploadMiddleware';
-import { listActiveReports } from '../repositories/reportRepository';
+import { listActiveReportsAsJson } from '../repositories/reportRepository';
 import { addPhoto, deleteReportPhotos, readPhoto } from '../services/reportPhotoService';
 import { createReport, getVisibleReport, voteOnReport, withdrawReport } from '../services/reportService';
 
@@ -29,13 +29,12 @@ export function createReportEndpoints(dependencies: Dependencies): Endpoint[] {
       summary: `List the ${MAX_LISTED_REPORT_COUNT} newest active reports in a box`,
       access: 'user',
       query: z.object({ bbox: viewportQuerySchema }),
-      response: reportListSchema,
-      async handleRequest({ query, user }) {
-        const reports = await listActiveReports(database, query.bbox, user.id, MAX_LISTED_REPORT_COUNT + 1);
-        return {
-          reports: reports.slice(0, MAX_LISTED_REPORT_COUNT),
-          isTruncated: reports.length > MAX_LISTED_REPORT_COUNT,
-        };
+      serializedResponse: reportListSchema,
+      async handleRequest({ query, user, response }) {
+        const reports = await listActiveReportsAsJson(database, query.bbox, user.id, MAX_LISTED_REPORT_COUNT + 1);
+        const isTruncated = reports.length > MAX_LISTED_REPORT_COUNT;
+        const reportsJson = reports.slice(0, MAX_LISTED_REPORT_COUNT).join(',');
+        response.type('json').send(`{"reports":[${reportsJson}],"isTruncated":${isTruncated}}`);
       },
     }),
     defineEndpoint({

@@ -23,6 +23,7 @@ export function createRouteCheckEndpoints({ database, routingEngine }: Dependenc
     summary: 'Check an existing geometry for conflicts with a convoy',
     access: 'user',
     body: checkBodySchema,
+    serializedResponse: routeCheckSchema,
     maxBodyBytes: MAX_CHECK_BODY_BYTES,
     handleRequest: async ({ body, user, response }) => {
       const readRecords = createCorridorRecordReader(database, user.id);
@@ -30,7 +31,7 @@ export function createRouteCheckEndpoints({ database, routingEngine }: Dependenc
     },
   });
   return [
-    { ...checkEndpoint, response: routeCheckSchema },
+    checkEndpoint,
     defineEndpoint({
       method: 'get',
       path: '/datasets',

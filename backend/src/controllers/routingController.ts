@@ -11,10 +11,11 @@ export function createRoutingEndpoints({ database, routingEngine }: Dependencies
     summary: 'Plan a route for a convoy and check it for conflicts',
     access: 'user',
     body: routePlanRequestSchema,
+    serializedResponse: routePlanSchema,
     handleRequest: async ({ body, user, response }) => {
       const readRecords = createCorridorRecordReader(database, user.id);
       await sendEncodedJson(response, (encoding) => routingEngine.planRoute(body, { encoding, readRecords }));
     },
   });
-  return [{ ...planEndpoint, response: routePlanSchema }];
+  return [planEndpoint];
 }

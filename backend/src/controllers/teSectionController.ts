@@ -17,6 +17,7 @@ export function createTeSectionEndpoints({ database }: Dependencies): Endpoint[]
     summary: 'List the TE sections of a viewport, or their merged and simplified lines for a zoom',
     access: 'user',
     query: teLayerQuerySchema,
+    serializedResponse: teLayerSchema,
     async handleRequest({ query, response }) {
       if (query.zoom === undefined || query.zoom > MAX_CACHED_ZOOM) {
         response.json(await getTeLayer(database, query));
@@ -26,5 +27,5 @@ export function createTeSectionEndpoints({ database }: Dependencies): Endpoint[]
       }
     },
   });
-  return [{ ...layerEndpoint, response: teLayerSchema }];
+  return [layerEndpoint];
 }

@@ -32,6 +32,8 @@ interface EndpointDefinition<Access, Params, Query, Body, Result> extends Omit<E
   query?: z.ZodType<Query>;
   body?: z.ZodType<Body>;
   response?: z.ZodType<Result>;
+  /** Replaces `response` for a handler that sends JSON which is already serialized. */
+  serializedResponse?: z.ZodType;
   /** Returns the JSON body. Without one the status is 204, unless the handler sent the response itself. */
   handleRequest(context: {
     params: Params;
@@ -58,6 +60,7 @@ export function defineEndpoint<Access extends AccessLevel, Params, Query, Body, 
   const parseBody = body && createInputParser(body, 'body');
   return {
     ...definition,
+    response: definition.response ?? definition.serializedResponse,
     requestHandler: async (request, response) => {
       const result = await definition.handleRequest({
         params: parseParams?.(request.params) as Params,

@@ -22,21 +22,22 @@ export async function findReport(database: Queryable, id: string, viewerId: stri
   return rows[0] ?? null;
 }
 
-export async function listActiveReports(
+/** Each report as JSON text: decoding and encoding hundreds of them would occupy the main thread for milliseconds. */
+export async function listActiveReportsAsJson(
   database: Queryable,
   box: BoundingBox,
   viewerId: string,
   limit: number,
-): Promise<Report[]> {
-  const { rows } = await database.query<Report>({
-    name: 'listActiveReports',
-    text: `SELECT ${buildReportColumns('$5')} FROM (
+): Promise<string[]> {
+  const { rows } = await database.query<{ json: string }>({
+    name: 'listActiveReportsAsJson',
+    text: `SELECT to_json(report)::text AS json FROM (
        SELECT * FROM reports WHERE ${IS_ACTIVE_REPORT} AND location && ST_MakeEnvelope($1, $2, $3, $4, 4326)
        ORDER BY created_at DESC LIMIT $6
-     ) AS reports ORDER BY created_at DESC`,
+     ) AS reports, LATERAL (SELECT ${buildReportColumns('$5')}) AS report ORDER BY created_at DESC`,
     values: [...box, viewerId, limit],
   });
-  return rows;
+  return rows.map(({ json }) => json);
 }
 
 export async function listReportChanges(database: Queryable, ids: string[]): Promise<ReportChange[]> {
