@@ -42,13 +42,15 @@ export function auditDrive(plan: RoutePlan, fixes: SimulatedFix[]): DriveFinding
     const alerts = events.filter(
       (event) => event.type === 'structureAlert' && event.structureId === id && event.distanceAlongM === distanceAlongM,
     );
+    const listLeadsM = (stage: string): number[] =>
+      alerts.filter((alert) => alert.stage === stage).map((alert) => distanceAlongM - getTrueDistanceM(alert));
     for (const stage of listExpectedStages(plan, structure, alerts)) {
-      const leadsM = alerts
-        .filter((alert) => alert.stage === stage)
-        .map((alert) => distanceAlongM - getTrueDistanceM(alert));
+      const leadsM = listLeadsM(stage);
       const description = `${stage} alert of ${id} at ${distanceAlongM} m, given at [${leadsM}] m`;
       if (leadsM.length > 1) findings.push({ kind: 'duplicateAlert', description });
-      const isInTime = leadsM.some(
+      // A limit that resumes is announced with its first stretch, whose near alert can be early enough for a far one.
+      const candidateLeadsM = stage === 'far' ? [...leadsM, ...listLeadsM('near')] : leadsM;
+      const isInTime = candidateLeadsM.some(
         (leadM) => leadM >= Math.min(MIN_LEADS_M[stage], distanceAlongM - FIRST_MATCH_DISTANCE_M),
       );
       if (!isInTime) findings.push({ kind: 'missedAlert', description });
