@@ -56,12 +56,17 @@ function listReachableCandidates(line: IndexedLine, state: GuidanceState, fix: L
   const radiusM = OFF_ROUTE_DISTANCE_M + (isWeakFix(fix) ? (fix.accuracyM ?? 0) : 0);
   const elapsedTimeS = (fix.timestampMs - (state.matchedAtMs ?? -Infinity)) / 1_000;
   const reachM = PROGRESS_TOLERANCE_M + elapsedTimeS * MAX_SPEED_MPS;
+  const minDistanceAlongM = getConfirmedProgressM(state) - reachM;
+  // From the furthest point, because a stray fix can move the position back to an earlier pass.
+  const maxDistanceAlongM = state.furthestDistanceAlongM + reachM;
   return findProjections(line, toPosition(fix), radiusM).filter((candidate) => {
     const isWrongWay =
       state.motion.speedMps > MAX_REVERSE_SPEED_MPS &&
       candidate.distanceAlongM < state.furthestDistanceAlongM - MAX_REVERSE_DISTANCE_M &&
       getHeadingErrorDeg(line, state, candidate) >= MIN_REVERSE_HEADING_ERROR_DEG;
-    return !isWrongWay && Math.abs(candidate.distanceAlongM - getConfirmedProgressM(state)) <= reachM;
+    return (
+      !isWrongWay && candidate.distanceAlongM >= minDistanceAlongM && candidate.distanceAlongM <= maxDistanceAlongM
+    );
   });
 }
 

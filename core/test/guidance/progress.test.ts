@@ -46,6 +46,16 @@ describe('loops and overlaps', () => {
     expect(drive.listAlerts()).toEqual(['far 1000', 'near 300', 'far 1000', 'near 300']);
   });
 
+  test('a stray fix after a gap does not leave the position on the outward leg', () => {
+    const drive = startDrive(outAndBack).followRoute({ toM: 3_300, ...POSITION_ONLY });
+    drive.skipTime(7);
+
+    drive.deliverEach([drive.buildFix(buildPosition(2_780), POSITION_ONLY)]);
+    drive.followRoute({ fromM: 3_380, toM: 3_600, ...POSITION_ONLY });
+
+    expect(drive.listEvents('offRoute')).toEqual([]);
+  });
+
   test('a state stored on the way out resumes on the return leg', () => {
     const drive = startDrive(outAndBack).followRoute({ toM: 2_000 });
     drive.state = guidanceStateSchema.parse(JSON.parse(JSON.stringify(drive.state)));
