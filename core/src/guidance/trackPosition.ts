@@ -68,6 +68,14 @@ function followRoute(
   };
 }
 
+/** The first match can be a stray fix on a later stretch. Until the position advances, an earlier match replaces it. */
+function correctFirstMatch(route: GuidanceRoute, state: GuidanceState, fix: LocationFix): GuidanceState | null {
+  if (state.furthestDistanceAlongM !== state.drivenStretch.startM) return null;
+  const match = matchFix(route.line, { ...state, matchedAtMs: null }, fix);
+  if (typeof match === 'string' || match.distanceAlongM >= state.distanceAlongM) return null;
+  return joinRoute(state, match.distanceAlongM, fix.timestampMs);
+}
+
 /** Advances the position along the route, and detects leaving it, rejoining it and arriving. */
 export function trackPosition(route: GuidanceRoute, state: GuidanceState, fix: LocationFix): GuidanceUpdate {
   const match = matchFix(route.line, state, fix);
@@ -75,6 +83,8 @@ export function trackPosition(route: GuidanceRoute, state: GuidanceState, fix: L
     return { state: { ...state, pendingTransition: null }, events: [] };
   }
   if (match === 'unmatched') {
+    const correctedState = correctFirstMatch(route, state, fix);
+    if (correctedState) return { state: correctedState, events: [] };
     return confirmTransition(state, fix, OFF_ROUTE_CONFIRMATION, {
       state: { ...state, status: 'offRoute', pendingTransition: null },
       events: [{ type: 'offRoute' }],

@@ -56,6 +56,14 @@ describe('loops and overlaps', () => {
     expect(drive.listEvents('offRoute')).toEqual([]);
   });
 
+  test('a stray first fix on a later stretch is corrected by the next one', () => {
+    const drive = startDrive();
+
+    drive.deliverEach([drive.buildFix(buildPosition(800))]).followRoute({ fromM: 10, toM: 10 });
+
+    expect(drive.state).toMatchObject({ status: 'onRoute', distanceAlongM: expect.closeTo(10, 0) });
+  });
+
   test('a state stored on the way out resumes on the return leg', () => {
     const drive = startDrive(outAndBack).followRoute({ toM: 2_000 });
     drive.state = guidanceStateSchema.parse(JSON.parse(JSON.stringify(drive.state)));
