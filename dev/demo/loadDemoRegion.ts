@@ -27,19 +27,23 @@ interface ImportOptions {
 /** Imports the demo region, unless `dataDirectory` already holds a graph. */
 export async function loadDemoRegion(database: Database, dataDirectory: string): Promise<void> {
   if (await readActiveVersion(dataDirectory)) return;
+  // The database outlives a deleted directory or clone, and still lists the region that was loaded there.
+  await database.query('DELETE FROM datasets WHERE label = $1', [DEMO_DATASET_LABEL]);
+  const realDatasets = await listDatasets(database);
+  if (realDatasets.some(({ provider }) => provider === 'osm')) {
+    throw new Error(
+      `The database holds real roads, but DATA_DIRECTORY (${dataDirectory}) has no road graph. ` +
+        'Run "npm run import:roads" again, or set DATABASE_URL to a new database for the demo region.',
+    );
+  }
+
   const network = generateRoadNetwork();
   const options = { database, dataDirectory, label: DEMO_DATASET_LABEL };
   await installDemoCleanup(database);
-  // In this order the snapshot is built once.
-  if (!(await hasRealIgnData(database))) await importDemoIgnData(network, options);
+  // In this order the snapshot is built once. A download from IGN can precede the first road import, and is kept.
+  if (realDatasets.length === 0) await importDemoIgnData(network, options);
   await importDemoRoads(network, options);
   await seedCommunityData(database, network);
-}
-
-/** A download from IGN can precede the first road import, and the demo's layers would replace it. */
-async function hasRealIgnData(database: Database): Promise<boolean> {
-  const datasets = await listDatasets(database);
-  return datasets.some(({ provider, label }) => provider !== 'osm' && label !== DEMO_DATASET_LABEL);
 }
 
 async function importDemoIgnData(network: RoadNetwork, options: ImportOptions): Promise<void> {

@@ -136,6 +136,14 @@ describe('loadDemoRegion', () => {
     expect(await readActiveVersion(storage.dataDirectory)).toBe(expectedVersion);
   });
 
+  test('loads the region into a new directory for a database that already holds it', async () => {
+    const dataDirectory = join(storage.dataDirectory, 'second-clone');
+
+    await loadDemoRegion(database, dataDirectory);
+
+    expect(await readActiveVersion(dataDirectory)).not.toBeNull();
+  });
+
   test('gives the base map a river, a railway and towns', async () => {
     const baseMapClient = supertest(express().use(createBaseMapRouter(storage.dataDirectory)));
 
@@ -181,6 +189,10 @@ describe('an import of real roads', () => {
 
   test('leaves only its own dataset', async () => {
     expect(await queryColumn('SELECT provider FROM datasets')).toEqual(['osm']);
+  });
+
+  test('is not replaced by the demo when its directory is missing', async () => {
+    await expect(loadDemoRegion(database, join(storage.dataDirectory, 'missing'))).rejects.toThrow('holds real roads');
   });
 
   test('keeps only the report that a user wrote', async () => {
