@@ -58,6 +58,17 @@ test('acceptance check 6: a typed code gives a second device the same points and
   expect(await readItinerary(escort)).toEqual(await readItinerary(driver));
 });
 
+test('a reopened route is framed as "Show the whole route" frames it', async ({ openDevice }) => {
+  const device = await openSavedRoute(openDevice);
+  await getRouteCard(device, 'Crane').tap();
+  await device.getMap().getByRole('button', { name: /^End/ }).tap({ trial: true });
+  const initialPoint = await device.projectPosition(LOW_BRIDGE_SCENARIO.end);
+
+  await device.getButton('Show the whole route').tap();
+
+  expect((await device.projectPosition(LOW_BRIDGE_SCENARIO.end)).y).toBeCloseTo(initialPoint.y, 0);
+});
+
 test('a route swiped away offline is deleted on the server after a restart and a reconnection', async ({
   openDevice,
 }) => {

@@ -1,6 +1,6 @@
 import type { Position } from '@gabarit/core/schemas/geometry';
 import { use, useCallback, useState, type ReactElement } from 'react';
-import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import { BannerHeightContext } from '../ui/BannerLayout';
 import { useToastTop } from '../ui/Toast';
@@ -18,7 +18,9 @@ import { getSheetHeights, SHEET_INDEXES } from './sheetLayout';
 export function EditorLayout(): ReactElement {
   const { colors } = useTheme();
   const { openRoute } = useRouteEditor();
-  const [sheetArea, setSheetArea] = useState({ y: 0, height: useWindowDimensions().height / 2 });
+  const estimatedSheetArea = { y: 0, height: useWindowDimensions().height / 2 };
+  const [measuredSheetArea, setMeasuredSheetArea] = useState<LayoutRectangle | null>(null);
+  const sheetArea = measuredSheetArea ?? estimatedSheetArea;
   const [sheetIndex, setSheetIndex] = useState<number>(SHEET_INDEXES.half);
   const [focusedPositions, setFocusedPositions] = useState(() => listRoutePositions(openRoute.getState().route));
   const [selectedPointId, setSelectedPointId] = useState<string | null>(null);
@@ -44,12 +46,17 @@ export function EditorLayout(): ReactElement {
       style={[styles.container, { backgroundColor: colors.background }]}
     >
       <View style={styles.container}>
-        <EditorMap padding={mapPadding} focusedPositions={focusedPositions} onSelectPoint={setSelectedPointId} />
+        {/* A route fitted to the estimated padding would end beneath the header. */}
+        <EditorMap
+          padding={mapPadding}
+          focusedPositions={measuredSheetArea ? focusedPositions : []}
+          onSelectPoint={setSelectedPointId}
+        />
         <EditorHeader />
         <AdvisoryBanner />
         <View
           style={styles.sheetArea}
-          onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setSheetArea(layout)}
+          onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setMeasuredSheetArea(layout)}
         >
           {sheetIndex <= SHEET_INDEXES.half && (
             <EditorMapControls mapHeight={sheetArea.height - sheetHeights[sheetIndex]} onFocusMap={focusMap} />
