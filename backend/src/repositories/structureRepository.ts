@@ -32,20 +32,33 @@ export async function listStructuresByIds(database: Queryable, ids: string[]): P
   return selectStructures(database, 'listStructuresByIds', condition, [ids]);
 }
 
+/** The structures of `ids`, and up to `maxCommunityCount` community structures inside `boundingBox`. */
+export function listPinnedStructures(
+  database: Queryable,
+  ids: string[],
+  boundingBox: BoundingBox,
+  maxCommunityCount: number,
+): Promise<Structure[]> {
+  const condition = `is_active AND id = ANY ($5::uuid[] || ARRAY(
+    SELECT id FROM structures WHERE is_active AND source = 'community' AND location && ${VIEWPORT} LIMIT $6
+  )) ORDER BY id`;
+  return selectStructures(database, 'listPinnedStructures', condition, [...boundingBox, ids, maxCommunityCount]);
+}
+
 export async function listStructureIds(
   database: Queryable,
   boundingBox: BoundingBox,
   maxCount: number,
-  source?: Structure['source'],
 ): Promise<string[]> {
   const { rows } = await database.query<{ id: string }>(
-    `SELECT id FROM structures WHERE is_active AND location && ${VIEWPORT} AND ($6::text IS NULL OR source = $6) LIMIT $5`,
-    [...boundingBox, maxCount, source],
+    `SELECT id FROM structures WHERE is_active AND location && ${VIEWPORT} LIMIT $5`,
+    [...boundingBox, maxCount],
   );
   return rows.map(({ id }) => id);
 }
 
 export async function listPrescriptionsInForce(database: Queryable, ids: string[]): Promise<Prescription[]> {
+  if (ids.length === 0) return [];
   const { rows } = await database.query<Prescription>(
     `SELECT ${PRESCRIPTION_COLUMNS} FROM prescriptions_in_force WHERE id = ANY ($1) ORDER BY kind DESC, id`,
     [ids],

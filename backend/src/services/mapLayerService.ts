@@ -6,7 +6,7 @@ import type { LayerQuery, StructureLayer, TeLayer, TeLayerQuery } from '@gabarit
 import { TE_CATEGORIES } from '@gabarit/core/schemas/teSection';
 import type { Queryable } from '../database/database';
 import { listStructurePins } from '../repositories/structurePinRepository';
-import { listStructureIds, listStructuresByIds } from '../repositories/structureRepository';
+import { listPinnedStructures, listStructureIds, listStructuresByIds } from '../repositories/structureRepository';
 import { listTeOverviewLines } from '../repositories/teOverviewRepository';
 import { listTeSectionIds, listTeSectionsByIds } from '../repositories/teSectionRepository';
 
@@ -25,12 +25,9 @@ export async function getTeLayer(database: Queryable, { bbox, zoom, category }: 
 
 /** Community structures appear between imports, so they join the stored pins at each request. */
 async function getClusteredLayer(database: Queryable, area: MapArea): Promise<StructureLayer> {
-  const [pins, communityIds] = await Promise.all([
-    listStructurePins(database, area),
-    listStructureIds(database, area.boundingBox, MAX_RECORD_COUNT, 'community'),
-  ]);
+  const pins = await listStructurePins(database, area);
   const publicIds = pins.flatMap(({ structureId }) => structureId ?? []);
-  const structures = await listStructuresByIds(database, [...publicIds, ...communityIds]);
+  const structures = await listPinnedStructures(database, publicIds, area.boundingBox, MAX_RECORD_COUNT);
   return mergeOverlappingPins({ structures, clusters: pins.filter(({ count }) => count > 1) }, area.zoom);
 }
 
