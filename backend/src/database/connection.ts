@@ -1,6 +1,6 @@
 import pg from 'pg';
 
-export const MISSING_DATABASE_CODE = '3D000';
+const MISSING_DATABASE_CODE = '3D000';
 
 function describeConnectionError(error: unknown, databaseUrl: string): string {
   const { host, username } = new URL(databaseUrl);

@@ -28,4 +28,3 @@ export type ErrorCode = keyof typeof ERROR_STATUSES;
 
 /** Details sit beside `code` and `message`, such as the `pointIndex` of `POINT_OFF_ROAD` and `NO_ROUTE`. */
 export const errorResponseSchema = z.object({ error: z.looseObject({ code: z.string(), message: z.string() }) });
-export type ErrorResponse = z.infer<typeof errorResponseSchema>;
